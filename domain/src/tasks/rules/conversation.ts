@@ -1,0 +1,21 @@
+import { refuse, type Decision } from '../decision';
+import { isSelfAssigned } from '../task';
+import { record, type Move } from './record';
+
+export function note(move: Move): Decision {
+  return record(move, { type: 'note' });
+}
+
+export function checkIn(move: Move): Decision {
+  const { task, command, actor } = move;
+  if (isSelfAssigned(task)) return refuse('notAllowed');
+  const chasedAt = actor.id === task.creatorId ? command.at : task.chasedAt;
+  return record(move, { type: 'checkin_sent' }, { chasedAt });
+}
+
+export function chat({ task, command, actor }: Move<'chat'>): Decision {
+  if (task.groupId === null || actor.kind !== 'user') return refuse('notAllowed');
+  const { id, taskId, text, at } = command;
+  const author = { authorId: actor.id, authorName: actor.name, language: actor.language };
+  return { outcome: 'posted', message: { id, taskId, text, at, ...author } };
+}
