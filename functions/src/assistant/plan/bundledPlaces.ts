@@ -1,0 +1,3 @@
+import type { PlaceSource } from './placeSource';
+
+export const bundledPlaces: PlaceSource = {};

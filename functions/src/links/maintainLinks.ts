@@ -1,0 +1,3 @@
+import type { TaskEffect } from '../tasks/change';
+
+export const maintainLinks: TaskEffect = () => Promise.resolve();
