@@ -1,0 +1,33 @@
+import { commonPorts } from '../commonPorts';
+import type { Ports } from '../ports';
+import type { Settings } from '../settings';
+import { contactPicker } from './contacts';
+import { instances } from './instances';
+import { lifecycle } from './lifecycle';
+import { listener } from './listener';
+import { locale } from './locale';
+import { locator } from './locator';
+import { notices } from './notices';
+import { DayPicker, TimePicker } from './Pickers';
+import { sharing } from './sharing';
+import { speaker } from './speaker';
+
+export function webPorts(settings: Settings): Ports {
+  return {
+    ...commonPorts(settings, async () => (await import('./backend')).webBackend(settings)),
+    instances,
+    lifecycle,
+    locale,
+    posture: async () => 'browser',
+    openSettings: null,
+    contacts: contactPicker(),
+    listener,
+    speaker,
+    notices,
+    sharing,
+    locator,
+    DayPicker,
+    TimePicker,
+    PlaceMap: null,
+  };
+}
