@@ -6,7 +6,20 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{domain,functions,app,link}/src/**/*.test.ts', '{dev,bench}/**/*.test.ts'],
+          include: [
+            '{domain,functions,app,link}/src/**/*.test.ts',
+            '{dev,bench,test/fakes}/**/*.test.ts',
+          ],
+          testTimeout: 30_000,
+        },
+      },
+      {
+        test: {
+          name: 'emulators',
+          include: ['test/{rules,functions}/**/*.test.ts'],
+          globalSetup: 'test/support/emulatorSetup.ts',
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
         },
       },
     ],

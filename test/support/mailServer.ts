@@ -1,0 +1,63 @@
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { HOST, listen } from '../../dev/network';
+
+export interface ReceivedMail {
+  to: string;
+  from: { name: string; address: string };
+  replyTo: string | null;
+  subject: string;
+  text: string;
+  html: string;
+  /** Each header as it was sent. */
+  headers: string[];
+}
+
+export interface MailServer {
+  url: string;
+  /** Everything received, oldest first. */
+  all: ReceivedMail[];
+  to(address: string): ReceivedMail[];
+  /** 550 is for good; 451 asks the sender to try again. */
+  refuse(address: string, responseCode?: number): void;
+  accept(address: string): void;
+  stop(): Promise<void>;
+}
+
+/** A real SMTP server inside this process. */
+export async function startMailServer(): Promise<MailServer> {
+  const all: ReceivedMail[] = [];
+  const refusals = new Map<string, number>();
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onRcptTo({ address }, _, done) {
+      const responseCode = refusals.get(address);
+      done(responseCode ? Object.assign(new Error('Mailbox unavailable'), { responseCode }) : null);
+    },
+    async onData(stream, { envelope }, done) {
+      const mail = await simpleParser(stream);
+      all.push(
+        ...envelope.rcptTo.map(({ address }) => ({
+          to: address,
+          from: mail.from.value[0],
+          replyTo: mail.replyTo?.value[0].address ?? null,
+          subject: mail.subject ?? '',
+          text: mail.text ?? '',
+          html: mail.html || '',
+          headers: mail.headerLines.map(({ line }) => line),
+        })),
+      );
+      done();
+    },
+  });
+  return {
+    url: `smtp://${HOST}:${await listen(smtp.server)}`,
+    all,
+    to: address => all.filter(mail => mail.to === address),
+    refuse: (address, responseCode = 550) => void refusals.set(address, responseCode),
+    accept: address => void refusals.delete(address),
+    stop: () => new Promise(resolve => smtp.close(resolve)),
+  };
+}
