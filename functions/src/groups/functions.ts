@@ -1,3 +1,14 @@
+import { changeGroup } from '@overto/domain/groups/changeGroup';
+import { onDocumentCreated } from 'firebase-functions/firestore';
+import { userCallable } from '../platform/callable';
 import type { Feature } from '../platform/feature';
+import { handleChangeGroup } from './changeGroup';
+import { finishGroupJob } from './saveGroup';
 
-export const groupFunctions: Feature = () => ({});
+export const groupFunctions: Feature = getServer => ({
+  changeGroup: userCallable(getServer, changeGroup, handleChangeGroup),
+  finishGroupJob: onDocumentCreated(
+    { document: 'groupJobs/{jobId}', retry: true, timeoutSeconds: 540 },
+    ({ params }) => finishGroupJob(getServer(), params.jobId),
+  ),
+});
