@@ -1,0 +1,65 @@
+import type { Kid } from '@overto/domain/kids/kid';
+import { without } from 'es-toolkit';
+import type { FirebaseError } from 'firebase-admin/app';
+import { all } from '../platform/collection';
+import type { Server } from '../platform/server';
+import { transact, type Work } from '../platform/work';
+import { deleteTask } from '../tasks/saveTask';
+import { removals } from '../tasks/store';
+import { spendCodesOf } from './pairingCodes';
+import { choresOf, kids, kidsOf, pairingCodesOf, receiptsOfKid, stampsOf } from './store';
+
+const CHORES_PER_TRANSACTION = 200;
+
+/** Shuts out the paired device, and any that holds a code. */
+export async function unpair(work: Work, kid: Kid): Promise<void> {
+  await spendCodesOf(work, kid.id);
+  const unpaired = { ...kid, deviceId: null, pairedAt: null, codeExpiresAt: null };
+  work.set(kids(work.server.db).doc(kid.id), unpaired);
+}
+
+async function deleteRecords({ db, auth }: Server, kidId: string): Promise<void> {
+  const found = await Promise.all(
+    [stampsOf, pairingCodesOf, receiptsOfKid].map(query => query(db, kidId).select().get()),
+  );
+  const writer = db.bulkWriter();
+  const deletions = found.flatMap(({ docs }) => docs.map(({ ref }) => writer.delete(ref)));
+  await Promise.all([
+    ...deletions,
+    writer.close(),
+    db.recursiveDelete(removals(db, kidId)),
+    auth.deleteUser(kidId).catch((error: FirebaseError) => {
+      // A kid who never paired has no Auth user.
+      if (error.code !== 'auth/user-not-found') throw error;
+    }),
+  ]);
+}
+
+/** The kid goes with the last of the chores, so that none can be given in between. */
+async function deleteChoresThenKid(server: Server, kidId: string): Promise<void> {
+  const isDone = await transact(server, async work => {
+    const chores = await work.find(choresOf(server.db, kidId).limit(CHORES_PER_TRANSACTION));
+    for (const chore of chores) {
+      // The kid has no device left that would read a removal record.
+      deleteTask(work, { ...chore, participantIds: without(chore.participantIds, kidId) });
+    }
+    const isLast = chores.length < CHORES_PER_TRANSACTION;
+    if (isLast) work.delete(kids(server.db).doc(kidId));
+    return isLast;
+  });
+  if (!isDone) await deleteChoresThenKid(server, kidId);
+}
+
+/** The kid's own document goes last, so a removal that was cut short can be asked for again. */
+export async function removeKid(server: Server, kidId: string): Promise<void> {
+  await transact(server, async work => {
+    const kid = await work.get(kids(server.db).doc(kidId));
+    if (kid) await unpair(work, kid);
+  });
+  await deleteRecords(server, kidId);
+  await deleteChoresThenKid(server, kidId);
+}
+
+export async function removeKidsOf(server: Server, parentId: string): Promise<void> {
+  for (const { id } of await all(kidsOf(server.db, parentId))) await removeKid(server, id);
+}
