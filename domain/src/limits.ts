@@ -8,6 +8,7 @@ export const LIMITS = {
   question: 500,
   pastedNotes: 20_000,
   companyValues: 5_000,
+  eventDescription: 500,
   commandsPerCall: 100,
   tasksPerPaste: 100,
   activeTasks: 10_000,

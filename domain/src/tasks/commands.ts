@@ -61,7 +61,12 @@ export const taskCommandSchema = z.discriminatedUnion('type', [
   onTask.extend({ type: z.literal('askTime'), due: dueDateSchema, text: reasonSchema }),
   onTask.extend({ type: z.literal('askReopen') }),
   onTask.extend({ type: z.literal('note'), text: noteSchema }),
-  onTask.extend({ type: z.literal('checkIn'), text: noteSchema }),
+  // A drafted check-in is in its reader's language, not its sender's.
+  onTask.extend({
+    type: z.literal('checkIn'),
+    text: noteSchema,
+    language: languageSchema.optional(),
+  }),
   onTask.extend({ type: z.literal('chat'), text: noteSchema }),
 ]);
 

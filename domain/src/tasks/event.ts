@@ -28,7 +28,7 @@ export interface TaskEvent {
   actorId: string;
   /** Null once that account is deleted. */
   actorName: string | null;
-  /** The actor's language, and so the language of `text`. */
+  /** The language of `text`. */
   language: Language;
   at: number;
   text?: string;

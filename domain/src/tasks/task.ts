@@ -1,3 +1,4 @@
+import type { MessageKind } from '../delivery/messageKind';
 import type { Channel } from '../people/person';
 import type { Language } from '../text/language';
 import type { AssigneeRef } from './commands';
@@ -16,6 +17,7 @@ export type TaskRequest =
 /** What became of the latest message to the assignee, without its address or error. */
 export interface DeliveryMark {
   id: string;
+  kind: MessageKind;
   channel: Channel;
   /** `dispatched` is ours to send and has not failed. `unsent` waits for the creator's own phone. */
   state: 'dispatched' | 'failed' | 'unsent' | 'shared';

@@ -4,7 +4,8 @@ import { LANGUAGES } from './language';
 import { lengthOf } from './length';
 
 /** What a schema says of bad input. Each is a key in the app's `problems` catalogue. */
-export type InputProblem = 'required' | 'tooLong' | 'email' | 'phone' | 'date';
+export type InputProblem =
+  'required' | 'tooLong' | 'email' | 'phone' | 'date' | 'code' | 'password';
 
 // Control characters, lone surrogates and the invisible marks that pasting brings along.
 const INVISIBLE = /(?![\n\t])\p{Cc}|[\p{Cs}\u00ad\u200b\u202a-\u202e\u2066-\u2069\ufeff]/gu;

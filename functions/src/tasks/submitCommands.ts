@@ -17,7 +17,8 @@ export async function handleSubmitCommands(
   { auth }: CallableRequest<unknown>,
   request: RequestOf<typeof submitCommands>,
 ): Promise<ResponseOf<typeof submitCommands>> {
-  if (auth?.uid !== request.senderId) throw new Failure('signedOut');
+  // Not `signedOut`: that tells a device that the account is gone, and it then clears its outbox.
+  if (auth?.uid !== request.senderId) throw new Failure('notAllowed');
   const now = server.now();
   const commands = request.commands
     .flatMap(sent => commandSchema.safeParse(sent).data ?? [])

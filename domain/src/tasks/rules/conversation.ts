@@ -6,11 +6,15 @@ export function note(move: Move): Decision {
   return record(move, { type: 'note' });
 }
 
-export function checkIn(move: Move): Decision {
+export function checkIn(move: Move<'checkIn'>): Decision {
   const { task, command, actor } = move;
   if (isSelfAssigned(task)) return refuse('notAllowed');
   const chasedAt = actor.id === task.creatorId ? command.at : task.chasedAt;
-  return record(move, { type: 'checkin_sent' }, { chasedAt });
+  return record(
+    move,
+    { type: 'checkin_sent', language: command.language ?? actor.language },
+    { chasedAt },
+  );
 }
 
 export function chat({ task, command, actor }: Move<'chat'>): Decision {

@@ -13,7 +13,7 @@ export interface Move<T extends TaskCommand['type'] = TaskCommand['type']> exten
   command: CommandOf<T>;
 }
 
-type Happening = Pick<TaskEvent, 'type' | 'due' | 'to'>;
+type Happening = Pick<TaskEvent, 'type' | 'due' | 'to'> & Partial<Pick<TaskEvent, 'language'>>;
 
 export function eventOf(
   command: TaskCommand,
