@@ -1,10 +1,9 @@
-import { Failure } from '@overto/domain/api/failure';
+import { Failure, reasonOf } from '@overto/domain/api/failure';
 import { LIMITS } from '@overto/domain/limits';
-import type { Language } from '@overto/domain/text/language';
 import { requiredText } from '@overto/domain/text/schemas';
-import { attempt } from 'es-toolkit';
 import pMap from 'p-map';
 import * as z from 'zod';
+import { askModel } from '../assistant/model/askModel';
 import type { AssistantModel } from '../assistant/model/assistantModel';
 import { translationInstructions } from './prompt';
 import type { Translator } from './translator';
@@ -13,20 +12,21 @@ const replySchema = z.object({ translation: requiredText(3 * LIMITS.details) });
 
 /** One prompt for each text, so that one person's note can't sway how another's words come out. */
 export function modelTranslator(model: AssistantModel): Translator {
-  async function translateOne(input: string, to: Language): Promise<string | null> {
-    const instructions = translationInstructions(to);
-    const reply = await model.complete({
-      instructions,
-      input,
-      schema: z.toJSONSchema(replySchema),
-    });
-    const [, parsed] = attempt(() => replySchema.parse(JSON.parse(reply)));
-    return parsed?.translation ?? null;
+  async function translateOne(instructions: string, input: string): Promise<string | null> {
+    try {
+      return (await askModel(model, { instructions, input }, replySchema)).translation;
+    } catch (error) {
+      if (reasonOf(error) === 'unreadable') return null;
+      throw error;
+    }
   }
 
   return {
     async translate(texts, to) {
-      const results = await pMap(texts, text => translateOne(text, to), { concurrency: 4 });
+      const instructions = translationInstructions(to);
+      const results = await pMap(texts, text => translateOne(instructions, text), {
+        concurrency: 4,
+      });
       if (results.every(result => result === null)) throw new Failure('unreadable');
       return results;
     },

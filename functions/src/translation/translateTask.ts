@@ -1,0 +1,29 @@
+import type { User } from '@overto/domain/accounts/user';
+import type { RequestOf, ResponseOf } from '@overto/domain/api/endpoint';
+import { foreignTexts, passagesOf } from '@overto/domain/translation/passage';
+import type { translateTask } from '@overto/domain/translation/translateTask';
+import { all } from '../platform/collection';
+import type { Server } from '../platform/server';
+import { changedOnly, fillCache, readCache } from './cache';
+import { latestEvents, latestMessages } from './store';
+import { visibleTask } from './visibleTask';
+
+export async function handleTranslateTask(
+  server: Server,
+  user: User,
+  { taskId }: RequestOf<typeof translateTask>,
+): Promise<ResponseOf<typeof translateTask>> {
+  const task = await visibleTask(server, user, taskId);
+  const [events, messages] = await Promise.all([
+    all(latestEvents(server.db, taskId)),
+    all(latestMessages(server.db, taskId)),
+  ]);
+  const to = user.language;
+  const job = {
+    taskId,
+    to,
+    texts: foreignTexts([...passagesOf(task), ...events, ...messages], to),
+  };
+  const translations = await fillCache(server, job, await readCache(server, job), user.id);
+  return { translations: [...changedOnly(translations)] };
+}
