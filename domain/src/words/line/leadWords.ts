@@ -1,0 +1,105 @@
+import { anyOf, phrase } from '../phrases';
+
+const PLEASE = anyOf('please, pls, plz, kindly, por favor, porfa');
+const CAN_YOU = anyOf(
+  '(?:can|could|would|will) (?:you|u), (?:me )?(?:puedes|podrias|puede|podria)',
+);
+
+/** What people say before they get to the point. */
+export const PREAMBLE = phrase(
+  anyOf(`${PLEASE}, ${CAN_YOU}, u+[mh]+, e+[rh]m?, hm+, oh, ok, okay, so, and, also, yeah, hey, hi,
+    hello, yo(?= [,]), overto, siri, alexa, google(?= [,]| remind| set), just,
+    i (?:want|need|would like) you to, i'd like you to, oye, hola, bueno, pues, vale, a ver,
+    [,.:;!¿¡*•-]`),
+);
+
+const ENTRY = anyOf(
+  'reminder, task, to-do, todo, alert, notification, alarm, recordatorio, tarea, aviso, alarma',
+);
+const MAKE =
+  anyOf(`set up, set, create, add, make, put in, put, schedule, give, send, i (?:need|want),
+  ponme, pon, poner, ponerme, crea, creame, crear, anade, agrega, programa, establece, configura, haz`);
+const WISH = anyOf("i (?:need|want|would like) to, i'd like to, quiero, necesito");
+
+/** "Set a reminder", "new task". It captures the kind of entry. */
+export const NEW_ENTRY = phrase(
+  `(?:${WISH} )?(?:${MAKE} (?:me )?)?(?:an? |una? )?(?:new |nuev[ao] )?(${ENTRY})` +
+    '(?= (?:to|for|about|that|of|para|de|que|sobre|[:,-]) | $)',
+);
+
+/** Words that say a person has something to do: Maya "needs to". */
+export const OBLIGED =
+  anyOf(`(?:needs?|has|have|is|am|ought|got|is going|am going) to, will need to,
+  will, should, must, can, could, gotta, tiene que, tengo que, debe, debo, deberia, va a, voy a,
+  (?:se|me) (?:encarga|encargo|ocupa|ocupo)(?:ra|re)? de`);
+
+export const FOR_MYSELF = phrase(
+  anyOf(`(?:remind|remid|remine|rmind|remnd|reminde|alert|notify) (?:me|myself), note to self,
+    (?:don't|dont|do not) let me forget, help me (?:to )?remember,
+    ${WISH} (?:be reminded|remember), i ${OBLIGED}(?! not)(?: remember)?, i'll, i've got to,
+    (?:i'm|im) (?:going to|gonna), @ me, (?:for )?(?:me|myself)(?= to | [:,-] ), (?:yo|para mi)(?= [:-] ),
+    recuerdame, recordarme, recordame, acuerdame, avisame, hazme acordar, (?:quiero|necesito) que me recuerdes,
+    que no se me olvide, (?:yo )?(?:tengo que|debo|voy a|me toca)`),
+);
+
+export const TO = phrase(
+  anyOf(`(?:that )?i (?:need|have) to, (?:de )?que (?:tengo que|debo|hay que), to remind me, for me, to,
+    about, of, that, for, de que, que, de, para, sobre, ${PLEASE}, [:,-]`),
+);
+
+/** What ties a name to its task: "Maya:", "Maya to", "Maya, can you". */
+export const HANDS_OVER = phrase(
+  anyOf(`[:,>→¿=-], --?>, =>, to, ${PLEASE}, ${CAN_YOU}, ${OBLIGED}(?! not | be (?!able)), que,
+    (?:i need you|you need|you have|remember|don't forget|dont forget|be sure|make sure) to,
+    tienes que, acuerdate de, no olvides, necesito que`),
+);
+
+interface Request {
+  before: RegExp;
+  /** What must follow the name. With none, a verb must. */
+  after?: RegExp;
+}
+
+const NOTHING_MORE = /^/;
+
+/** Ways to ask for something of someone, as the words on each side of the name. */
+export const REQUESTS: Request[] = [
+  {
+    before: phrase(
+      `(?:(?:${WISH}|need to|let 's|lets) )?` +
+        anyOf(`ask, aks, tell, remind, get, nudge, ping, task, (?:i |we )?(?:need|want), i'd like,
+          i would like`),
+    ),
+    after: phrase(
+      'to|2|:|(?:if|whether) (?:s?he|they) (?:can|could|will|would)|(?:that )?(?:s?he|they) (?:needs?|has|have) to',
+    ),
+  },
+  { before: phrase('see if|check if'), after: phrase('can|could') },
+  { before: phrase('have|let|can|could|would|ask|tell|puede|podria') },
+  {
+    before: phrase(
+      '(?:assign|delegate|hand off|hand|over)(?: this| it)?(?: to)?|(?:asigna|asignar|asignale) a|make sure(?: that)?',
+    ),
+    after: NOTHING_MORE,
+  },
+  { before: phrase('for|to|para|a'), after: phrase('to|[:,-]|le toca') },
+  {
+    before: phrase(
+      `(?:hay que )?${anyOf(`pide, pidele, pedir, pedirle, pedile, di, dile, decir, decirle, decile, recuerda,
+        recuerdale, recordar, recordarle, encarga, encargale, encargar, encargarle, avisa, avisale`)} a`,
+    ),
+    after: phrase('(?:de |para )?que(?: tiene que| debe)?|si puede|:'),
+  },
+  { before: phrase('(?:pide|pedir|recuerda|recordar|encarga|encargar)(?:le)? a') },
+  { before: phrase('(?:necesito |quiero |haz )?que'), after: NOTHING_MORE },
+];
+
+/** After a name, these make it the topic: "Maya and Ben", "Maya said", "Maya birthday gift". */
+export const ABOUT_THEM = phrase(
+  anyOf(`and, or, &, [+/], is, isn't, was, has, had, will, can, can't, won't, doesn't, didn't, says, said,
+    wants, needs, likes, owes, thinks, told, sent, gave, got, left, leaves, starts, arrives, comes, from,
+    in, at, on, with, for, about, re, out, off, ooo, birthday, bday, b-day, wedding, anniversary,
+    farewell, leaving, party, gift, meeting, appointment, dentist, lunch, dinner, onboarding,
+    performance, 1:1, 1on1, [a-z]{2,}[^e ]ed(?<!shred|embed), y, o, es, esta, tiene, dijo, dice, quiere,
+    necesita, cumple, cumpleanos, llega, viene, me, no, de, en, con`),
+);

@@ -1,0 +1,60 @@
+import { wordSet } from './phrases';
+
+/** Verbs that start a task and are seldom anything else. */
+const PLAIN = wordSet(`
+  add adjust agree amend analyse analyze announce apply approve arrange ask assemble assess assign
+  attach attend bake begin bring buy calculate calibrate cancel carry chase choose circulate clarify
+  clean collect compare compile complete configure confirm connect consolidate consult convert
+  coordinate create debug decide declutter decorate define defrost delete deliver deploy determine
+  develop disable discuss distribute do donate enable enrol enroll ensure escalate evaluate explain
+  explore extend feed fetch figure fill finalise finalize find finish fix fold follow gather generate
+  get give go hang identify implement improve inform inspect install introduce investigate invite
+  join keep laminate learn let look make meet migrate mop move mow negotiate notify nudge obtain
+  organise organize pay pick ping practise prep prepare prioritise prioritize proofread propose
+  provide prune publish put raise reach read rebook rebuild reconcile recruit redo reduce refactor
+  refill refresh register reimburse remember remind remove rename renegotiate renew reorder replace
+  reply reprint reproduce rerun reschedule resend reserve resolve respond restart restock restore
+  resubmit retest revert revise revisit revoke rewrite rotate rsvp scrub see select sell send set
+  share shorten shred simplify speak submit summarise summarize sweep take teach tell tidy translate
+  try unload unpack upload vacuum validate verify wash wipe write
+`);
+
+/** Verbs that start a task, and are nouns too: "book the room", "the 3rd book". */
+const ALSO_NOUNS = wordSet(`
+  address align answer archive audit back backfill benchmark block book brief brush build bump call
+  capture change charge check clear close contact cook copy correct count cover cut demo design dig
+  document double-check download draft draw drive drop dust e-mail edit email empty enter estimate
+  export file flag follow-up format forward grab hand handle help hire hold host import interview
+  invoice iron issue label land launch lead line link list load lock log loop mail map mark measure
+  merge message mock model monitor open order outline own pack paint patch phone photograph pitch
+  place plan plant polish post practice present price print process profile pull purchase push quote
+  rake record release rent repair report request research reset return review ring roll run scan
+  schedule scope secure service setup ship shop sign sketch sort source split start stock study
+  survey swap switch sync tag test text thank track train transfer triage trim turn tweak type update
+  upgrade visit walk watch water weed work wrap
+`);
+
+/** Words that only look like Spanish infinitives. */
+const NOT_INFINITIVES = wordSet(`
+  after another other never over under either whether however her their per for later earlier better
+  together year calendar similar regular popular car bar dear near clear super number paper customer
+  manager server user member dinner water summer winter quarter chapter letter chair air hair pair
+  ayer lugar hogar taller alquiler mujer primer tercer cualquier familiar escolar celular particular
+`);
+
+export function isPlainVerb(word: string): boolean {
+  return (
+    PLAIN.has(word) ||
+    (/^[a-z]{3,}(?:ar|ir)(?:l[aeo]s?|me|se|nos)?$/.test(word) && !NOT_INFINITIVES.has(word))
+  );
+}
+
+export function isSpanishInfinitive(word: string): boolean {
+  return /^[a-z]*(?:ar|er|ir)(?:l[aeo]s?|me|se|nos)?$/.test(word) && !NOT_INFINITIVES.has(word);
+}
+
+/** Whether a task could begin with this word. */
+export function isTaskVerb(word: string): boolean {
+  const stem = word.replace(/^re-?/, '');
+  return isPlainVerb(word) || ALSO_NOUNS.has(word) || PLAIN.has(stem) || ALSO_NOUNS.has(stem);
+}
