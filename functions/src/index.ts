@@ -1,0 +1,4 @@
+import { createFunctions } from './createFunctions';
+import { startInstance } from './startInstance';
+
+export = createFunctions(startInstance());
