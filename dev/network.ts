@@ -2,16 +2,20 @@ import { once } from 'node:events';
 import type { AddressInfo, Server } from 'node:net';
 import { randomInt } from 'es-toolkit';
 import getPort, { portNumbers } from 'get-port';
-
-export const HOST = '127.0.0.1';
-
-export function urlAt(port: number): string {
-  return `http://${HOST}:${port}`;
-}
+import { HOST, type EmulatorPorts } from './addresses';
 
 /** For a process that binds it later, so it comes from below the range that the system hands out. */
 export function freePort(): Promise<number> {
   return getPort({ host: HOST, port: portNumbers(randomInt(12_000, 32_000), 32_767) });
+}
+
+export async function freeEmulatorPorts(): Promise<EmulatorPorts> {
+  return {
+    auth: await freePort(),
+    firestore: await freePort(),
+    functions: await freePort(),
+    hosting: await freePort(),
+  };
 }
 
 /** Starts a server on loopback and gives its port. */

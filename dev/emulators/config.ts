@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { relative } from 'node:path';
-import { freePort, HOST, urlAt } from '../network';
+import dev from '../../firebase.dev.json' with { type: 'json' };
+import { HOST, urlAt, type EmulatorPorts } from '../addresses';
+import { freePort } from '../network';
 import { inProject } from '../project';
-import type { EmulatorPorts } from './ports';
 
 /** The folders that the functions and Hosting emulators serve. */
 export interface Builds {
@@ -16,13 +17,12 @@ export interface Builds {
  */
 export async function emulatorConfig(
   scratch: string,
-  ports: EmulatorPorts,
+  ports: EmulatorPorts & { hub: number },
   builds?: Builds,
 ): Promise<object> {
   const origins = [ports.auth, ports.firestore, ports.functions].map(urlAt).join(' ');
   const text = await readFile(inProject('firebase.json'), 'utf8');
   const deployed = JSON.parse(text.replace(/(?<=connect-src 'self' )https:[^;]+/, origins));
-  const dev = JSON.parse(await readFile(inProject('firebase.dev.json'), 'utf8'));
   const at = (port: number): object => ({ host: HOST, port });
   return {
     firestore: { rules: inProject(deployed.firestore.rules) },
@@ -36,7 +36,7 @@ export async function emulatorConfig(
       firestore: { ...at(ports.firestore), websocketPort: await freePort() },
       functions: at(ports.functions),
       hosting: at(ports.hosting),
-      hub: at(await freePort()),
+      hub: at(ports.hub),
       logging: at(await freePort()),
       eventarc: at(await freePort()),
       tasks: at(await freePort()),

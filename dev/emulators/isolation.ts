@@ -1,7 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
-import { HOST, listen, urlAt } from '../network';
+import { HOST, urlAt } from '../addresses';
+import { listen } from '../network';
 
 export type Environment = Record<string, string>;
 

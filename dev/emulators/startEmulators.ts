@@ -5,11 +5,12 @@ import { mkdir, mkdtemp, open, readFile, realpath, rm, writeFile } from 'node:fs
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { delay } from 'es-toolkit';
-import { HOST } from '../network';
-import { inProject, PROJECT_ID } from '../project';
+import { HOST, PROJECT_ID, type EmulatorPorts } from '../addresses';
+import { freeEmulatorPorts, freePort } from '../network';
+import { inProject } from '../project';
 import { emulatorConfig, type Builds } from './config';
+import { requireFunctions, withoutTriggers } from './functions';
 import { isolate, type Environment } from './isolation';
-import { freeEmulatorPorts, type EmulatorPorts } from './ports';
 import { requirePrerequisites } from './prerequisites';
 
 export interface EmulatorOptions {
@@ -29,6 +30,8 @@ export interface Emulators {
   /** What a process must set before it uses firebase-admin. */
   environment: Environment;
   logFile: string;
+  /** Runs a job whose writes fire no function. */
+  withoutTriggers<T>(job: () => Promise<T>): Promise<T>;
   /** Settles when the emulators have gone, asked to or not. */
   ended: Promise<void>;
   stop(): Promise<void>;
@@ -56,7 +59,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   const ports = options.ports ?? (await freeEmulatorPorts());
   const scratch = await mkdtemp(join(await realpath(tmpdir()), 'overto-'));
   const isolation = await isolate(scratch);
-  const config = await emulatorConfig(scratch, ports, builds);
+  const hub = await freePort();
+  const config = await emulatorConfig(scratch, { ...ports, hub }, builds);
   await writeFile(join(scratch, 'firebase.json'), JSON.stringify(config));
 
   const logFile = inProject('.local', 'logs', `${name}.log`);
@@ -91,6 +95,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
   const ended = once(cli, 'exit').then(() => rm(scratch, { recursive: true, force: true }));
   await log.close();
   await untilReady(cli, scratch, logFile);
+  if (builds) await requireFunctions(ports, logFile);
 
   return {
     ports,
@@ -101,6 +106,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
       FIRESTORE_EMULATOR_HOST: `${HOST}:${ports.firestore}`,
     },
     logFile,
+    withoutTriggers: job => withoutTriggers(hub, job),
     ended,
     stop() {
       cli.stdin?.end();

@@ -1,6 +1,7 @@
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { HOST, listen } from '../../dev/network';
+import { HOST } from '../../dev/addresses';
+import { listen } from '../../dev/network';
 
 export interface ReceivedMail {
   to: string;

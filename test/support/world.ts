@@ -1,9 +1,8 @@
 import { afterAll } from 'vitest';
-import { bundledPlaces } from '../../functions/src/assistant/plan/bundledPlaces';
-import { smtpMailer } from '../../functions/src/delivery/smtpMailer';
+import { localSettings } from '../../dev/emulators/serverSettings';
 import type { Server } from '../../functions/src/platform/server';
-import { readSettings, type Settings } from '../../functions/src/platform/settings';
-import { connectAdmin } from './admin';
+import type { Settings } from '../../functions/src/platform/settings';
+import { callAuth, emulatedServer } from './admin';
 import { createClock } from './clock';
 import { createDriver } from './driver';
 import { startMailServer } from './mailServer';
@@ -22,50 +21,25 @@ export type World = Awaited<ReturnType<typeof createWorld>>;
  */
 export async function createWorld({ settings: given, now, ...parts }: Options = {}) {
   const projectId = `demo-${newId()}`;
-  const { db, auth, close } = connectAdmin(projectId);
   const clock = createClock(now);
   const mail = await startMailServer();
-  afterAll(() => Promise.all([close(), mail.stop()]));
-
-  const settings = readSettings({
+  const settings = localSettings({
     APP_URL: 'https://overto.example',
     SMTP_URL: mail.url,
-    MAIL_FROM: 'tasks@overto.example',
-    HASH_KEY: newId() + newId(),
     ...given,
   });
-  const server: Server = {
-    db,
-    auth,
-    now: clock.now,
-    settings,
-    mailer: smtpMailer(settings),
-    model: null,
-    translator: null,
-    places: bundledPlaces,
-    ...parts,
-  };
+  const server: Server = { ...emulatedServer(settings, projectId), now: clock.now, ...parts };
   const driver = createDriver(server);
-
-  /** Calls Auth as a device would, such as `signInWithPassword`, and gives its JSON reply. */
-  async function callAuth(method: string, body: object) {
-    const service = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com`;
-    const response = await fetch(`${service}/v1/accounts:${method}`, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json', authorization: 'Bearer owner' },
-      body: JSON.stringify({ ...body, targetProjectId: projectId }),
-    });
-    return response.json();
-  }
+  afterAll(() => Promise.all([server.db.terminate(), mail.stop()]));
 
   return {
     projectId,
     server,
-    db,
-    auth,
+    db: server.db,
+    auth: server.auth,
     clock,
     mail,
-    callAuth,
+    callAuth: (method: string, body: object) => callAuth(method, body, projectId),
     ...driver,
     ...createMakers(server, driver),
   };
