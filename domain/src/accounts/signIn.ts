@@ -1,0 +1,56 @@
+import * as z from 'zod';
+import type { Endpoint } from '../api/endpoint';
+import { lengthOf } from '../text/length';
+import { emailSchema, languageSchema, nameSchema } from '../text/schemas';
+import { MINUTE } from '../time/durations';
+
+export const CODE_DIGITS = 6;
+export const CODE_LIFETIME = 10 * MINUTE;
+export const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
+
+/** Takes the digits from whatever was pasted: "123 456", or the whole subject line. */
+export function digitsIn(text: string): string {
+  return text.normalize('NFKC').replace(/\D/g, '');
+}
+
+export const codeSchema = z.string().overwrite(digitsIn).length(CODE_DIGITS, 'code');
+
+export const passwordSchema = z
+  .string()
+  .refine(text => lengthOf(text) >= PASSWORD_LENGTH.min, 'password')
+  .refine(text => lengthOf(text) <= PASSWORD_LENGTH.max, {
+    error: 'tooLong',
+    params: { max: PASSWORD_LENGTH.max },
+  });
+
+/** The same shape that the security rules accept. */
+const timeZoneSchema = z.string().regex(/^[\w+:/-]{1,64}$/);
+
+/** Answers the same whether or not the address has an account. */
+export const requestCode = {
+  name: 'requestCode',
+  request: z.object({ email: emailSchema, language: languageSchema }),
+  response: z.object({}),
+} as const satisfies Endpoint;
+
+export const verifyCode = {
+  name: 'verifyCode',
+  request: z.object({ email: emailSchema, code: codeSchema }),
+  response: z.discriminatedUnion('account', [
+    z.object({ account: z.literal('existing'), token: z.string() }),
+    // The ticket carries the proof of the address to `createAccount`.
+    z.object({ account: z.literal('none'), ticket: z.string() }),
+  ]),
+} as const satisfies Endpoint;
+
+export const createAccount = {
+  name: 'createAccount',
+  request: z.object({
+    email: emailSchema,
+    ticket: z.string().max(200),
+    displayName: nameSchema,
+    language: languageSchema,
+    timeZone: timeZoneSchema,
+  }),
+  response: z.object({ token: z.string() }),
+} as const satisfies Endpoint;
