@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Endpoint } from '../api/endpoint';
+import { digitsOf } from '../text/digits';
 import { lengthOf } from '../text/length';
 import { emailSchema, languageSchema, nameSchema } from '../text/schemas';
 import { MINUTE } from '../time/durations';
@@ -8,12 +9,7 @@ export const CODE_DIGITS = 6;
 export const CODE_LIFETIME = 10 * MINUTE;
 export const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
 
-/** Takes the digits from whatever was pasted: "123 456", or the whole subject line. */
-export function digitsIn(text: string): string {
-  return text.normalize('NFKC').replace(/\D/g, '');
-}
-
-export const codeSchema = z.string().overwrite(digitsIn).length(CODE_DIGITS, 'code');
+export const codeSchema = z.string().overwrite(digitsOf).length(CODE_DIGITS, 'code');
 
 export const passwordSchema = z
   .string()

@@ -7,15 +7,17 @@ export async function deleteAuthUser(auth: Auth, uid: string): Promise<void> {
   });
 }
 
+export async function hasAuthUser(auth: Auth, { id, email }: User): Promise<boolean> {
+  const { users } = await auth.getUsers([{ uid: id }]);
+  return users[0]?.email === email;
+}
+
 /**
- * Signs an account in. Through the SDK anyone can make an Auth user with an address they never
- * proved, or move their own to one, so an Auth user that disagrees with the account is replaced.
+ * Through the SDK anyone can make an Auth user with an address that they never proved, or move
+ * their own to it. Such a user is deleted, with its password.
  */
-export async function tokenFor(auth: Auth, { id: uid, email }: User): Promise<string> {
+export async function replaceAuthUser(auth: Auth, { id: uid, email }: User): Promise<void> {
   const { users } = await auth.getUsers([{ uid }, { email }]);
-  if (!users.some(found => found.uid === uid && found.email === email)) {
-    await Promise.all(users.map(found => deleteAuthUser(auth, found.uid)));
-    await auth.createUser({ uid, email, emailVerified: true });
-  }
-  return auth.createCustomToken(uid);
+  await Promise.all(users.map(found => deleteAuthUser(auth, found.uid)));
+  await auth.createUser({ uid, email, emailVerified: true });
 }

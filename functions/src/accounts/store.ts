@@ -1,11 +1,116 @@
 import type { User } from '@overto/domain/accounts/user';
+import type { Delivery } from '@overto/domain/delivery/delivery';
+import type { Person } from '@overto/domain/people/person';
+import type { ChatMessage, TaskEvent } from '@overto/domain/tasks/event';
+import type { Mark } from '@overto/domain/tasks/mark';
+import type { Task } from '@overto/domain/tasks/task';
 import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
-import { collectionOf } from '../platform/collection';
+import { aiRuns, type AiRun } from '../assistant/store';
+import { persons } from '../people/store';
+import { collectionOf, converter } from '../platform/collection';
+import { receipts, tasks } from '../tasks/store';
+
+export interface SignInCode {
+  codeHash: string;
+  triesLeft: number;
+  expiresAt: number;
+}
 
 export function users(db: Firestore): CollectionReference<User> {
   return collectionOf(db, 'users');
 }
 
+export function marks(db: Firestore, userId: string): CollectionReference<Mark> {
+  return collectionOf(db, `users/${userId}/marks`);
+}
+
+/** Keyed by the hash of the address. */
+export function signInCodes(db: Firestore): CollectionReference<SignInCode> {
+  return collectionOf(db, 'signInCodes');
+}
+
+/** One empty document for each deleted account whose records are still being erased. */
+export function deletions(db: Firestore): CollectionReference<object> {
+  return collectionOf(db, 'deletions');
+}
+
 export function userWithEmail(db: Firestore, email: string): Query<User> {
   return users(db).where('email', '==', email).limit(1);
+}
+
+export function contactsOf(db: Firestore, ownerId: string): Query<Person> {
+  return persons(db).where('ownerId', '==', ownerId);
+}
+
+export function contactsMatchedTo(db: Firestore, userId: string): Query<Person> {
+  return persons(db).where('userId', '==', userId);
+}
+
+export function tasksMadeBy(db: Firestore, userId: string): Query<Task> {
+  return tasks(db).where('creatorId', '==', userId);
+}
+
+export function tasksAssignedTo(db: Firestore, userId: string): Query<Task> {
+  return tasks(db).where('assigneeUserId', '==', userId);
+}
+
+export function tasksOfPerson(db: Firestore, personId: string): Query<Task> {
+  return tasks(db).where('assigneePersonId', '==', personId);
+}
+
+export function tasksSeenBy(db: Firestore, userId: string): Query<Task> {
+  return tasks(db).where('participantIds', 'array-contains', userId);
+}
+
+export function eventsBy(db: Firestore, actorId: string): Query<TaskEvent> {
+  return db
+    .collectionGroup('events')
+    .withConverter(converter<TaskEvent>())
+    .where('actorId', '==', actorId);
+}
+
+export function eventsHandingTo(db: Firestore, personId: string): Query<TaskEvent> {
+  return db
+    .collectionGroup('events')
+    .withConverter(converter<TaskEvent>())
+    .where('to.id', '==', personId);
+}
+
+export function messagesBy(db: Firestore, authorId: string): Query<ChatMessage> {
+  return db
+    .collectionGroup('messages')
+    .withConverter(converter<ChatMessage>())
+    .where('authorId', '==', authorId);
+}
+
+export function aiRunsOf(db: Firestore, userId: string): Query<AiRun> {
+  return aiRuns(db).where('userId', '==', userId);
+}
+
+export function receiptsOf(db: Firestore, actorId: string): Query {
+  return receipts(db).where('actorId', '==', actorId);
+}
+
+export function translationsOf(db: Firestore, ownerId: string): Query {
+  return db.collection('translations').where('ownerId', '==', ownerId);
+}
+
+export function linksOf(db: Firestore, personId: string): Query {
+  return db.collection('linkTokens').where('personId', '==', personId);
+}
+
+export function deliveriesOwnedBy(db: Firestore, creatorId: string): Query<Delivery> {
+  return collectionOf<Delivery>(db, 'deliveries').where('creatorId', '==', creatorId);
+}
+
+export function deliveriesFrom(db: Firestore, senderId: string): Query {
+  return db.collection('deliveries').where('senderId', '==', senderId);
+}
+
+export function deliveriesTo(db: Firestore, recipientId: string): Query {
+  return db.collection('deliveries').where('recipientId', '==', recipientId);
+}
+
+export function stopsAgainst(db: Firestore, senderId: string): Query {
+  return db.collection('stops').where('senderId', '==', senderId);
 }

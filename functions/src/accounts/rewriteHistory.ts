@@ -1,0 +1,58 @@
+import {
+  recreditEvent,
+  recreditExcerpts,
+  recreditMessage,
+  type Credit,
+  type Recredit,
+} from '@overto/domain/accounts/credit';
+import type { Task } from '@overto/domain/tasks/task';
+import { isEqual } from 'es-toolkit';
+import type { Server } from '../platform/server';
+import type { Work } from '../platform/work';
+import { amendTask } from '../tasks/saveTask';
+import { tasks } from '../tasks/store';
+import { inBatches, refsOf } from './inBatches';
+import { eventsBy, eventsHandingTo, messagesBy, tasksOfPerson, tasksSeenBy } from './store';
+
+export interface Rewrite {
+  /** Every id under which the person appears. */
+  ids: string[];
+  /** How they appear from now on. Null leaves everything as it is. */
+  credit(work: Work): Promise<Credit | null> | Credit;
+  /** What changes in a task's own fields. */
+  patch(task: Task, credit: Credit): Partial<Task>;
+}
+
+/**
+ * Changes how a person appears in tasks, events and chat. Events go last because they are how the
+ * tasks that someone has left are found, so a rewrite that was cut short can be run again.
+ */
+export async function rewriteHistory(server: Server, rewrite: Rewrite): Promise<void> {
+  const { db } = server;
+  const { ids } = rewrite;
+  const [present, events, messages] = await Promise.all([
+    refsOf(...ids.flatMap(id => [tasksSeenBy(db, id), tasksOfPerson(db, id)])),
+    refsOf(...ids.flatMap(id => [eventsBy(db, id), eventsHandingTo(db, id)])),
+    refsOf(...ids.map(id => messagesBy(db, id))),
+  ]);
+  const past = events
+    .flatMap(({ parent }) => parent.parent ?? [])
+    .map(({ id }) => tasks(db).doc(id));
+  const as =
+    (credit: Credit | null): Recredit =>
+    id =>
+      ids.includes(id) ? credit : null;
+
+  await inBatches(server, [...present, ...past], async (work, task) => {
+    const credit = await rewrite.credit(work);
+    if (!credit) return;
+    const patch = { ...recreditExcerpts(task, as(credit)), ...rewrite.patch(task, credit) };
+    if (!isEqual(task, { ...task, ...patch })) amendTask(work, task, patch);
+  });
+  await inBatches(server, messages, async (work, message, ref) =>
+    work.set(ref, recreditMessage(message, as(await rewrite.credit(work)))),
+  );
+  await inBatches(server, events, async (work, event, ref) =>
+    work.set(ref, recreditEvent(event, as(await rewrite.credit(work)))),
+  );
+}
