@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { createInstance } from 'i18next';
 import type { AppLanguage } from '../text/language';
 import type { Calendar } from '../time/calendar';
@@ -24,9 +25,13 @@ export interface Voice<C extends Catalogue> {
   day(day: Day): string;
   /** "tomorrow", "on Monday" or "on March 12". */
   on(day: Day): string;
+  /** "March 12", however near it is. */
+  calendarDay(day: Day): string;
   date(day: Day, format: Intl.DateTimeFormatOptions): string;
   list(items: string[]): string;
 }
+
+const HALF_A_YEAR = 180;
 
 const BEFORE_A_DATE = { en: { day: '', on: 'on ' }, es: { day: 'el ', on: 'el ' } };
 
@@ -46,23 +51,28 @@ export function voiceOf<C extends Catalogue>(
   const date = (day: Day, format: Intl.DateTimeFormatOptions): string =>
     new Date(day).toLocaleDateString(language, { ...format, timeZone: 'UTC' });
 
+  function monthAndDay(day: Day): string {
+    const year = Math.abs(daysBetween(today, day)) > HALF_A_YEAR ? 'numeric' : undefined;
+    return date(day, { day: 'numeric', month: 'long', year });
+  }
+
   function name(day: Day, lead: string): string {
     const distance = daysBetween(today, day);
     if (Math.abs(distance) <= 1)
       return new Intl.RelativeTimeFormat(language, { numeric: 'auto' }).format(distance, 'day');
-    if (Math.abs(distance) < 7) return lead + date(day, { weekday: 'long' });
-    const year = Math.abs(distance) > 180 ? 'numeric' : undefined;
-    return lead + date(day, { day: 'numeric', month: 'long', year });
+    return lead + (Math.abs(distance) < 7 ? date(day, { weekday: 'long' }) : monthAndDay(day));
   }
 
+  const lead = BEFORE_A_DATE[language];
   return {
     now,
     today,
     date,
     dayOf: instant => calendar.dayOf(instant, timeZone),
     say: (key: string, values) => words.t(key, { ...values, defaultValue: key }),
-    day: day => name(day, BEFORE_A_DATE[language].day),
-    on: day => name(day, BEFORE_A_DATE[language].on),
+    day: memoize(day => name(day, lead.day)),
+    on: day => name(day, lead.on),
+    calendarDay: memoize(day => lead.day + monthAndDay(day)),
     list: items => new Intl.ListFormat(language).format(items),
   };
 }
