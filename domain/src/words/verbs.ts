@@ -34,23 +34,27 @@ const ALSO_NOUNS = wordSet(`
   upgrade visit walk watch water weed work wrap
 `);
 
-/** Words that only look like Spanish infinitives. */
-const NOT_INFINITIVES = wordSet(`
-  after another other never over under either whether however her their per for later earlier better
-  together year calendar similar regular popular car bar dear near clear super number paper customer
-  manager server user member dinner water summer winter quarter chapter letter chair air hair pair
-  ayer lugar hogar taller alquiler mujer primer tercer cualquier familiar escolar celular particular
+/** Too many English words end in -er for a rule, so Spanish verbs that do are listed. */
+const LISTED_INFINITIVES = wordSet(`
+  aprender atender barrer comer correr coser dar devolver encender escoger establecer hacer ir leer
+  mantener meter mover obtener ofrecer poner promover proponer recoger rehacer reponer resolver
+  responder tender tener traer vender ver volver
 `);
 
-export function isPlainVerb(word: string): boolean {
+const NOT_INFINITIVES = wordSet(`
+  their year calendar similar regular popular dear near clear solar sugar webinar seminar guitar chair
+  hair pair fair repair lugar hogar familiar escolar celular particular oscar omar cesar edgar pilar
+`);
+
+function isSpanishInfinitive(word: string): boolean {
+  const bare = word.replace(/(?<=r)(?:me|se|nos)?(?:l[aeo]s?)?$/, '');
   return (
-    PLAIN.has(word) ||
-    (/^[a-z]{3,}(?:ar|ir)(?:l[aeo]s?|me|se|nos)?$/.test(word) && !NOT_INFINITIVES.has(word))
+    LISTED_INFINITIVES.has(bare) || (/^[a-z]{2,}[ai]r$/.test(bare) && !NOT_INFINITIVES.has(bare))
   );
 }
 
-export function isSpanishInfinitive(word: string): boolean {
-  return /^[a-z]*(?:ar|er|ir)(?:l[aeo]s?|me|se|nos)?$/.test(word) && !NOT_INFINITIVES.has(word);
+export function isPlainVerb(word: string): boolean {
+  return PLAIN.has(word) || isSpanishInfinitive(word);
 }
 
 /** Whether a task could begin with this word. */

@@ -1,7 +1,7 @@
 import { addDays, type Day } from '../../time/days';
 import { phrase } from '../phrases';
 import { WEEKDAYS } from './english';
-import { COUNT, countOf, DAY_NUMBER, ORDINAL, STEP, WEEKDAY } from './patterns';
+import { COUNT, countOf, DAY_NUMBER, MONTH, ORDINAL, STEP, UNIT, WEEKDAY } from './patterns';
 import {
   endOf,
   lengthOf,
@@ -40,6 +40,10 @@ function nthIn([nth, kind = '']: string[], { from, to }: Period): Day | null {
   return from <= day && day <= to ? day : null;
 }
 
+function moved([count = '', unit = '', way]: string[], { from, to }: Period): Day | null {
+  return from === to ? shift(from, countOf(count) * (way === 'before' ? -1 : 1), unit) : null;
+}
+
 function thirdOf([part = '']: string[], period: Period): Period {
   const third = Math.floor(lengthOf(period) / 3);
   const skipped = { middle: 1, late: 2 }[part] ?? 0;
@@ -52,28 +56,25 @@ function thirdOf([part = '']: string[], period: Period): Period {
 /** Words that narrow or move the period after them: "the end of" next week. */
 export const PREFIXES: CompoundForm[] = [
   [phrase('end(?: of)?'), (_, period, today) => endOf(period, today)],
-  [phrase('(start|middle)(?= of) of'), thirdOf],
-  [phrase('(early|late)(?= next| in| [a-z]+(?:ber|ary|ch|il|ne|ly|st) | may )(?: in)?'), thirdOf],
+  [phrase('(start|middle) of'), thirdOf],
+  [phrase(`(early|late)(?= next ${UNIT}| (?:in )?${MONTH} (?![0-9]))(?: in)?`), thirdOf],
   [phrase('rest of'), (_, { to }, today) => (today <= to ? { from: today, to } : null)],
   [phrase('(week|weekend|month) of'), ([unit = ''], { from }) => periodAround(from, unit)],
-  [phrase(`${WEEKDAY}(?: [.])?(?: ,| of| in)?`), weekdayIn],
+  [
+    phrase(`(?:this |next |coming )?${WEEKDAY}(?! week (?!after|of))(?: [.])?(?: ,| of| in)?`),
+    weekdayIn,
+  ],
   [phrase(`${DAY_NUMBER} of`), dayIn],
   [phrase(`${ORDINAL}(?: in)?`), dayIn],
   [phrase(`(?:${ORDINAL}|last) (day|workday|${WEEKDAY}) (?:of|in)`), nthIn],
-  [
-    phrase(`(?:${COUNT} )?${STEP} (from|after|before)`),
-    ([count = '', unit = '', way], { from, to }) =>
-      from === to ? shift(from, countOf(count) * (way === 'before' ? -1 : 1), unit) : null,
-  ],
-  [
-    phrase(`${COUNT} week(?: on)?`),
-    ([count = ''], { from, to }) => (from === to ? shift(from, countOf(count), 'week') : null),
-  ],
+  [phrase(`(?:${COUNT} )?${STEP} (from|after|before)`), moved],
+  [phrase(`${COUNT} (week)(?: on)?`), moved],
 ];
 
 /** Words that narrow the period before them: next week "on Tuesday". */
 export const SUFFIXES: CompoundForm[] = [
   [phrase(`(?:, )?(?:on |by |the )?${WEEKDAY}`), weekdayIn],
   [phrase(`[(] ${WEEKDAY} [)]`), weekdayIn],
+  [phrase('week'), (_, day) => moved(['1', 'week'], day)],
   [phrase(`(?:on |by )?the ${DAY_NUMBER}`), dayIn],
 ];

@@ -23,6 +23,7 @@ export function endsThought(terms: readonly Token[], next: number): boolean {
   return (
     CONNECTIVES.has(word) ||
     SENTENCE_MARK.test(word) ||
+    /(?:ful|ab|al|te)ly$/.test(word) ||
     isPlainVerb(word) ||
     matchAt(terms, next, STARTS_DATE) !== null
   );
@@ -40,6 +41,9 @@ interface Candidate {
 
 const LEADS_TO_DAY = wordSet('by before until due on since after');
 const LEADS_TO_MONTH = wordSet('in during since until before after between');
+const NUMBERED = wordSet(
+  '# room floor gate unit flat page chapter version sprint phase level number',
+);
 const SUBJECTS = wordSet('i we he she they who you it of some and get got');
 
 /** Single words that are dates only in the right company. */
@@ -93,6 +97,7 @@ export function isMeantAsDate(
   const article = terms[first]?.word === 'the' ? terms[first].text.toLowerCase() : '';
   const at = article ? first + 1 : first;
   const typed = terms[at];
+  if (NUMBERED.has(terms[at - 1]?.word ?? '') && /^\d+$/.test(typed?.word ?? '')) return false;
   if (!typed || next > at + 1) return true;
 
   const standsAlone = hasTime || endsThought(terms, next);

@@ -17,14 +17,14 @@ const ENTRY = anyOf(
   'reminder, task, to-do, todo, alert, notification, alarm, recordatorio, tarea, aviso, alarma',
 );
 const MAKE =
-  anyOf(`set up, set, create, add, make, put in, put, schedule, give, send, i (?:need|want),
+  anyOf(`set up, set, create, add, make, put in, put, schedule, (?:give|send)(?= me), i (?:need|want),
   ponme, pon, poner, ponerme, crea, creame, crear, anade, agrega, programa, establece, configura, haz`);
 const WISH = anyOf("i (?:need|want|would like) to, i'd like to, quiero, necesito");
 
 /** "Set a reminder", "new task". It captures the kind of entry. */
 export const NEW_ENTRY = phrase(
-  `(?:${WISH} )?(?:${MAKE} (?:me )?)?(?:an? |una? )?(?:new |nuev[ao] )?(${ENTRY})` +
-    '(?= (?:to|for|about|that|of|para|de|que|sobre|[:,-]) | $)',
+  `(?:${WISH} )?(?:${MAKE} (?:me )?)?(?:an? |una? )?(?:new |nuev[ao] )?(${ENTRY})(?: ${ENTRY})?` +
+    '(?= (?:to|for|about|that|of|as|so|para|de|que|sobre|[.:,-]) | $)',
 );
 
 /** Words that say a person has something to do: Maya "needs to". */
@@ -42,9 +42,12 @@ export const FOR_MYSELF = phrase(
     que no se me olvide, (?:yo )?(?:tengo que|debo|voy a|me toca)`),
 );
 
+/** "Remind me" later in a line: "the rent is due, can you remind me?" */
+export const REMIND_ME = phrase(`(?:(?:${PLEASE}|${CAN_YOU}|so) )*(?:remind me|recuerdame(?:lo)?)`);
+
 export const TO = phrase(
   anyOf(`(?:that )?i (?:need|have) to, (?:de )?que (?:tengo que|debo|hay que), to remind me, for me, to,
-    about, of, that, for, de que, que, de, para, sobre, ${PLEASE}, [:,-]`),
+    about, of, that, for, as, de que, que, de, para, sobre, ${PLEASE}, [:,-]`),
 );
 
 /** What ties a name to its task: "Maya:", "Maya to", "Maya, can you". */
@@ -96,7 +99,7 @@ export const REQUESTS: Request[] = [
 
 /** After a name, these make it the topic: "Maya and Ben", "Maya said", "Maya birthday gift". */
 export const ABOUT_THEM = phrase(
-  anyOf(`and, or, &, [+/], is, isn't, was, has, had, will, can, can't, won't, doesn't, didn't, says, said,
+  anyOf(`and, or, &, [+/], is, isn't, was, has, had, will, may, might, can, can't, won't, doesn't, didn't, says, said,
     wants, needs, likes, owes, thinks, told, sent, gave, got, left, leaves, starts, arrives, comes, from,
     in, at, on, with, for, about, re, out, off, ooo, birthday, bday, b-day, wedding, anniversary,
     farewell, leaving, party, gift, meeting, appointment, dentist, lunch, dinner, onboarding,

@@ -1,7 +1,7 @@
 import type { Named } from '../findPeople';
 import { matchAt, phrase, skip } from '../phrases';
 import { isCapitalised, type Token } from '../tokens';
-import { isSpanishInfinitive, isTaskVerb } from '../verbs';
+import { isTaskVerb } from '../verbs';
 import { whoAt, type Cast, type Who, type WhoMatch } from '../who';
 import { ABOUT_THEM, FOR_MYSELF, HANDS_OVER, NEW_ENTRY, PREAMBLE, REQUESTS, TO } from './leadWords';
 
@@ -14,8 +14,7 @@ export interface Lead<P extends Named> {
 const FULL_STOP = phrase('[.]');
 
 function startsTask(tokens: readonly Token[], at: number): boolean {
-  const word = tokens[at]?.word ?? '';
-  return isTaskVerb(word) || isSpanishInfinitive(word);
+  return isTaskVerb(tokens[at]?.word ?? '');
 }
 
 function assigneeAt<P extends Named>(

@@ -3,11 +3,10 @@ import { tidyLine } from '../../text/schemas';
 import type { DateContext } from '../dates/context';
 import { findDue } from '../dates/findDue';
 import type { Named } from '../findPeople';
-import { matchAt, phrase } from '../phrases';
 import { titleWithout } from '../title';
-import { overlaps, spanOf, tokenize, type Span, type Token } from '../tokens';
-import { whoAt, type Cast, type Who } from '../who';
-import { readLead } from './readLead';
+import { overlaps, tokenize, type Span } from '../tokens';
+import type { Cast, Who } from '../who';
+import { findAssignment } from './findAssignment';
 
 export interface LineContext<P extends Named> extends DateContext, Cast<P> {
   /** The parts whose words stay in the title, unread. */
@@ -18,39 +17,6 @@ export interface LineReading<P extends Named> {
   title: string;
   who: (Who<P> & { words: string }) | null;
   due: (DueDate & { words: string }) | null;
-}
-
-interface Assignment<P extends Named> {
-  who: Who<P> | null;
-  spans: Span[];
-}
-
-const ASSIGNED_TO = phrase(
-  '(?:and )?(?:assign|assigned|delegate)(?: it| this)? to|(?:asignar|asignad[ao]|asignal[ao]) a',
-);
-
-/** The one "@Maya" or "assign to Maya", wherever it stands. */
-function findMention<P extends Named>(tokens: Token[], cast: Cast<P>): Assignment<P> | null {
-  const [first, ...others] = tokens.flatMap((token, at) => {
-    const nameAt = token.word === '@' ? at : matchAt(tokens, at, ASSIGNED_TO)?.next;
-    const name = nameAt === undefined ? null : whoAt(tokens, nameAt, cast);
-    return name && !name.possessive ? [{ ...name, ...spanOf(tokens, at, name.next) }] : [];
-  });
-  return first && others.every(other => overlaps(other, first))
-    ? { who: first.who, spans: [first] }
-    : null;
-}
-
-function findAssignment<P extends Named>(tokens: Token[], cast: Cast<P>): Assignment<P> | null {
-  const lead = readLead(tokens, cast);
-  if (!lead) return findMention(tokens, cast);
-  const mention = lead.who ? null : findMention(tokens, cast);
-  // The question mark of "Maya, can you…?" goes with the question.
-  const closing = tokens.slice(-1).filter(({ word }) => word === '?');
-  return {
-    who: lead.who ?? mention?.who ?? null,
-    spans: [...tokens.slice(0, lead.next), ...(mention?.spans ?? []), ...closing],
-  };
 }
 
 function wordsOf(text: string, spans: Span[]): string {
