@@ -1,11 +1,11 @@
-import { simpleParser } from 'mailparser';
+import { simpleParser, type EmailAddress } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { HOST } from '../../dev/addresses';
 import { listen } from '../../dev/network';
 
 export interface ReceivedMail {
   to: string;
-  from: { name: string; address: string };
+  from: EmailAddress | undefined;
   replyTo: string | null;
   subject: string;
   text: string;
@@ -42,8 +42,8 @@ export async function startMailServer(): Promise<MailServer> {
       all.push(
         ...envelope.rcptTo.map(({ address }) => ({
           to: address,
-          from: mail.from.value[0],
-          replyTo: mail.replyTo?.value[0].address ?? null,
+          from: mail.from?.value[0],
+          replyTo: mail.replyTo?.value[0]?.address ?? null,
           subject: mail.subject ?? '',
           text: mail.text ?? '',
           html: mail.html || '',

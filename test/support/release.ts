@@ -36,7 +36,11 @@ async function buildPages(folder: string, ports: EmulatorPorts): Promise<void> {
 }
 
 /** Builds the production entry points outside the checkout, with emulators in their settings. */
-export async function buildRelease(ports: EmulatorPorts, smtpUrl: string): Promise<Release> {
+export async function buildRelease(
+  ports: EmulatorPorts,
+  smtpUrl: string,
+  functionsEntry = 'functions/src/index.ts',
+): Promise<Release> {
   const folder = await mkdtemp(join(await realpath(tmpdir()), 'overto-release-'));
   const builds = { functions: join(folder, 'functions'), hosting: join(folder, 'hosting') };
   const settings = localSettings({
@@ -44,7 +48,7 @@ export async function buildRelease(ports: EmulatorPorts, smtpUrl: string): Promi
     SMTP_URL: smtpUrl,
     SMS_GATEWAY: '{number}@sms.example.com',
   });
-  const bundler = await bundleFunctions(inProject('functions/src/index.ts'), builds.functions);
+  const bundler = await bundleFunctions(inProject(functionsEntry), builds.functions);
   await linkPackages(builds.functions);
   await writeSettings(builds.functions, settings);
   await buildPages(builds.hosting, ports);

@@ -1,7 +1,6 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
-import { HOUR } from '@overto/domain/time/durations';
 import { inProject } from '../../../dev/project';
-import { runUntilStopped } from '../../../dev/runUntilStopped';
+import { runCommand, untilInterrupted } from '../../../dev/runCommand';
 import { askStack } from './askStack';
 import { share, startStack } from './stack';
 
@@ -18,11 +17,9 @@ async function joinKeptStack() {
   }
 }
 
-runUntilStopped(async onStop => {
+runCommand(async onStop => {
   if (await joinKeptStack()) {
     await askStack('rebuild');
-    // Playwright takes an early exit for a failure.
-    setInterval(() => {}, HOUR);
   } else {
     process.env.TEST_STACK = await share(await startStack(onStop));
     if (process.argv.includes('--keep')) {
@@ -34,4 +31,5 @@ runUntilStopped(async onStop => {
   console.log(
     `App: ${settings.APP_URL}  Stack: ${process.env.TEST_STACK}  Process: ${process.pid}`,
   );
+  await untilInterrupted();
 });

@@ -3,7 +3,7 @@ import { json } from 'node:stream/consumers';
 import { urlAt } from '../../../dev/addresses';
 import { startEmulators } from '../../../dev/emulators/startEmulators';
 import { freeEmulatorPorts, listen } from '../../../dev/network';
-import type { OnStop } from '../../../dev/runUntilStopped';
+import type { OnStop } from '../../../dev/runCommand';
 import { startMailServer } from '../../support/mailServer';
 import { buildRelease } from '../../support/release';
 

@@ -1,10 +1,11 @@
+import { HOUR } from '@overto/domain/time/durations';
 import { once } from 'es-toolkit';
 import { SetupError } from './setupError';
 
 export type OnStop = (cleanUp: () => unknown) => void;
 
-/** Starts servers, and on Ctrl-C or a failure cleans them up in reverse order and exits. */
-export function runUntilStopped(start: (onStop: OnStop) => Promise<void>): void {
+/** Runs a command. At its end, a failure or Ctrl-C, it cleans up in reverse order and exits. */
+export function runCommand(command: (onStop: OnStop) => Promise<void>): void {
   const cleanUps: (() => unknown)[] = [];
   const stop = once(async (failure?: unknown) => {
     if (failure) console.error(failure instanceof SetupError ? failure.message : failure);
@@ -14,5 +15,10 @@ export function runUntilStopped(start: (onStop: OnStop) => Promise<void>): void 
     process.exit(failure ? 1 : 0);
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop());
-  start(cleanUp => cleanUps.push(cleanUp)).catch(stop);
+  command(cleanUp => cleanUps.push(cleanUp)).then(() => stop(), stop);
+}
+
+/** Keeps a command running until it is interrupted. */
+export function untilInterrupted(): Promise<never> {
+  return new Promise(() => setInterval(() => {}, HOUR));
 }
