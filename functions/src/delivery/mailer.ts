@@ -8,6 +8,18 @@ export interface Mail {
   replyTo?: string;
 }
 
+/** Safe to log: a mail server's own words quote the address, so only its codes are kept. */
+export class MailError extends Error {
+  constructor(
+    /** `rejected` is final, and about the address. Anything else may pass on another try. */
+    readonly reason: 'rejected' | 'unavailable',
+    codes: string,
+  ) {
+    super(`Mail was not sent (${reason}): ${codes}`);
+  }
+}
+
 export interface Mailer {
+  /** Fails with a `MailError`. */
   send(mail: Mail): Promise<void>;
 }

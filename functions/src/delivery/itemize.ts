@@ -1,0 +1,62 @@
+import { isAnswer } from '@overto/domain/delivery/messageKind';
+import type { Task } from '@overto/domain/tasks/task';
+import type { Language } from '@overto/domain/text/language';
+import { tidyLine } from '@overto/domain/text/schemas';
+import { SECOND } from '@overto/domain/time/durations';
+import { passagesOf } from '@overto/domain/translation/passage';
+import pMap from 'p-map';
+import { knownZone } from '../platform/calendar';
+import type { Server } from '../platform/server';
+import { translateForRecipient } from '../translation/translateForRecipient';
+import type { News } from './news';
+import type { Item } from './wording/item';
+
+interface Reader {
+  language: Language;
+  /** Their way into a task: the app, or a new link. */
+  urlOf(task: Task): string | Promise<string>;
+}
+
+/** Translates news and gives each task its address. After `patience`, the rest stay as written. */
+export function itemize(
+  server: Server,
+  news: News[],
+  reader: Reader,
+  patience: number = 15 * SECOND,
+): Promise<Item[]> {
+  const deadline = AbortSignal.timeout(patience);
+
+  async function itemOf({ task, kind, notes, requestedDue, ...gist }: News): Promise<Item> {
+    const { title, sourceLang } = task ?? gist;
+    const details = task && !isAnswer(kind) ? task.details : '';
+    // Nothing new is cached for a task that may be gone, because nothing would clear it away.
+    const translator = task && !deadline.aborted ? server.translator : null;
+    const [translations, url] = await Promise.all([
+      translateForRecipient(
+        { ...server, translator },
+        task ?? { id: gist.taskId, creatorId: '' },
+        [...passagesOf({ title, details, sourceLang }), ...notes],
+        reader.language,
+        patience,
+      ),
+      task && reader.urlOf(task),
+    ]);
+    const say = (text: string): string => translations.get(text) ?? text;
+    return {
+      kind,
+      title: tidyLine(say(title)),
+      details: say(details),
+      notes: notes.map(({ text }) => say(text)),
+      due: task?.due ? { ...task.due, zone: knownZone(task.due.zone) } : null,
+      requestedDue,
+      isTranslated: translations.size > 0,
+      url,
+    };
+  }
+
+  return pMap(news, itemOf, { concurrency: 8 });
+}
+
+export function appUrlOf({ settings }: Server, task: Task): string {
+  return `${settings.APP_URL}/tasks/${task.id}`;
+}

@@ -1,0 +1,28 @@
+import { condense, type Gist } from '@overto/domain/delivery/condense';
+import { isFinal } from '@overto/domain/delivery/messageKind';
+import type { Message } from '@overto/domain/delivery/messagesFor';
+import type { Task } from '@overto/domain/tasks/task';
+import { compact, uniq } from 'es-toolkit';
+import type { Server } from '../platform/server';
+import { tasks } from '../tasks/store';
+
+export interface News extends Gist {
+  /** The task as it stands. Null where it is no longer the reader's to see. */
+  task: Task | null;
+}
+
+/** What is still worth saying to one person, task by task, in the order that it was queued. */
+export async function gatherNews({ db }: Server, messages: Message[]): Promise<News[]> {
+  const refs = uniq(messages.map(({ taskId }) => taskId)).map(id => tasks(db).doc(id));
+  const snapshots = await Promise.all(refs.map(ref => ref.get()));
+  return compact(
+    snapshots.map(snapshot => {
+      const task = snapshot.data() ?? null;
+      const gist = condense(
+        messages.filter(({ taskId }) => taskId === snapshot.id),
+        task,
+      );
+      return gist && { ...gist, task: isFinal(gist.kind) ? null : task };
+    }),
+  );
+}

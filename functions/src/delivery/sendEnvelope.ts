@@ -1,0 +1,35 @@
+import { compact } from 'es-toolkit';
+import pMap from 'p-map';
+import { all } from '../platform/collection';
+import type { Server } from '../platform/server';
+import { claim } from './claim';
+import { compose } from './compose';
+import { gatherNews } from './news';
+import { post } from './post';
+import { read } from './read';
+import { settle } from './settle';
+import { deliveries, stuckEnvelopes } from './store';
+
+const MOST_ATTEMPTS = 3;
+
+/** Safe to run twice, or twice at once. Whatever it leaves unfinished, the sweep takes up. */
+export async function sendEnvelope(server: Server, id: string): Promise<void> {
+  const envelope = await claim(server, id);
+  if (!envelope) return;
+  const refs = envelope.deliveryIds.map(deliveryId => deliveries(server.db).doc(deliveryId));
+  const contents = compact(await Promise.all(refs.map(ref => read(ref))));
+  const news = await gatherNews(server, contents);
+  const [first] = contents;
+  if (!first || news.length === 0) return settle(server, envelope, [], null);
+  if (envelope.attempts > MOST_ATTEMPTS) return settle(server, envelope, news, 'unavailable');
+
+  const error = await post(server, await compose(server, first, news));
+  const willRetry = error === 'unavailable' && envelope.attempts < MOST_ATTEMPTS;
+  if (!willRetry) await settle(server, envelope, news, error);
+}
+
+/** Retries envelopes that were put off, and those whose trigger never fired or never finished. */
+export async function sweepEnvelopes(server: Server): Promise<void> {
+  const stuck = await all(stuckEnvelopes(server.db, server.now()));
+  await pMap(stuck, ({ id }) => sendEnvelope(server, id), { concurrency: 10, stopOnError: false });
+}
