@@ -1,0 +1,68 @@
+import type { User } from '@overto/domain/accounts/user';
+import type { Mark } from '@overto/domain/tasks/mark';
+import { ACTIVE_STATUSES, type Task } from '@overto/domain/tasks/task';
+import {
+  FieldPath,
+  type CollectionReference,
+  type Firestore,
+  type Query,
+} from 'firebase-admin/firestore';
+import { users } from '../accounts/store';
+import { collectionOf } from '../platform/collection';
+import { tasks } from '../tasks/store';
+
+/** How far one user's digests have got. */
+export interface DigestProgress {
+  /** What had gone quiet by then has been told. */
+  checkedAt: number;
+  /** Until then, a run is busy sending the next one. */
+  heldUntil: number;
+}
+
+export const USERS_PER_PAGE = 200;
+
+/** Keyed by the user's id. */
+export function digests(db: Firestore): CollectionReference<DigestProgress> {
+  return collectionOf(db, 'digests');
+}
+
+export function digestReaders(db: Firestore): Query<User> {
+  return users(db)
+    .where('notices.emailDigest', '==', true)
+    .orderBy(FieldPath.documentId())
+    .limit(USERS_PER_PAGE);
+}
+
+export function tasksDueBetween(
+  db: Firestore,
+  creatorId: string,
+  from: number,
+  to: number,
+): Query<Task> {
+  return tasks(db)
+    .where('creatorId', '==', creatorId)
+    .where('status', 'in', ACTIVE_STATUSES)
+    .where('dueAt', '>=', new Date(from))
+    .where('dueAt', '<', new Date(to));
+}
+
+export function tasksLastHeardBetween(
+  db: Firestore,
+  creatorId: string,
+  from: number,
+  to: number,
+): Query<Task> {
+  return tasks(db)
+    .where('creatorId', '==', creatorId)
+    .where('status', 'in', ACTIVE_STATUSES)
+    .where('lastEventAt', '>=', new Date(from))
+    .where('lastEventAt', '<', new Date(to));
+}
+
+export function snoozesOutlasting(db: Firestore, userId: string, instant: number): Query<Mark> {
+  return collectionOf<Mark>(db, `users/${userId}/marks`).where(
+    'snooze.hiddenUntil',
+    '>',
+    new Date(instant),
+  );
+}
