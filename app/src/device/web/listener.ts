@@ -1,3 +1,4 @@
+import { noop, once } from 'es-toolkit';
 import type { Listener } from '../ports';
 import { queryPermission } from './permissions';
 
@@ -20,7 +21,7 @@ declare class SpeechRecognition {
   stop(): void;
 }
 
-const ownPack = (): LanguagePack => ({ langs: [navigator.language], processLocally: true });
+const packOf = (tag = navigator.language): LanguagePack => ({ langs: [tag], processLocally: true });
 
 /** A browser that doesn't know `processLocally` would send the audio to a hosted service. */
 function recognisesOnDevice(): boolean {
@@ -29,9 +30,7 @@ function recognisesOnDevice(): boolean {
 
 export const listener: Listener = {
   async permission() {
-    const pack = recognisesOnDevice()
-      ? await SpeechRecognition.available(ownPack())
-      : 'unavailable';
+    const pack = recognisesOnDevice() ? await SpeechRecognition.available(packOf()) : 'unavailable';
     if (pack === 'unavailable') return 'unavailable';
     const microphone = await queryPermission('microphone');
     return microphone === 'granted' && pack !== 'available' ? 'unasked' : microphone;
@@ -40,7 +39,7 @@ export const listener: Listener = {
   async requestPermission() {
     // Both start at once, because the download is allowed only straight after a tap.
     const [isInstalled, microphone] = await Promise.all([
-      SpeechRecognition.install(ownPack()).catch(() => false),
+      SpeechRecognition.install(packOf()).catch(() => false),
       navigator.mediaDevices.getUserMedia({ audio: true }).catch(() => null),
     ]);
     microphone?.getTracks().forEach(track => track.stop());
@@ -49,7 +48,8 @@ export const listener: Listener = {
   },
 
   listen(tag, on) {
-    let didFail = false;
+    // Chrome follows some errors with an end, and not others.
+    const end = once(on.end);
     const recognition = new SpeechRecognition();
     recognition.lang = tag;
     recognition.processLocally = true;
@@ -57,9 +57,11 @@ export const listener: Listener = {
     recognition.onresult = ({ results }) =>
       on.words(Array.from(results, result => result.item(0).transcript).join(''));
     recognition.onerror = ({ error }) => {
-      didFail = error !== 'no-speech' && error !== 'aborted';
+      // The app's language may not be the browser's. Fetching it makes a later try work.
+      if (error === 'language-not-supported') SpeechRecognition.install(packOf(tag)).catch(noop);
+      end(error !== 'no-speech' && error !== 'aborted');
     };
-    recognition.onend = () => on.end(didFail);
+    recognition.onend = () => end(false);
     recognition.start();
     return () => recognition.stop();
   },
