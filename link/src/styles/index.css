@@ -1,0 +1,5 @@
+@import './theme.css';
+@import './page.css';
+@import './controls.css';
+@import './task.css';
+@import './avatar.css';

@@ -1,0 +1,64 @@
+import { directionOf } from '@overto/domain/links/direction';
+import { LANGUAGE_NAMES } from '@overto/domain/text/language';
+import { say, state } from '../state';
+import type { Word } from '../words/en';
+import { byId, each, setText, setVisible } from './dom';
+import { paintTask } from './paintTask';
+
+function paintLanguage(): void {
+  const { language } = state;
+  Object.assign(document.documentElement, { lang: language, dir: directionOf(language) });
+  byId<HTMLSelectElement>('language').value = language;
+  setText('languageName', LANGUAGE_NAMES[language]);
+  each('[data-say]', element => {
+    const text = say(element.dataset.say as Word);
+    if (element.textContent !== text) element.textContent = text;
+  });
+  each('[data-label]', element =>
+    element.setAttribute('aria-label', say(element.dataset.label as Word)),
+  );
+  byId<HTMLTextAreaElement>('note').placeholder = say('addNote');
+}
+
+function noticeWords(): [title: Word, text: Word] {
+  const { view, failure } = state;
+  if (view) return view.wasHandedBack ? ['handedBack', 'inactive'] : ['inactive', 'askSender'];
+  if (failure === 'linkInactive') return ['inactive', 'askWhoever'];
+  return failure === 'notFound' ? ['mangled', 'mangledHelp'] : ['unreachable', 'unreachableHelp'];
+}
+
+function paintNotice(): void {
+  const [title, text] = noticeWords();
+  const typed: string[] = [];
+  each<HTMLTextAreaElement>('textarea', ({ value }) => typed.push(value));
+  const unsent = state.view?.wasHandedBack ? '' : [...new Set(typed)].join('\n').trim();
+
+  document.title = 'Overto';
+  setText('noticeTitle', say(title));
+  setText('noticeText', say(text));
+  setVisible('retry', title === 'unreachable');
+  setVisible('unsent', unsent);
+  setText('unsentText', unsent);
+  for (const id of ['timeSheet', 'backSheet']) byId<HTMLDialogElement>(id).close();
+}
+
+function paintFooter(): void {
+  const { view } = state;
+  setVisible('footer', view);
+  setText('footnote', view?.stop ? say('stopped') : view?.task && say('openedIsSeen'));
+  setVisible('stop', !view?.stop);
+  setVisible('allow', view?.stop?.canUndo);
+}
+
+/** Brings the page in line with the state. No field is ever replaced, so typing is never cut off. */
+export function paint(): void {
+  const { view } = state;
+  paintLanguage();
+  if (view?.task) paintTask(view.task, view.senderName);
+  else paintNotice();
+  paintFooter();
+  setVisible('switch', true);
+  setVisible('loading', false);
+  setVisible('task', view?.task);
+  setVisible('notice', !view?.task);
+}

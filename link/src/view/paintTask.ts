@@ -1,0 +1,86 @@
+import { formatDue } from '@overto/domain/links/formatDue';
+import type { LinkNote, LinkTask, Wording } from '@overto/domain/links/linkView';
+import type { DueDate } from '@overto/domain/tasks/due';
+import { colourIndex, initials } from '@overto/domain/text/names';
+import { say, state } from '../state';
+import { byId, create, setText, setVisible } from './dom';
+
+const AVATAR_COLOURS = 6;
+
+function shown({ text, language, translation }: Wording): { text: string; lang: string } {
+  return translation === null || state.showsOriginal
+    ? { text, lang: language }
+    : { text: translation, lang: state.view?.language ?? language };
+}
+
+function paintWording(id: string, wording: Wording): void {
+  const { text, lang } = shown(wording);
+  setText(id, text);
+  byId(id).lang = lang;
+}
+
+function dateOf(due: DueDate): { date: string } {
+  const zone = due.time ? Intl.DateTimeFormat().resolvedOptions().timeZone : undefined;
+  return { date: formatDue(due, { language: state.language, now: Date.now(), zone }) };
+}
+
+function noteItem({ isMine, author, at, wording }: LinkNote): HTMLElement {
+  const { text, lang } = shown(wording);
+  const name = isMine ? say('you') : (author ?? say('formerMember'));
+  const when = new Date(at).toLocaleString(state.language, {
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+  return create(
+    'li',
+    { className: isMine ? 'mine' : 'theirs' },
+    create('p', {}, create('b', { dir: 'auto' }, name), ` · ${when}`),
+    create('p', { className: 'bubble', dir: 'auto', lang }, text),
+  );
+}
+
+function paintAsker(senderName: string): void {
+  const [before = '', after = ''] = state.words.asks.split('{name}');
+  byId('asks').replaceChildren(before, create('b', { dir: 'auto' }, senderName), after);
+  setText('avatar', initials(senderName));
+  byId('avatar').dataset.colour = String(colourIndex(senderName, AVATAR_COLOURS));
+}
+
+function paintCard({ title, details, notes, due, status, isOverdue }: LinkTask): void {
+  document.title = `${shown(title).text} · Overto`;
+  paintWording('title', title);
+  paintWording('details', details);
+  setVisible('dueRow', due);
+  setText('due', due && say('due', dateOf(due)));
+  setText('status', status === 'Cancelled' ? null : say(status));
+  byId('status').className = `chip ${status}`;
+  setVisible('overdue', isOverdue);
+
+  const wordings = [title, details, ...notes.map(({ wording }) => wording)];
+  const toggle = say(state.showsOriginal ? 'showTranslation' : 'showOriginal');
+  setText('original', wordings.some(({ translation }) => translation !== null) ? toggle : null);
+}
+
+export function paintTask(task: LinkTask, senderName: string): void {
+  const { status, request, notes } = task;
+  const isDone = status === 'Done';
+  paintAsker(senderName);
+  paintCard(task);
+
+  setText(
+    'request',
+    request?.kind === 'time'
+      ? say('askedTime', dateOf(request.due))
+      : request && say('askedReopen'),
+  );
+  for (const id of ['answers', 'moreTime', 'cannot']) setVisible(id, !isDone);
+  for (const id of ['finished', 'mistake']) setVisible(id, isDone && !request);
+  byId('start').setAttribute('aria-pressed', String(status === 'Working'));
+
+  setVisible('thread', notes.length);
+  // Newest first: a check-in that brought the reader here is the first thing under the buttons.
+  const list = create('ol', { id: 'notes' }, ...notes.map(noteItem).reverse());
+  if (!list.isEqualNode(byId('notes'))) byId('notes').replaceWith(list);
+}
