@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { pick } from 'es-toolkit';
 import { context, type BuildContext } from 'esbuild';
 import workspace from './package.json' with { type: 'json' };
+import { writePlaces } from './places/writePlaces';
 
 /** Cloud Functions installs these. Everything else is in the bundle. */
 export const INSTALLED = ['firebase-admin', 'firebase-functions'] as const;
@@ -31,6 +32,6 @@ export async function bundleFunctions(entry: string, folder: string): Promise<Bu
     // Each export is a function, and only CommonJS can export a computed set of names.
     format: 'cjs',
   });
-  await bundler.rebuild();
+  await Promise.all([bundler.rebuild(), writePlaces(folder)]);
   return bundler;
 }

@@ -2,6 +2,7 @@ import { afterAll } from 'vitest';
 import { localSettings } from '../../dev/emulators/serverSettings';
 import type { Server } from '../../functions/src/platform/server';
 import type { Settings } from '../../functions/src/platform/settings';
+import { fakePlaces } from '../fakes/fakePlaces';
 import { callAuth, emulatedServer } from './admin';
 import { createClock } from './clock';
 import { createDriver } from './driver';
@@ -28,7 +29,12 @@ export async function createWorld({ settings: given, now, ...parts }: Options = 
     SMTP_URL: mail.url,
     ...given,
   });
-  const server: Server = { ...emulatedServer(settings, projectId), now: clock.now, ...parts };
+  const server: Server = {
+    ...emulatedServer(settings, projectId),
+    now: clock.now,
+    places: fakePlaces,
+    ...parts,
+  };
   const driver = createDriver(server);
   afterAll(() => Promise.all([server.db.terminate(), mail.stop()]));
 

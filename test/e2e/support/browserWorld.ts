@@ -1,4 +1,7 @@
+import { join } from 'node:path';
 import type { Browser, BrowserContext, BrowserContextOptions } from '@playwright/test';
+import { placesIn } from '../../../functions/src/assistant/plan/bundledPlaces';
+import { PLACES_FOLDER } from '../../../functions/src/assistant/plan/placeFile';
 import type { Settings } from '../../../functions/src/platform/settings';
 import { startModelServer } from '../../fakes/modelServer';
 import { callAuth, emulatedServer } from '../../support/admin';
@@ -18,7 +21,8 @@ export async function createBrowserWorld(browser: Browser) {
   let backdating = 0;
   let ownSettings: Settings | null = null;
   const now = () => Date.now() - backdating;
-  const server = { ...emulatedServer(settings), now };
+  const places = placesIn(join(builds.functions, PLACES_FOLDER));
+  const server = { ...emulatedServer(settings), now, places };
   const { db, auth } = server;
   const driver = createDriver(server);
   const watchdog = createWatchdog();
@@ -31,7 +35,7 @@ export async function createBrowserWorld(browser: Browser) {
   /** Changes the callables' settings for this test alone. Triggers keep the stack's. */
   async function configure(changes: Partial<Settings>) {
     ownSettings = { ...server.settings, ...changes };
-    Object.assign(server, emulatedServer(ownSettings), { db, auth, now });
+    Object.assign(server, emulatedServer(ownSettings), { db, auth, now, places });
     await Promise.all(contexts.map(answerHere));
   }
 
