@@ -18,6 +18,7 @@ export const failureReasonSchema = z.enum([
   'staleSignIn',
   'linkInactive',
   'tooManyLinkChanges',
+  'tooManyMessages',
   'stopped',
   'proRequired',
   'tooManyRuns',

@@ -5,13 +5,15 @@ import { chat, checkIn, note } from './rules/conversation';
 import { create } from './rules/create';
 import { answer, cancel, edit, markShared, reassign, reopen, resend } from './rules/creator';
 import type { Move } from './rules/record';
-import type { Task } from './task';
+import { isSelfAssigned, type Task } from './task';
 
 type MoveType = Exclude<TaskCommand['type'], 'create'>;
 
 interface Rule<T extends MoveType> {
   by: 'creator' | 'assignee' | 'either' | 'anyone';
   when: 'active' | 'notCancelled' | 'always';
+  /** It is addressed to the other side, which a task for oneself doesn't have. */
+  takesTwo?: true;
   apply(move: Move<T>): Decision;
 }
 
@@ -22,21 +24,21 @@ const RULES: { [T in MoveType]: Rule<T> } = {
   reopen: { by: 'creator', when: 'notCancelled', apply: reopen },
   cancel: { by: 'creator', when: 'always', apply: cancel },
   delete: { by: 'creator', when: 'always', apply: () => ({ outcome: 'deleted' }) },
-  resend: { by: 'creator', when: 'active', apply: resend },
+  resend: { by: 'creator', when: 'active', takesTwo: true, apply: resend },
   markShared: { by: 'creator', when: 'always', apply: markShared },
   open: { by: 'assignee', when: 'always', apply: open },
   start: { by: 'assignee', when: 'notCancelled', apply: start },
   done: { by: 'assignee', when: 'notCancelled', apply: done },
-  handBack: { by: 'assignee', when: 'active', apply: handBack },
-  askTime: { by: 'assignee', when: 'active', apply: askTime },
-  askReopen: { by: 'assignee', when: 'notCancelled', apply: askReopen },
-  checkIn: { by: 'either', when: 'active', apply: checkIn },
+  handBack: { by: 'assignee', when: 'active', takesTwo: true, apply: handBack },
+  askTime: { by: 'assignee', when: 'active', takesTwo: true, apply: askTime },
+  askReopen: { by: 'assignee', when: 'notCancelled', takesTwo: true, apply: askReopen },
+  checkIn: { by: 'either', when: 'active', takesTwo: true, apply: checkIn },
   note: { by: 'anyone', when: 'always', apply: note },
   chat: { by: 'anyone', when: 'always', apply: chat },
 };
 
 function objection(task: Task, type: MoveType, actor: Actor): Refusal | null {
-  const { by, when } = RULES[type];
+  const { by, when, takesTwo } = RULES[type];
   const isCreator = actor.kind === 'user' && actor.id === task.creatorId;
   const isAssignee =
     actor.id === (actor.kind === 'link' ? task.assigneePersonId : task.assigneeUserId);
@@ -47,9 +49,15 @@ function objection(task: Task, type: MoveType, actor: Actor): Refusal | null {
   if (by === 'creator' && !isCreator) return 'notAllowed';
   if (by === 'assignee' && !isAssignee) return 'notAssignee';
   if (by === 'either' && !isCreator && !isAssignee) return 'notAssignee';
+  if (takesTwo && isSelfAssigned(task)) return 'notAllowed';
   if (when !== 'always' && task.status === 'Cancelled') return 'cancelled';
   if (when === 'active' && task.status === 'Done') return 'alreadyDone';
   return null;
+}
+
+/** Whether a kind of command is open to someone now, so that a screen offers nothing else. */
+export function may(actor: Actor, type: MoveType, task: Task): boolean {
+  return objection(task, type, actor) === null;
 }
 
 /**

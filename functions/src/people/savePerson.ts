@@ -3,6 +3,7 @@ import type { CommandResult, SavePerson } from '@overto/domain/sync/submitComman
 import { userActor } from '@overto/domain/tasks/actor';
 import { isActive, type Task } from '@overto/domain/tasks/task';
 import { users } from '../accounts/store';
+import { followContact } from '../groups/followContact';
 import type { Work } from '../platform/work';
 import { applyCommand } from '../tasks/applyCommand';
 import type { Batch } from '../tasks/change';
@@ -52,6 +53,7 @@ export async function savePerson(batch: Batch, command: SavePerson): Promise<Com
 
   const person = withDetails(before, { id: personId, ownerId: actor.id }, details);
   work.set(ref, person);
+  if (before) await followContact(work, before, person);
   if (before && addressOf(before).to !== addressOf(person).to)
     await readdress(batch, person, command);
   else if (before && before.name !== person.name) await rename(work, person);

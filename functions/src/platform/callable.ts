@@ -9,6 +9,7 @@ import {
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
 import { users } from '../accounts/store';
+import { read } from './collection';
 import type { GetServer, Server } from './server';
 
 export type Callable<E extends Endpoint = Endpoint> = CallableFunction<
@@ -56,7 +57,7 @@ export function userCallable<E extends Endpoint>(
   handler: Handler<E, User>,
 ): Callable<E> {
   return callable(getServer, endpoint, async (server, { auth }, request) => {
-    const user = auth && (await users(server.db).doc(auth.uid).get()).data();
+    const user = auth && (await read(users(server.db).doc(auth.uid)));
     if (!user) throw new Failure('signedOut');
     return handler(server, user, request);
   });

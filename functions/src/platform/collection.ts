@@ -2,6 +2,7 @@ import { fromDocument, toDocument } from '@overto/domain/storage/documents';
 import {
   FieldValue,
   type CollectionReference,
+  type DocumentReference,
   type Firestore,
   type FirestoreDataConverter,
   type Query,
@@ -24,6 +25,10 @@ export function collectionOf<T extends object>(
   path: string,
 ): CollectionReference<T> {
   return db.collection(path).withConverter(converter<T>());
+}
+
+export async function read<T>(ref: DocumentReference<T>): Promise<T | null> {
+  return (await ref.get()).data() ?? null;
 }
 
 export async function all<T>(query: Query<T>): Promise<T[]> {

@@ -33,13 +33,11 @@ export function done(move: Move): Decision {
 
 export function handBack(move: Move): Decision {
   const { task, command, assignment } = move;
-  if (isSelfAssigned(task)) return refuse('notAllowed');
   if (!assignment) return refuse('unknownPerson');
   return record(move, { type: 'handed_back' }, handOver(task, assignment, command.at, move));
 }
 
 export function askTime(move: Move<'askTime'>): Decision {
-  if (isSelfAssigned(move.task)) return refuse('notAllowed');
   const { id, due, text } = move.command;
   return record(
     move,
@@ -50,7 +48,6 @@ export function askTime(move: Move<'askTime'>): Decision {
 
 export function askReopen(move: Move): Decision {
   const { task, command } = move;
-  if (isSelfAssigned(task)) return refuse('notAllowed');
   if (task.status !== 'Done' || task.request) return UNCHANGED;
   return record(
     move,

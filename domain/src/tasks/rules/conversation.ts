@@ -1,5 +1,4 @@
 import { refuse, type Decision } from '../decision';
-import { isSelfAssigned } from '../task';
 import { record, type Move } from './record';
 
 export function note(move: Move): Decision {
@@ -8,7 +7,6 @@ export function note(move: Move): Decision {
 
 export function checkIn(move: Move<'checkIn'>): Decision {
   const { task, command, actor } = move;
-  if (isSelfAssigned(task)) return refuse('notAllowed');
   const chasedAt = actor.id === task.creatorId ? command.at : task.chasedAt;
   return record(
     move,

@@ -1,6 +1,6 @@
 import { refuse, UNCHANGED, type Decision } from '../decision';
 import { isSameDue, type DueDate } from '../due';
-import { isSelfAssigned, type Task } from '../task';
+import type { Task } from '../task';
 import { mayJoinGroup } from './create';
 import { audienceOf, handOver, placeDue, recipientOf } from './placement';
 import { amend, record, type Move } from './record';
@@ -72,7 +72,6 @@ export function cancel(move: Move): Decision {
 
 export function resend(move: Move): Decision {
   const { task, assignment, group } = move;
-  if (isSelfAssigned(task)) return UNCHANGED;
   if (!assignment) return refuse('unknownPerson');
   // Someone who had stopped this sender gets access once a message can reach them again.
   const access = task.assigneeUserId === null && {
