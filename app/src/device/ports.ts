@@ -138,6 +138,8 @@ export interface Ports {
   now(): number;
   /** Where Hosting serves the app. Addresses under it open as links on a phone. */
   appUrl: string;
+  /** Reports the screen that a phone's link asks for, and holds it while nobody listens. */
+  onLink(listener: (path: string) => void): Unsubscribe;
   /** Loads and starts Firebase, once. The first screen never waits for it. */
   connect(): Promise<Backend>;
   storage: KeyValueStore;
