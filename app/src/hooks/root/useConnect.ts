@@ -1,0 +1,54 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'react-redux';
+import { accountChanged } from '../../store/session';
+import type { AppState } from '../../store/store';
+import { usePorts } from '../usePorts';
+import type { Session } from '../useSession';
+import { useIsOnline } from '../useSurroundings';
+
+/** Brings in Firebase once the first screen has drawn, and joins the session to it. */
+export function useConnect(session: Session | null, isReady: boolean): void {
+  const ports = usePorts();
+  const store = useStore<AppState>();
+  const isOnline = useIsOnline();
+  const { data: firebase } = useQuery({
+    queryKey: ['firebase'],
+    enabled: isReady,
+    retry: true,
+    async queryFn() {
+      const [backend, { firebaseRemote }, { watchSignIn }] = await Promise.all([
+        ports.connect(),
+        import('../../services/sync/firebaseRemote'),
+        import('../../services/watchSignIn'),
+      ]);
+      await backend.auth.authStateReady();
+      return { backend, firebaseRemote, watchSignIn };
+    },
+  });
+
+  useEffect(() => {
+    return firebase?.watchSignIn(
+      firebase.backend.auth,
+      () => store.getState().session.account,
+      account => {
+        // A sign-in that merely ran out keeps its outbox and drafts for when the person returns.
+        void session?.sync.close().then(() => session.sync.replica.disk.clear());
+        store.dispatch(accountChanged(account));
+      },
+    );
+  }, [firebase, store, session]);
+
+  useEffect(() => session?.sync.setOnline(isOnline), [session, isOnline]);
+
+  useEffect(() => {
+    if (!firebase || !session) return;
+    const { sync, account } = session;
+    void sync.connect(firebase.firebaseRemote(firebase.backend, account, ports.now));
+    const stops = [
+      ports.lifecycle.onForeground(() => sync.wake()),
+      ports.lifecycle.onLeave(() => sync.pause()),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [firebase, session, ports]);
+}

@@ -1,0 +1,28 @@
+import type { Delivery } from '@overto/domain/delivery/delivery';
+import { LIMITS } from '@overto/domain/limits';
+import type { Task } from '@overto/domain/tasks/task';
+import { useTranslation } from 'react-i18next';
+import { ownDelivery } from '../services/queries/account';
+import { useLive } from './useLive';
+import { useWords } from './useWords';
+
+/** Why a task's message failed, in words, for its creator. Undefined if it didn't. */
+export function useDeliveryError({
+  id,
+  creatorId,
+  assigneeName,
+  delivery,
+}: Task): string | undefined {
+  const { t } = useTranslation();
+  const name = useWords().firstName(assigneeName);
+  const deliveryId = delivery?.id ?? '';
+  const hasFailed = delivery?.state === 'failed';
+  const found = useLive<Delivery>(
+    `${id}/delivery/${deliveryId}`,
+    db => ownDelivery(db, creatorId, deliveryId),
+    hasFailed,
+  );
+  return hasFailed
+    ? t(`task.deliveryErrors.${found?.[0]?.error ?? 'unknown'}`, { ...LIMITS, name })
+    : undefined;
+}

@@ -1,0 +1,23 @@
+import { isUnread } from '@overto/domain/tasks/mark';
+import { isMine, isSelfAssigned, type Task } from '@overto/domain/tasks/task';
+import { use, useEffect, useEffectEvent } from 'react';
+import { InSight } from './inSight';
+import { useSession, useSubmit } from './useSession';
+import { useMark } from './useView';
+
+/** Having a task in sight marks it read, and tells its creator that the assignee opened it. */
+export function useReading(task: Task): void {
+  const submit = useSubmit();
+  const { id: userId } = useSession().account;
+  const isInSight = use(InSight);
+  const hasNews = isUnread(task, useMark(task.id), userId);
+
+  const read = useEffectEvent(() => {
+    if (isMine(task, userId) && !isSelfAssigned(task) && task.openedAt === null)
+      submit({ type: 'open', taskId: task.id });
+    if (hasNews) submit({ type: 'mark', mark: { taskId: task.id, readRev: task.lastEvent.rev } });
+  });
+  useEffect(() => {
+    if (isInSight) read();
+  }, [isInSight, task.lastEvent.id]);
+}

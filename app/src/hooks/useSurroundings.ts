@@ -1,0 +1,25 @@
+import { localDay, type Day } from '@overto/domain/time/days';
+import { useWindowDimensions } from 'react-native';
+import { useAppState } from '../store/store';
+
+const UNFOLDED_WIDTH = 600;
+const DESK_WIDTH = 1_000;
+
+export function useIsOnline(): boolean {
+  return useAppState(state => state.surroundings.isOnline);
+}
+
+export function useNow(): number {
+  return useAppState(state => state.surroundings.now);
+}
+
+export function useToday(): Day {
+  return useAppState(state => localDay(state.surroundings.now));
+}
+
+export function useLayout(): { hasRail: boolean; hasTwoPanes: boolean } {
+  const posture = useAppState(state => state.surroundings.posture);
+  const { width } = useWindowDimensions();
+  const hasRail = posture === 'browser' && width >= DESK_WIDTH;
+  return { hasRail, hasTwoPanes: hasRail || (posture === 'foldable' && width >= UNFOLDED_WIDTH) };
+}
