@@ -1,0 +1,54 @@
+import { isActive, isHandedOff, type Task } from '@overto/domain/tasks/task';
+import Clock from 'lucide-react-native/icons/clock';
+import Eye from 'lucide-react-native/icons/eye';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../hooks/useSession';
+import { useView } from '../../hooks/useView';
+import { useWords } from '../../hooks/useWords';
+import { Message } from '../Message/Message';
+import { describeEvent, EVENT_ICONS } from './eventWords';
+
+export function PendingMark(): ReactElement {
+  const { t } = useTranslation();
+  return <Message icon={Clock} text={t('sync.pending')} />;
+}
+
+/** The one thing most worth knowing about a task, in a line. */
+export function LatestNews({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation();
+  const words = useWords();
+  const { id } = useSession().account;
+  const { lastEvent, delivery, openedAt } = task;
+  if (useView(view => view.pending.has(task.id))) return <PendingMark />;
+
+  if (isHandedOff(task, id) && isActive(task)) {
+    if (delivery?.state === 'failed')
+      return <Message bold icon={TriangleAlert} ink="error" text={t('task.undelivered')} />;
+    if (delivery?.state === 'unsent')
+      return <Message bold icon={EVENT_ICONS.created} ink="quiet" text={t('task.unsent')} />;
+    if (openedAt !== null && openedAt > lastEvent.at)
+      return (
+        <Message icon={Eye} lines={1} text={t('lists.opened', { ago: words.ago(openedAt) })} />
+      );
+    if (lastEvent.rev === task.assignedRev) {
+      const text = t(delivery?.state === 'shared' ? 'lists.shared' : 'lists.sent', {
+        ago: words.ago(lastEvent.at),
+      });
+      return <Message icon={EVENT_ICONS.created} lines={1} text={text} />;
+    }
+  }
+  const what =
+    lastEvent.type === 'note'
+      ? t('common.quote', { text: lastEvent.text })
+      : describeEvent(lastEvent, id, t, words).join(' ');
+  return (
+    <Message
+      icon={EVENT_ICONS[lastEvent.type]}
+      lines={1}
+      text={what}
+      after={words.ago(lastEvent.at)}
+    />
+  );
+}

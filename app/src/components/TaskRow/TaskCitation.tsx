@@ -1,0 +1,32 @@
+import { counterpartOf, type Task } from '@overto/domain/tasks/task';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useOpenTask } from '../../hooks/useOpenTask';
+import { useSession } from '../../hooks/useSession';
+import { useTask } from '../../hooks/useView';
+import { Avatar } from '../Avatar/Avatar';
+import { Icon } from '../Icon/Icon';
+import { Column } from '../Layout/Layout';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+import { TaskByline } from './TaskByline';
+import { useStyles } from './TaskRow.styles';
+
+/** A task that the assistant draws on, set into a card. An old one may not be on the device yet. */
+export function TaskCitation({ id, title }: Pick<Task, 'id' | 'title'>): ReactElement {
+  const { account } = useSession();
+  const openTask = useOpenTask();
+  const task = useTask(id);
+  return (
+    <Touchable style={useStyles().citation} onPress={() => openTask(id)}>
+      {task && <Avatar name={counterpartOf(task, account.id).name} size={32} />}
+      <Column fill gap="none">
+        <Text variant="label" numberOfLines={2}>
+          {task?.title ?? title}
+        </Text>
+        {task && <TaskByline task={task} />}
+      </Column>
+      <Icon of={ChevronRight} ink="muted" />
+    </Touchable>
+  );
+}
