@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { onDemand } from '../components/OnDemand/onDemand';
+import { SyncBar } from '../components/SyncBar/SyncBar';
+import { SideRail } from '../components/TabBar/SideRail';
+import { useFollowAccount } from '../hooks/root/useFollowAccount';
+import { useSession } from '../hooks/useSession';
+import { useShownSheet } from '../hooks/useSheet';
+import { useLayout } from '../hooks/useSurroundings';
+
+const TaskSheet = onDemand(
+  async () => (await import('../components/TaskSheet/TaskSheet')).TaskSheet,
+);
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, beside: { flex: 1, flexDirection: 'row' } });
+
+/** What stands around every signed-in screen. */
+export function AccountFrame({
+  routes,
+  children,
+}: PropsWithChildren<{ routes: { name: string }[] }>): ReactElement {
+  useFollowAccount();
+  const { account } = useSession();
+  const { hasRail } = useLayout();
+  const sheet = useShownSheet();
+  return (
+    <View style={styles.fill}>
+      {account.kind === 'user' && <SyncBar />}
+      <View style={styles.beside}>
+        {hasRail && account.kind === 'user' && <SideRail routes={routes} />}
+        <View style={styles.fill}>{children}</View>
+      </View>
+      {sheet && <TaskSheet sheet={sheet} />}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function AskScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GroupMembersScreen(): null {
+  return null;
+}

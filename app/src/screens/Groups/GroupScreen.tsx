@@ -1,0 +1,3 @@
+export function GroupScreen(): null {
+  return null;
+}

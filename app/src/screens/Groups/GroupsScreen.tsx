@@ -1,0 +1,3 @@
+export function GroupsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ChoresScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function KidPairingScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function KidScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function KidsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PasteNotesScreen(): null {
+  return null;
+}

@@ -1,0 +1,105 @@
+import { inListOrder, passes, search, type StatusFilter } from '@overto/domain/tasks/lists';
+import { isHandedOff, isMine } from '@overto/domain/tasks/task';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Search from 'lucide-react-native/icons/search';
+import UserRound from 'lucide-react-native/icons/user-round';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AreaScreen } from '../../components/AreaScreen/AreaScreen';
+import { IconButton } from '../../components/Button/IconButton';
+import { Gutters } from '../../components/Screen/Screen';
+import { TaskList } from '../../components/TaskList/TaskList';
+import { TextField } from '../../components/TextField/TextField';
+import { TwoPanes } from '../../components/TwoPanes/TwoPanes';
+import { usePreference } from '../../hooks/usePreference';
+import { useSession } from '../../hooks/useSession';
+import { useView } from '../../hooks/useView';
+import type { ScreenProps } from '../../routes';
+import { SIZE } from '../../theme/tokens';
+import { EmptyList } from './components/EmptyList';
+import { NoticeOffer } from './components/NoticeOffer';
+import { OlderTasks } from './components/OlderTasks';
+import { StatusFilters } from './components/StatusFilters';
+import { useSections } from './useSections';
+
+export function TaskListScreen({
+  route: { name: area },
+}: Pick<ScreenProps<'Mine' | 'HandedOff'>, 'route'>): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useSession().account;
+  const [grouping, setGrouping] = usePreference('grouping');
+  const [filter, setFilter] = useState<StatusFilter>('Active');
+  const [typed, setTyped] = useState<string | null>(null);
+
+  const all = useView(view => view.tasks);
+  const belongs = area === 'Mine' ? isMine : isHandedOff;
+  const inArea = useMemo(
+    () => [...all.values()].filter(task => belongs(task, id)).sort(inListOrder),
+    [all, belongs, id],
+  );
+  const found = useMemo(() => search(inArea, typed ?? ''), [inArea, typed]);
+  const sections = useSections(
+    useMemo(() => found.filter(task => passes(task, filter)), [found, filter]),
+    grouping,
+  );
+
+  const otherGrouping = grouping === 'due' ? 'person' : 'due';
+  const actions = (
+    <>
+      {typed === null ? (
+        <IconButton icon={Search} label={t('lists.search')} onPress={() => setTyped('')} />
+      ) : (
+        <IconButton icon={X} label={t('lists.endSearch')} onPress={() => setTyped(null)} />
+      )}
+      <IconButton
+        icon={grouping === 'due' ? UserRound : CalendarDays}
+        label={t(`lists.groupBy.${otherGrouping}`)}
+        onPress={() => setGrouping(otherGrouping)}
+      />
+    </>
+  );
+
+  return (
+    <TwoPanes>
+      <AreaScreen fixed area={area} actions={inArea.length > 0 && actions}>
+        {typed !== null && (
+          <Gutters>
+            <TextField
+              round
+              hideLabel
+              autoFocus
+              role="searchbox"
+              label={t('lists.search')}
+              placeholder={t('lists.searchHint')}
+              autoCapitalize="none"
+              value={typed}
+              onChangeText={setTyped}
+            />
+          </Gutters>
+        )}
+        {inArea.length > 0 && <StatusFilters tasks={found} value={filter} onChange={setFilter} />}
+        <TaskList
+          key={filter + grouping}
+          sections={sections}
+          clearance={SIZE.dock}
+          empty={
+            <EmptyList
+              area={area}
+              hasTasks={inArea.length > 0}
+              filter={filter}
+              typed={typed?.trim() ?? ''}
+            />
+          }
+          footer={
+            filter === 'Done' || filter === 'Cancelled' ? (
+              <OlderTasks />
+            ) : (
+              inArea.length > 0 && <NoticeOffer />
+            )
+          }
+        />
+      </AreaScreen>
+    </TwoPanes>
+  );
+}

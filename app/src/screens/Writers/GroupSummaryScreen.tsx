@@ -1,0 +1,3 @@
+export function GroupSummaryScreen(): null {
+  return null;
+}

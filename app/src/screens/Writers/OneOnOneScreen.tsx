@@ -1,0 +1,3 @@
+export function OneOnOneScreen(): null {
+  return null;
+}

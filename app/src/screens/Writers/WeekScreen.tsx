@@ -1,0 +1,3 @@
+export function WeekScreen(): null {
+  return null;
+}
