@@ -1,11 +1,12 @@
 import type { User } from '@overto/domain/accounts/user';
-import type { Delivery } from '@overto/domain/delivery/delivery';
 import type { Person } from '@overto/domain/people/person';
 import type { ChatMessage, TaskEvent } from '@overto/domain/tasks/event';
 import type { Mark } from '@overto/domain/tasks/mark';
 import type { Task } from '@overto/domain/tasks/task';
 import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
 import { aiRuns, type AiRun } from '../assistant/store';
+import { deliveries, stops, type StoredDelivery } from '../delivery/store';
+import { linkTokens } from '../links/store';
 import { persons } from '../people/store';
 import { collectionOf, converter } from '../platform/collection';
 import { receipts, tasks } from '../tasks/store';
@@ -83,6 +84,13 @@ export function messagesBy(db: Firestore, authorId: string): Query<ChatMessage> 
     .where('authorId', '==', authorId);
 }
 
+export function messagesOn(db: Firestore, ...taskIds: string[]): Query<ChatMessage> {
+  return db
+    .collectionGroup('messages')
+    .withConverter(converter<ChatMessage>())
+    .where('taskId', 'in', taskIds);
+}
+
 export function aiRunsOf(db: Firestore, userId: string): Query<AiRun> {
   return aiRuns(db).where('userId', '==', userId);
 }
@@ -95,22 +103,26 @@ export function translationsOf(db: Firestore, ownerId: string): Query {
   return db.collection('translations').where('ownerId', '==', ownerId);
 }
 
-export function linksOf(db: Firestore, personId: string): Query {
-  return db.collection('linkTokens').where('personId', '==', personId);
+export function linksFrom(db: Firestore, senderId: string): Query {
+  return linkTokens(db).where('senderId', '==', senderId);
 }
 
-export function deliveriesOwnedBy(db: Firestore, creatorId: string): Query<Delivery> {
-  return collectionOf<Delivery>(db, 'deliveries').where('creatorId', '==', creatorId);
+export function linksTo(db: Firestore, personId: string): Query {
+  return linkTokens(db).where('personId', '==', personId);
+}
+
+export function deliveriesOwnedBy(db: Firestore, creatorId: string): Query<StoredDelivery> {
+  return deliveries(db).where('creatorId', '==', creatorId);
 }
 
 export function deliveriesFrom(db: Firestore, senderId: string): Query {
-  return db.collection('deliveries').where('senderId', '==', senderId);
+  return deliveries(db).where('senderId', '==', senderId);
 }
 
 export function deliveriesTo(db: Firestore, recipientId: string): Query {
-  return db.collection('deliveries').where('recipientId', '==', recipientId);
+  return deliveries(db).where('recipientId', '==', recipientId);
 }
 
 export function stopsAgainst(db: Firestore, senderId: string): Query {
-  return db.collection('stops').where('senderId', '==', senderId);
+  return stops(db).where('senderId', '==', senderId);
 }

@@ -1,0 +1,104 @@
+import type { exportData, ExportPage, ExportSection } from '@overto/domain/accounts/exportData';
+import type { User } from '@overto/domain/accounts/user';
+import type { RequestOf } from '@overto/domain/api/endpoint';
+import type { Task } from '@overto/domain/tasks/task';
+import { chunk, groupBy, range, sortBy, uniq } from 'es-toolkit';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { stoppedSenders } from '../delivery/manageStops';
+import { groupsOf } from '../groups/store';
+import { kidsOf, stampsOfParent } from '../kids/store';
+import { all } from '../platform/collection';
+import type { Server } from '../platform/server';
+import { events, tasks } from '../tasks/store';
+import { exported } from './exportFields';
+import { pageOf, readSlice, wholePage, type Slice } from './exportPages';
+import {
+  aiRunsOf,
+  contactsOf,
+  deliveriesOwnedBy,
+  eventsBy,
+  marks,
+  messagesBy,
+  messagesOn,
+  tasksSeenBy,
+} from './store';
+
+/** Firestore's limit for one `in` filter. */
+const IDS_PER_QUERY = 30;
+
+async function readEach<T extends object>(
+  db: Firestore,
+  refs: DocumentReference<T>[],
+): Promise<T[]> {
+  const snapshots = refs.length > 0 ? await db.getAll(...refs) : [];
+  return snapshots.flatMap(snapshot => (snapshot.data() as T | undefined) ?? []);
+}
+
+function byTask<T extends { taskId: string }>(records: T[]): Map<string, T[]> {
+  return new Map(Object.entries(groupBy(records, ({ taskId }) => taskId)));
+}
+
+async function pageOfTasks(db: Firestore, slice: Slice<Task>): Promise<ExportPage> {
+  const found = slice.documents.map(({ record }) => record);
+  // Events are keyed by revision, so one round trip fetches the histories of a whole page.
+  const eventRefs = found.flatMap(({ id, lastEvent }) =>
+    range(1, lastEvent.rev + 1).map(rev => events(db, id).doc(String(rev))),
+  );
+  const [histories, ...chats] = await Promise.all([
+    readEach(db, eventRefs),
+    ...chunk(found, IDS_PER_QUERY).map(some => all(messagesOn(db, ...some.map(({ id }) => id)))),
+  ]);
+  const eventsOf = byTask(histories);
+  const messagesOf = byTask(sortBy(chats.flat(), ['at']));
+  return pageOf(slice, task => ({
+    ...exported.task(task),
+    events: (eventsOf.get(task.id) ?? []).map(exported.event),
+    messages: (messagesOf.get(task.id) ?? []).map(exported.message),
+  }));
+}
+
+/** The user's own words, on tasks that they can no longer see. */
+async function pageOfWordsElsewhere<T extends { taskId: string; text?: string }>(
+  db: Firestore,
+  userId: string,
+  slice: Slice<T>,
+  shape: (record: T) => object,
+): Promise<ExportPage> {
+  const taskIds = uniq(slice.documents.flatMap(({ record }) => (record.text ? record.taskId : [])));
+  const written = await readEach(
+    db,
+    taskIds.map(id => tasks(db).doc(id)),
+  );
+  const left = written.filter(task => !task.participantIds.includes(userId)).map(({ id }) => id);
+  return pageOf(slice, record =>
+    record.text && left.includes(record.taskId) ? shape(record) : null,
+  );
+}
+
+export function handleExportData(
+  server: Server,
+  user: User,
+  { section, after }: RequestOf<typeof exportData>,
+): Promise<ExportPage> {
+  const { db } = server;
+  const { id } = user;
+  const sections: Record<ExportSection, () => Promise<ExportPage>> = {
+    users: async () => wholePage([exported.user(user)]),
+    persons: async () => pageOf(await readSlice(contactsOf(db, id), after), exported.person),
+    tasks: async () =>
+      pageOfTasks(db, await readSlice(tasksSeenBy(db, id), after, task => task.lastEvent.rev)),
+    notesElsewhere: async () =>
+      pageOfWordsElsewhere(db, id, await readSlice(eventsBy(db, id), after), exported.event),
+    messagesElsewhere: async () =>
+      pageOfWordsElsewhere(db, id, await readSlice(messagesBy(db, id), after), exported.message),
+    marks: async () => pageOf(await readSlice(marks(db, id), after), exported.mark),
+    groups: async () => pageOf(await readSlice(groupsOf(db, id), after), exported.group),
+    kids: async () => pageOf(await readSlice(kidsOf(db, id), after), exported.kid),
+    stamps: async () => pageOf(await readSlice(stampsOfParent(db, id), after), exported.stamp),
+    deliveries: async () =>
+      pageOf(await readSlice(deliveriesOwnedBy(db, id), after), exported.delivery),
+    stoppedSenders: async () => wholePage(await stoppedSenders(server, user.email)),
+    aiRuns: async () => pageOf(await readSlice(aiRunsOf(db, id), after), exported.aiRun),
+  };
+  return sections[section]();
+}
