@@ -9,6 +9,7 @@ import { userWithEmail } from '../../functions/src/accounts/store';
 import { groups } from '../../functions/src/groups/store';
 import { all } from '../../functions/src/platform/collection';
 import { newAddress, newId } from '../support/makers';
+import { postOffice } from '../support/postOffice';
 import { createWorld } from '../support/world';
 
 const world = await createWorld({ now: '2027-01-11T09:00Z' });
@@ -122,6 +123,21 @@ describe('signing up', () => {
     expect((await task(cancelled.id)).participantIds).toEqual([maya.id]);
     expect((await groups(db).doc(groupId).get()).data().participantIds).toContain(user.id);
     expect((await db.doc(`persons/${neverUsed.id}`).get()).get('userId')).toBeNull();
+  });
+
+  test('a newcomer gets nothing from a sender whom they had stopped', async () => {
+    const { latestToken, setStopped } = postOffice(world);
+    const pest = await account();
+    const sam = await contact(pest);
+    const unwanted = await handOff(pest, sam);
+    await setStopped(await latestToken(sam.email), true);
+
+    await signUp(sam.email);
+
+    expect(await task(unwanted.id)).toMatchObject({
+      assigneeUserId: null,
+      participantIds: [pest.id],
+    });
   });
 });
 

@@ -1,8 +1,14 @@
+import { deleteAccount, previewDeletion } from '@overto/domain/accounts/deletion';
+import { exportData } from '@overto/domain/accounts/exportData';
 import { createAccount, requestCode, verifyCode } from '@overto/domain/accounts/signIn';
-import { onDocumentUpdated } from 'firebase-functions/firestore';
-import { callable } from '../platform/callable';
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { callable, userCallable } from '../platform/callable';
 import type { Feature } from '../platform/feature';
 import { carryName } from './carryName';
+import { handleDeleteAccount, handlePreviewDeletion } from './deleteAccount';
+import { eraseAccount, resumeErasures } from './eraseAccount';
+import { handleExportData } from './exportData';
 import { handleCreateAccount, handleRequestCode, handleVerifyCode } from './signIn';
 
 const LONG_JOB = { timeoutSeconds: 540, memory: '1GiB' } as const;
@@ -17,5 +23,15 @@ export const accountFunctions: Feature = getServer => ({
       const isRenamed = data?.before.get('displayName') !== data?.after.get('displayName');
       if (isRenamed) await carryName(getServer(), params.userId);
     },
+  ),
+  exportData: userCallable(getServer, exportData, handleExportData),
+  previewDeletion: userCallable(getServer, previewDeletion, handlePreviewDeletion),
+  deleteAccount: callable(getServer, deleteAccount, handleDeleteAccount),
+  eraseAccount: onDocumentCreated(
+    { document: 'deletions/{userId}', retry: true, ...LONG_JOB },
+    ({ params }) => eraseAccount(getServer(), params.userId),
+  ),
+  resumeErasures: onSchedule({ schedule: 'every 6 hours', ...LONG_JOB }, () =>
+    resumeErasures(getServer()),
   ),
 });

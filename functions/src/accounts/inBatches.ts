@@ -34,6 +34,7 @@ export async function inBatches<T>(
           if (document) await visit(work, document, ref);
         }
       }),
-    { concurrency: TRANSACTIONS_AT_ONCE },
+    // A function must not end while other transactions are still in flight.
+    { concurrency: TRANSACTIONS_AT_ONCE, stopOnError: false },
   );
 }

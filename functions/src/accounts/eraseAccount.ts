@@ -1,0 +1,85 @@
+import { FORMER_MEMBER_ID } from '@overto/domain/accounts/formerMember';
+import { assigneeIdOf, type Task } from '@overto/domain/tasks/task';
+import { without } from 'es-toolkit';
+import { digests } from '../digest/store';
+import { leaveAllGroups } from '../groups/followAccount';
+import { removeKidsOf } from '../kids/removeKid';
+import type { Server } from '../platform/server';
+import { deleteTask } from '../tasks/saveTask';
+import { deleteAuthUser } from './authUsers';
+import { inBatches, refsOf } from './inBatches';
+import { rewriteHistory } from './rewriteHistory';
+import {
+  aiRunsOf,
+  contactsMatchedTo,
+  contactsOf,
+  deletions,
+  deliveriesFrom,
+  deliveriesTo,
+  linksFrom,
+  linksTo,
+  receiptsOf,
+  stopsAgainst,
+  tasksMadeBy,
+  translationsOf,
+  users,
+} from './store';
+
+/** It no longer names the creator's contact, so a new account at that address doesn't get it. */
+function orphaned({ rev }: Task): Partial<Task> {
+  return {
+    assigneeKind: 'account',
+    assigneePersonId: FORMER_MEMBER_ID,
+    assigneeUserId: null,
+    assigneeName: null,
+    assigneeZone: null,
+    assignedRev: rev + 1,
+    request: null,
+    delivery: null,
+  };
+}
+
+async function deleteRecords({ db }: Server, userId: string, ids: string[]): Promise<void> {
+  const owned = [contactsOf, aiRunsOf, translationsOf, stopsAgainst, linksFrom];
+  const naming = [deliveriesFrom, deliveriesTo, linksTo, receiptsOf];
+  const refs = await refsOf<object>(
+    ...owned.map(query => query(db, userId)),
+    ...naming.flatMap(query => ids.map(id => query(db, id))),
+  );
+  const writer = db.bulkWriter();
+  const deleted = [...refs, digests(db).doc(userId)].map(ref => writer.delete(ref));
+  await Promise.all([...deleted, writer.close(), db.recursiveDelete(users(db).doc(userId))]);
+}
+
+/** Erases what a deleted account left. Every step can be repeated, and the note goes last. */
+export async function eraseAccount(server: Server, userId: string): Promise<void> {
+  const { db } = server;
+  await deleteAuthUser(server.auth, userId);
+  await inBatches(server, await refsOf(tasksMadeBy(db, userId)), (work, task) =>
+    deleteTask(work, { ...task, participantIds: without(task.participantIds, userId) }),
+  );
+  await removeKidsOf(server, userId);
+  await leaveAllGroups(server, userId);
+
+  // Through a link, they acted under the id of someone's contact.
+  const contacts = await refsOf(contactsMatchedTo(db, userId));
+  const ids = [userId, ...contacts.map(({ id }) => id)];
+  await rewriteHistory(server, {
+    ids,
+    credit: () => ({ id: FORMER_MEMBER_ID, name: null }),
+    patch: task => ({
+      participantIds: without(task.participantIds, userId),
+      ...(ids.includes(assigneeIdOf(task)) && orphaned(task)),
+    }),
+  });
+  await deleteRecords(server, userId, ids);
+  await inBatches(server, contacts, (work, person, ref) => {
+    if (person.userId === userId) work.set(ref, { ...person, userId: null, rev: person.rev + 1 });
+  });
+  await deletions(db).doc(userId).delete();
+}
+
+/** A trigger is retried for a day at most. This finishes whatever outlasted that. */
+export async function resumeErasures(server: Server): Promise<void> {
+  for (const { id } of await refsOf(deletions(server.db))) await eraseAccount(server, id);
+}
