@@ -25,7 +25,7 @@ export function titleWithout(text: string, taken: readonly Span[]): string {
   const closedUp = (rest + text.slice(from))
     .replace(/\s+/g, ' ')
     .replace(/\( [,; ]*\)|\[ [,; ]*\]/g, '')
-    .replace(/ +(?=[,;.!?)](?: |$))/g, '')
+    .replace(/ +(?=[,;.!?)](?: |$))|(?<=\() /g, '')
     .replace(/([,;])[,;]+| (?= )/g, '$1')
     .trim();
   const plain = GIVES_THANKS.test(closedUp) ? closedUp : closedUp.replace(COURTESY, '');

@@ -15,7 +15,7 @@ const PLAIN = wordSet(`
   refill refresh register reimburse remember remind remove rename renegotiate renew reorder replace
   reply reprint reproduce rerun reschedule resend reserve resolve respond restart restock restore
   resubmit retest revert revise revisit revoke rewrite rotate rsvp scrub see select sell send set
-  share shorten shred simplify speak submit summarise summarize sweep take teach tell tidy translate
+  share shorten shred simplify speak submit summarise summarize sweep take talk teach tell tidy translate
   try unload unpack upload vacuum validate verify wash wipe write
 `);
 

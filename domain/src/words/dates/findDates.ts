@@ -4,11 +4,9 @@ import { addDays, type Day } from '../../time/days';
 import { matchAt, phrase } from '../phrases';
 import { spanOf, tokenize, type Span, type Token } from '../tokens';
 import type { DateContext } from './context';
-import { isMeantAsDate } from './doubt';
 import { oneDay, type Period } from './periods';
-import { readPeriod } from './readPeriod';
-import { readRange } from './readRange';
-import { clockTimeOf, readTime, type TimeMatch } from './readTime';
+import { readMoment } from './readMoment';
+import { clockTimeOf } from './readTime';
 import { roleOf, type DateRole } from './role';
 import { toTerms } from './terms';
 
@@ -24,60 +22,25 @@ export interface DatePhrase extends Span {
   namesDay: boolean;
 }
 
-interface Moment {
-  period: Period | null;
-  times: TimeMatch[];
-  next: number;
+const PREPOSITION = phrase(
+  '(by|before|until|through|on|for|in|within|during|over|since|after|from|between)',
+);
+const OR_BEYOND = phrase('or (earlier|sooner|later)');
+
+/** The word that introduces a date: its preposition, or "due" in "due on" and "deadline:". */
+function leadOf(terms: Token[], opening: number, preposition: string): string {
+  const isDue = terms
+    .slice(Math.max(opening - 2, 0), opening)
+    .some(({ word }) => word === 'due' || word === 'deadline');
+  return isDue && (preposition === '' || preposition === 'on') ? 'due' : preposition;
 }
 
-const LEAD = phrase('(by|before|until|on|for|in|within|during|over|since|after|from|between)');
-const TIME_TO_DAY = phrase('on|of|for|,');
-const DAY_TO_TIME = phrase('by|before|for|,|-');
-
-function timesFrom(terms: readonly Token[], at: number, limit: number): TimeMatch[] {
-  const time = limit > 0 && readTime(terms, matchAt(terms, at, DAY_TO_TIME)?.next ?? at);
-  return time ? [time, ...timesFrom(terms, time.next, limit - 1)] : [];
-}
-
-function readDayThenTime(
-  terms: Token[],
-  first: number,
-  lead: string,
-  context: DateContext,
-): Moment | null {
-  const period = readPeriod(terms, first, context);
-  if (!period) return null;
-  const range = readRange(terms, first, period, context);
-  if (range) return { period: range, times: [], next: range.next };
-
-  const times = timesFrom(terms, period.next, 2);
-  return isMeantAsDate(terms, { first, next: period.next }, { lead, hasTime: times.length > 0 })
-    ? { period, times, next: times.at(-1)?.next ?? period.next }
-    : null;
-}
-
-function readTimeThenDay(
-  terms: Token[],
-  first: number,
-  lead: string,
-  context: DateContext,
-): Moment | null {
-  const time = readTime(terms, first);
-  if (!time) return null;
-  const dayAt = matchAt(terms, time.next, TIME_TO_DAY)?.next ?? time.next;
-  const day = readDayThenTime(terms, dayAt, 'on', context);
-  if (day) return { ...day, times: [time, ...day.times] };
-
-  const isLed = /^(?:by|before|until|due|for)$/.test(lead) || terms[first]?.word === 'at';
-  const meansToday = time.part === 'eod' || (isLed && clockTimeOf([time]) !== null);
-  return meansToday ? { period: null, times: [time], next: time.next } : null;
-}
-
-function boundsOf({ from, to }: Period, lead: string): Pick<DatePhrase, 'from' | 'to'> {
-  if (lead === 'by' || lead === 'until') return { from: null, to };
-  if (lead === 'before') return { from: null, to: from === to ? to : addDays(from, -1) };
-  if (lead === 'since') return { from, to: null };
-  return lead === 'after' ? { from: addDays(to, 1), to: null } : { from, to };
+function boundsOf({ from, to }: Period, word: string, today: Day): Pick<DatePhrase, 'from' | 'to'> {
+  if (/^(?:by|until|through|earlier|sooner)$/.test(word)) return { from: null, to };
+  if (word === 'before') return { from: null, to: addDays(from, -1) };
+  if (word === 'since' || word === 'later') return { from, to: null };
+  if (word === 'after') return { from: addDays(to, 1), to: null };
+  return { from: word === 'within' && from > today ? today : from, to };
 }
 
 /** Every date phrase in a text, in English or Spanish, in order. */
@@ -85,28 +48,30 @@ export function findDates(text: string, context: DateContext): DatePhrase[] {
   const terms = toTerms(tokenize(text), appLanguageOf(context.locale));
   const found: DatePhrase[] = [];
   for (let first = 0; first < terms.length; first++) {
-    const [preposition] = matchAt(terms, first - 1, LEAD)?.groups ?? [];
+    const [preposition = ''] = matchAt(terms, first - 1, PREPOSITION)?.groups ?? [];
     const opening = preposition ? first - 1 : first;
-    const isDue = terms
-      .slice(Math.max(opening - 2, 0), opening)
-      .some(({ word }) => word === 'due' || word === 'deadline');
-    const lead = isDue && (!preposition || preposition === 'on') ? 'due' : (preposition ?? '');
-    const facing: DateContext = lead === 'since' ? { ...context, direction: 'past' } : context;
-    const moment =
-      readDayThenTime(terms, first, lead, facing) ?? readTimeThenDay(terms, first, lead, context);
+    const lead = terms[first]?.word === 'within' ? 'within' : leadOf(terms, opening, preposition);
+    const moment = readMoment(
+      terms,
+      first,
+      lead,
+      lead === 'since' ? { ...context, direction: 'past' } : context,
+    );
     if (!moment) continue;
 
     const period = moment.period ?? oneDay(context.today);
-    const bounds = boundsOf(period, lead);
+    const beyond = matchAt(terms, moment.next, OR_BEYOND);
+    const next = beyond?.next ?? moment.next;
+    const bounds = boundsOf(period, beyond?.groups[0] ?? lead, context.today);
     const isExact = bounds.to !== null && (period.from === period.to || lead === 'within');
     found.push({
-      ...spanOf(terms, opening, moment.next),
+      ...spanOf(terms, opening, next),
       ...bounds,
       due: isExact ? { day: period.to, time: clockTimeOf(moment.times) } : null,
-      role: roleOf(terms, { first, next: moment.next }, lead),
+      role: roleOf(terms, { first, next }, lead),
       namesDay: moment.period !== null,
     });
-    first = moment.next - 1;
+    first = next - 1;
   }
   return found;
 }

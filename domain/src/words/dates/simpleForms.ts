@@ -49,6 +49,12 @@ function readMonth([before, name = '', after]: string[], context: DateContext): 
   return periodAround(shift(from, isThisYear ? 0 : step, 'year'), 'month');
 }
 
+function readUnit([before, unit = '', after]: string[], { today, direction }: DateContext): Period {
+  const word = after || before || '';
+  const looksBack = !word && direction === 'past' && periodAround(today, unit).from > today;
+  return periodAround(shift(today, looksBack ? -1 : (STEPS[word] ?? 0), unit), unit);
+}
+
 /** The phrases that name a day or a period by themselves. */
 export const SIMPLE_FORMS: SimpleForm[] = [
   [
@@ -58,11 +64,7 @@ export const SIMPLE_FORMS: SimpleForm[] = [
   [which(WEEKDAY), readWeekday],
   [which(MONTH), readMonth],
   [phrase(String.raw`${MONTH} (?:of )?(20\d\d)`), ([name = '', year = '']) => monthIn(year, name)],
-  [
-    which(UNIT),
-    ([before, unit = '', after], { today }) =>
-      periodAround(shift(today, STEPS[after || before || ''] ?? 0, unit), unit),
-  ],
+  [which(UNIT), readUnit],
   [
     phrase(`${UNIT} (?:after (next)|before last)`),
     ([unit = '', next], { today }) => periodAround(shift(today, next ? 2 : -2, unit), unit),

@@ -50,8 +50,11 @@ function isSlipOf(word: string, meant: string): boolean {
 function respell(word: string, terms: Vocabulary['terms']): string {
   const known = terms.get(word.replace(/-/g, ' '));
   if (known) return known;
-  if (/^(?:mid|end-of)-\w+$|^\d\d?-[a-z]{3,9}(?:-\d{4})?$/.test(word)) {
-    return word.replace(/\w+/g, part => terms.get(part) ?? part).replace(/-/g, ' ');
+  if (/^(?:mid|end-of)-\w+$|^\d\d?-[a-z]{3,9}(?:-(?:20)?\d\d)?$/.test(word)) {
+    return word
+      .replace(/-(\d\d)$/, '-20$1')
+      .replace(/\w+/g, part => terms.get(part) ?? part)
+      .replace(/-/g, ' ');
   }
   if (/^\d/.test(word)) {
     return word
