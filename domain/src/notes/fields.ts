@@ -1,13 +1,12 @@
 import type { DueDate } from '../tasks/due';
-import { findDates } from '../words/dates/findDates';
-import { findDue } from '../words/dates/findDue';
 import { titleWithout } from '../words/title';
 import type { Span } from '../words/tokens';
-import type { NoteDraft, NotesContext } from './draft';
+import type { NotesContext } from './draft';
+import { wholeDateOf } from './dueWords';
 import type { OwnerMatch, Owners } from './owners';
 
 export const SAYS_DONE =
-  /^(?:status:? |already |ya )?(?:done|completed?|finished|closed|cancell?ed|dropped|resolved|hech[oa]|list[oa]|(?:complet|termin|cerr|cancel|finaliz)ad[oa]|[✅✔✓☑]\ufe0f?.*)(?:[.!]| \d.*| [✅✔✓].?)?$/iu;
+  /^(?:status:? |already |ya |\p{So} ?)?(?:done|completed?|finished|closed|cancell?ed|dropped|hech[oa]|list[oa]|cumplid[oa]|(?:complet|termin|cerr|cancel|finaliz)ad[oa]|[✅✔✓☑]\ufe0f?.*)(?:[.!]| \d.*| [✅✔✓].?)?$/iu;
 
 const OWNER_LABEL =
   'owner|assignee|assigned to|assigned|responsible|who|lead|dri|action|responsable|resp|encargad[oa]|asignad[oa] a';
@@ -19,8 +18,15 @@ const LABELLED = new RegExp(
   'i',
 );
 
+const ANY_LABEL = `(?:${OWNER_LABEL}|${DUE_LABEL}|${OTHER_LABEL})`;
+
 const BETWEEN_FIELDS = new RegExp(
-  String.raw`[()[\]|,;—→]| (?:[-–/·=]|--|--?>|=>) |\.(?: |$)| (?=(?:${OWNER_LABEL}|${DUE_LABEL}|${OTHER_LABEL}):|assigned to |@\p{L})|$`,
+  [
+    String.raw`[()[\]|;—→]| (?:[-–/·=]|--|--?>|=>) `,
+    // Not the marks inside "Friday, Mar. 12, 2027".
+    String.raw`(?<!day|mon|tue|wed|thu|fri),(?! 20\d\d)|,(?! \d| \w+\.? \d)|\.(?: (?!\d)|$)`,
+    String.raw`(?<!\b${ANY_LABEL}): | (?=${ANY_LABEL}:|assigned to |@\p{L})|$`,
+  ].join('|'),
   'giu',
 );
 
@@ -35,59 +41,59 @@ export interface Fields {
   isDone: boolean;
 }
 
-/** Reads words that are known to be a due date, such as a cell in that column. */
-export function dueOf(words: string, context: NotesContext): DueDate | null {
-  return findDates(`due ${words}`, context)[0]?.due ?? null;
+interface Segment extends Span {
+  label: 'owner' | 'due' | 'other' | undefined;
+  value: string;
+  /** More than a comma sets it off. Commas also make lists, as in "invite Ann, Bo and Cy". */
+  standsApart: boolean;
 }
 
-/** A task's words as a title and a due date. */
-export function withDue(text: string, context: NotesContext): Pick<NoteDraft, 'title' | 'due'> {
-  const found = findDue(text, context);
-  const closing = { start: text.replace(/[?!]$/, '').length, end: text.length };
-  const taken = found && !found.isWovenIn ? found.spans : [];
-  return { title: titleWithout(text, [...taken, closing]), due: found?.date ?? null };
-}
-
-function isAllDate(words: string, context: NotesContext): boolean {
-  const [phrase] = findDates(`due ${words}`, context);
-  return phrase !== undefined && phrase.end - phrase.start === words.length && phrase.due !== null;
+function segmentsOf(text: string): Segment[] {
+  let start = 0;
+  let inBrackets = false;
+  return Array.from(text.matchAll(BETWEEN_FIELDS), ({ index, 0: separator }) => {
+    const words = text.slice(start, index).trim();
+    const [labelWords = '', ...labels] = LABELLED.exec(words) ?? [];
+    const label = (['owner', 'due', 'other'] as const).find((_, at) => labels[at]);
+    const signsOff = index >= text.length - 1 && / \p{Ll}+,$/u.test(text.slice(0, start));
+    const segment = {
+      start,
+      end: /[()[\]]/.test(separator) ? index : index + separator.length,
+      label,
+      value: words.slice(labelWords.length),
+      standsApart:
+        inBrackets || signsOff || label !== undefined || !/[,;]/.test(text[start - 1] ?? separator),
+    };
+    start = index + separator.length;
+    inBrackets = /[([]/.test(separator) || (inBrackets && !/[)\]]/.test(separator));
+    return segment;
+  });
 }
 
 /** Takes out what stands apart from a task's words: "(Ann, Friday)", "– Owner: Ann", "[done]". */
 export function readFields(text: string, owners: Owners, context: NotesContext): Fields {
-  const fields: Omit<Fields, 'rest'> = {
-    named: null,
-    due: null,
-    isDone: /[✅✔✓]\ufe0f?$/u.test(text),
-  };
-  const taken: Span[] = [];
-  let start = 0;
-  for (const { index: end, 0: separator } of text.matchAll(BETWEEN_FIELDS)) {
-    const field = text.slice(start, end).trim();
-    const span = { start, end: /[()[\]]/.test(separator) ? end : end + separator.length };
-    const [label = '', ownerLabel, dueLabel, otherLabel] = LABELLED.exec(field) ?? [];
-    const value = field.slice(label.length);
-    const named = dueLabel || otherLabel ? null : owners.named(value);
-    // Commas also make lists, as in "invite Ann, Bo and Cy".
-    const isInProse =
-      /[,;]/.test(start === 0 ? separator : text.charAt(start - 1)) && taken.at(-1)?.end !== start;
+  const segments = segmentsOf(text).filter(({ value, standsApart }) => value && standsApart);
+  const names = segments.flatMap(segment => {
+    const named = segment.label && segment.label !== 'owner' ? null : owners.named(segment.value);
+    const isVouchedFor = segment.label && named?.evidence === 'capitals';
+    return named ? { ...segment, ...named, evidence: isVouchedFor ? 'known' : named.evidence } : [];
+  });
+  const named = names.find(({ evidence }) => evidence !== 'capitals') ?? names[0] ?? null;
+  const dates = segments.flatMap(segment => {
+    const due = wholeDateOf(segment.value.replace(/^@/, ''), context);
+    return due && (segment.label === 'due' || due.day >= context.today) ? { ...segment, due } : [];
+  });
+  const remarks = segments.filter(({ label, value }) => label === 'other' || NO_DATE.test(value));
+  const taken = [
+    ...names.filter(name => name === named || name.start === named?.end),
+    ...dates,
+    ...remarks,
+  ];
 
-    if (named && !fields.named && (ownerLabel || !isInProse)) {
-      fields.named = ownerLabel && named.owner ? { ...named, evidence: 'known' } : named;
-      taken.push(span);
-    } else if (NO_DATE.test(value) || otherLabel || SAYS_DONE.test(field)) {
-      fields.isDone ||= SAYS_DONE.test(value);
-      taken.push(span);
-    } else if (
-      !/^, 20\d\d/.test(text.slice(end)) &&
-      !isInProse &&
-      separator !== ',' &&
-      isAllDate(value, context)
-    ) {
-      fields.due = dueOf(value, context);
-      taken.push(span);
-    }
-    start = end + separator.length;
-  }
-  return { ...fields, rest: taken.length > 0 ? titleWithout(text, taken) : text };
+  return {
+    rest: taken.length > 0 ? titleWithout(text, taken) : text,
+    named,
+    due: dates.at(-1)?.due ?? null,
+    isDone: /[✅✔✓]\ufe0f?$/u.test(text) || segments.some(({ value }) => SAYS_DONE.test(value)),
+  };
 }

@@ -20,11 +20,16 @@ const SUB_BULLET = /^(?:[o§◦▪○\uf0a7]|[a-z][.)])\s/;
 const OPEN_BOX = /^(?:\[ ?\]|\( \)|[☐□▢◻⬜❏🔲]\ufe0f?)\s*/u;
 const TICKED_BOX = /^(?:\[[xX✓✔]\]|\([xX]\)|[☑☒✅✔✓]\ufe0f?)\s*/u;
 
+const WRAPPED_LENGTH = 55;
+const LEFT_HANGING = / (?:the|an?|to|of|by|for|with|and|will|el|la|de|del|para|y|que) ?$/;
+
 export function withoutMarkup(text: string): string {
   return tidyLine(
     text
       .replace(/\[([^[\]]*)\]\((?:https?|mailto):[^()\s]*\)/g, '$1')
-      .replace(/\*\*|__|`|<\/v>|<br ?\/?>/g, mark => (mark.startsWith('<') ? ' ' : ''))
+      .replace(/\\(?=[[\]_.#-])|\*\*|__|`|<\/v>|<br ?\/?>/g, mark =>
+        mark.startsWith('<') ? ' ' : '',
+      )
       .replace(/(^|[\s(])([*_])([^\s*_][^*_]*)\2(?![\p{L}\p{N}])/gu, '$1$3'),
   );
 }
@@ -42,7 +47,7 @@ function readLayout(raw: string): NoteLine {
   const isDone = TICKED_BOX.test(item) || /^(?:\[ \] )?~~?[^~]+~/.test(item);
   const openState = OPEN_BOX.test(item) ? 'open' : null;
   const state = isDone ? 'done' : openState;
-  const isBullet = BULLET.test(line) || state !== null;
+  const isBullet = BULLET.test(line) || (state !== null && !line.startsWith('#'));
   return {
     raw,
     text: item
@@ -56,6 +61,21 @@ function readLayout(raw: string): NoteLine {
   };
 }
 
+/** Mail and editors break a long line in the middle of a sentence. */
+function runsOn(line: string, next: string): boolean {
+  if (line.length < WRAPPED_LENGTH || /[|\t]/.test(next.trim()) || !/^\s*[\p{L}\d]/u.test(next))
+    return false;
+  if (BULLET.test(next.trim()) || !/[\p{L}\d,] ?$/u.test(line)) return false;
+  return (
+    LEFT_HANGING.test(line) ||
+    (/^\s*\p{Ll}\S*[^:] (?!to |will |[-–] )|^\s*\p{Ll}\S*$/u.test(next) && /\p{Lu}/u.test(line))
+  );
+}
+
 export function toLines(notes: string): NoteLine[] {
-  return notes.split(/\r\n|[\r\n\v\f\u0085\u2028\u2029]/).map(readLayout);
+  const typed = notes.split(/\r\n|[\r\n\v\f\u0085\u2028\u2029]/);
+  const unwrapped = typed.map(
+    (line, index) => line + (runsOn(line, typed[index + 1] ?? '') ? ' ' : '\n'),
+  );
+  return unwrapped.join('').split('\n').map(readLayout);
 }

@@ -18,6 +18,8 @@ export function withoutRepeats(findings: Finding[]): Finding[] {
     .map(item => ({ item, words: keyWords(item) }));
   return findings.filter(finding => {
     if (finding.isListed) return true;
+    // Where there is such a list, a loose remark outside it is only talk.
+    if (listed.length > 0 && !finding.owner && !finding.due) return false;
     const own = keyWords(finding);
     const twin = listed.find(({ item, words }) => {
       const shared = own.filter(word => words.includes(word)).length;

@@ -1,105 +1,103 @@
-import { fold } from '../text/fold';
-import { anyOf } from '../words/phrases';
 import type { Owner } from './draft';
 import type { NoteLine } from './lines';
-import type { Owners } from './owners';
+import type { OwnerMatch, Owners } from './owners';
+import { setsDeadline, topicOf, type Topic } from './topics';
 
-/** What the lines under a heading are: things to do, things finished, or talk. */
-export type Topic = 'actions' | 'done' | 'talk';
-
+/** What the headings over a line say of it. */
 export interface Section {
   topic: Topic | null;
   owner: Owner | null;
+  /** A heading's words for when its list is due. */
+  deadline: string | null;
 }
 
-interface Heading extends Section {
+interface Label {
+  words: string;
+  topic: Topic | null;
+  person: OwnerMatch | null;
+}
+
+interface Heading extends Label {
   /** A heading ends at the next one whose rank is no higher. */
   rank: number;
   line: NoteLine;
 }
 
-const TOPICS: [Topic, RegExp][] = [
-  [
-    'done',
-    new RegExp(
-      `^${anyOf(`done, completed?, finished, closed, shipped, wins, yesterday, last week, did,
-    accomplish\\w+, hecho, complet[a-z]+, terminad\\w+, ayer`)}\\b|\\b(?:completed|done|completadas)$`,
-    ),
-  ],
-  [
-    'talk',
-    new RegExp(
-      `^${anyOf(`agenda, attend\\w+, present, apologies, participants, discuss\\w+, decisions?, notes, summary,
-    block\\w+, risks?, updates?, next meeting, parking lot, (?:open )?questions, ideas, highlights, overview, details,
-    key (?:points|takeaways|decisions), quick recap, announcements, topics, orden del dia, asistentes, resumen, notas,
-    temas, decisiones, proxima reunion`)}\\b(?!.*(?:action|next steps))`,
-    ),
-  ],
-  [
-    'actions',
-    new RegExp(
-      `\\b${anyOf(`actions?, to[- ]?do'?s?, tasks?, next steps?, follow[- ]?ups?, assignments,
-    homework, chores, jobs, deliverables, commitments, ais, who(?: is|'s)? do\\w+ what, tareas?, pendientes?, acciones,
-    compromisos, (?:proximos|siguientes) pasos, pasos a seguir, por hacer`)}\\b|^${anyOf(`(?:up )?next(?: up)?, today,
-    (?:this|next) week, plan(?:ned)?, will do, hoy, esta semana`)}$`,
-    ),
-  ],
-];
-
-const MAX_HEADING_WORDS = 7;
+const MARKDOWN_LEVELS = 6;
 const PLAIN_RANK = 10;
 const AROUND_NAME =
   /^(?:(?:action items|actions|tasks|to-?dos?|tareas|pendientes) )?(?:for|de|para) |(?:['’]s)? (?:action items|actions|tasks|to-?dos?|list|items|jobs|chores)$/gi;
 
 function headingOf(line: NoteLine, next: NoteLine | undefined, owners: Owners): Heading | null {
-  const label = line.text.replace(/ ?[:–—-]$/, '').replace(/^[=-]+ | [=-]+$/g, '');
-  const words = label.split(' ').length;
-  const isMarked = line.headingLevel !== null || label !== line.text;
-  if (line.state || (words > MAX_HEADING_WORDS && !isMarked)) return null;
+  const words = line.text.replace(/ ?[:–—-]$/, '').replace(/^[=-]+ | [=-]+$/g, '');
+  const topic = topicOf(words);
+  const named = owners.named(words.replace(AROUND_NAME, '').replace(/^my$/i, 'me'));
+  const person = topic && named?.evidence === 'capitals' ? null : named;
 
-  const named = owners.named(label.replace(AROUND_NAME, ''));
-  const topic = TOPICS.find(([, pattern]) => pattern.test(fold(label)))?.[0] ?? null;
   const opensList = next !== undefined && next.depth > line.depth;
-  const isBareLabel = words <= 3 && !/[:.] ?/.test(label) && (opensList || !line.isBullet);
-  const namesSection = topic
-    ? isBareLabel
-    : opensList && (named !== null || (isBareLabel && !line.isBullet));
-  if (!isMarked && !namesSection) return null;
-
-  const owner = named && (!topic || named.evidence !== 'capitals') ? named.owner : null;
-  return { topic, owner, line, rank: line.headingLevel ?? PLAIN_RANK + line.depth };
+  const isTitle = opensList && !line.isBullet;
+  const isShort =
+    words.split(' ').length <= (isTitle ? 6 : 3) && !/[:.?]| to (?!do)| will /i.test(words);
+  const isMarked = line.headingLevel !== null || words !== line.text;
+  const standsOver = topic || person ? opensList || !line.isBullet : isTitle;
+  const isTask = line.state !== null && !(isShort && topic === 'actions');
+  const isHeading = !isTask && (isMarked || (isShort && standsOver));
+  return isHeading
+    ? { words, topic, person, line, rank: line.headingLevel ?? PLAIN_RANK + line.depth }
+    : null;
 }
 
 /** Plain text shows no levels, so there a person and a topic nest in whichever order they come. */
 function isInside(inner: Heading, outer: Heading, open: Heading[]): boolean {
-  if (inner.rank !== outer.rank) return inner.rank > outer.rank;
-  const sameKind = open.find(({ rank, owner }) => rank === inner.rank && !owner === !inner.owner);
-  const isNested = inner.owner !== null || inner.topic !== null;
+  if (inner.rank !== outer.rank || inner.rank <= MARKDOWN_LEVELS) return inner.rank > outer.rank;
+  const sameKind = open.find(
+    ({ rank, person }) => rank === inner.rank && !person === !inner.person,
+  );
+  const isNested = inner.person !== null || inner.topic !== null;
   return isNested && (!sameKind || open.indexOf(outer) < open.indexOf(sameKind));
 }
 
-function sectionUnder(open: Heading[]): Section {
-  const topic = open.findLast(heading => heading.topic)?.topic ?? null;
-  const owner = open.findLast(heading => heading.owner)?.owner ?? null;
-  // "Kitchen" looks like a stranger's name. Only over a list of actions is it likely to be one.
-  const isStranger = owner?.kind === 'unsure' && owner.candidateIds.length === 0;
-  return { topic, owner: isStranger && topic !== 'actions' ? null : owner };
+/** "Today: write the script" is a heading and its one entry. */
+function ownLabelOf({ text }: NoteLine): Label[] {
+  const words = /^(\p{L}\S*(?: \S+)?): /u.exec(text)?.[1] ?? '';
+  const topic = topicOf(words);
+  return topic === 'actions' || topic === 'done' ? [{ words, topic, person: null }] : [];
 }
 
-/** The section that each line stands in. A heading or an empty line has none. */
+function sectionUnder(labels: Label[]): Section {
+  return {
+    topic: labels.findLast(({ topic }) => topic)?.topic ?? null,
+    owner: labels.findLast(({ person }) => person)?.person?.owner ?? null,
+    deadline: labels.findLast(({ words }) => setsDeadline(words))?.words ?? null,
+  };
+}
+
+/** The section that each line stands in. A heading has none. */
 export function sectionsOf(lines: NoteLine[], owners: Owners): Map<NoteLine, Section> {
+  const headings = lines.map((line, index) => headingOf(line, lines[index + 1], owners));
+  const ranksOfPeople = new Set(
+    headings.map(heading => heading?.person?.evidence === 'known' && heading.rank),
+  );
   const sections = new Map<NoteLine, Section>();
-  const written = lines.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
   let open: Heading[] = [];
-  written.forEach((line, index) => {
-    const heading = headingOf(line, written[index + 1], owners);
-    const endsList = !heading && line.depth === 0 && written[index - 1]?.isBullet;
+
+  /** "Kitchen" looks like a stranger's name, and a list of attendees like a row of headings. */
+  function ownsSection({ person, rank, line }: Heading, next: NoteLine | undefined): boolean {
+    const { topic } = sectionUnder(open);
+    if (topic === 'listing' && line.headingLevel === null && !next?.isBullet) return false;
+    return person?.evidence !== 'capitals' || ranksOfPeople.has(rank);
+  }
+
+  lines.forEach((line, index) => {
+    const heading = headings[index];
+    const endsList = line.depth === 0 && lines[index - 1]?.isBullet;
     open = open.filter(outer => {
       if (outer.line.isBullet) return line.depth > outer.line.depth;
       return heading ? isInside(heading, outer, open) : !endsList;
     });
-    if (heading) open.push(heading);
-    else sections.set(line, sectionUnder(open));
+    if (!heading) sections.set(line, sectionUnder([...open, ...ownLabelOf(line)]));
+    else if (ownsSection(heading, lines[index + 1])) open.push(heading);
+    else open.push({ ...heading, person: heading.person && { ...heading.person, owner: null } });
   });
   return sections;
 }

@@ -4,7 +4,7 @@ const SENTENCE_END = new RegExp(String.raw`(?<=[!?]|(?<!${ABBREVIATION})\.) (?![
 
 /** "ACTION:", "TODO(ann):" and the like. It captures the name in brackets. */
 const MARKER =
-  /(?:^|(?<=[ ([]))(?:(?:[Aa]ction(?: [Ii]tem| [Pp]oint)?|ACTION(?: ITEM)?|[Tt]o[- ]?[Dd]o|TO[- ]?DO|A[IP]|Task|Next steps?|Follow[- ]?up|Acci[oó]n|ACCI[OÓ]N|Tarea|TAREA|Pendiente|PENDIENTE|Compromiso)(?: #?\d+)?(?: ?[([]([^()[\]]{1,60})[)\]]:?| for ([^:]{1,40}):| ?[:\]]| [-–—])|TODO|ACTION)(?: |$)/;
+  /(?:^|(?<=[ ([]))(?:(?:[Aa]ction(?: [Ii]tem| [Pp]oint)?|ACTION(?: ITEM)?|[Tt]o[- ]?[Dd]o|TO[- ]?DO|A[IP]|Task|Next steps?|Follow[- ]?up|Acci[oó]n|ACCI[OÓ]N|Tarea|TAREA|Pendiente|PENDIENTE|Compromiso)(?: #?\d+)?(?: ?[([]([^()[\]]{1,60})[)\]]:?| for ([^:]{1,40}):| ?[:\]]| [-–—])|TODO|ACTION|#action)(?: |$)/;
 
 export interface Sentence {
   text: string;

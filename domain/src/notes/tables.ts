@@ -2,7 +2,8 @@ import { fold } from '../text/fold';
 import { anyOf } from '../words/phrases';
 import { titleWithout } from '../words/title';
 import type { NoteDraft, NotesContext } from './draft';
-import { dueOf, SAYS_DONE, withDue } from './fields';
+import { dueOf, withDue } from './dueWords';
+import { SAYS_DONE } from './fields';
 import { withoutMarkup, type NoteLine } from './lines';
 import type { Owners } from './owners';
 

@@ -1,6 +1,6 @@
 import { Failure } from '@overto/domain/api/failure';
 import { withinLimits, type NoteDraft, type NotesContext } from '@overto/domain/notes/draft';
-import { dueOf } from '@overto/domain/notes/fields';
+import { dueOf } from '@overto/domain/notes/dueWords';
 import { ownersIn } from '@overto/domain/notes/owners';
 import { readNotes } from '@overto/domain/notes/readNotes';
 import { fold } from '@overto/domain/text/fold';

@@ -41,3 +41,13 @@ export function infinitiveOf(typed: string, { orPresent }: { orPresent: boolean 
     ['ar', 'er', 'ir'].map(ending => stem + ending).find(verb => COMMON.has(verb));
   return orPresent ? (present ?? null) : null;
 }
+
+/** Words a task as an order: "be sending the deck" as "send the deck", "enviará" as "enviar". */
+export function asOrder(words: string): string {
+  return words
+    .replace(
+      /^(?:be )?([a-z]+)ing\b/,
+      (whole, stem: string) => [stem, `${stem}e`, stem.slice(0, -1)].find(isTaskVerb) ?? whole,
+    )
+    .replace(/^\p{L}+/u, verb => infinitiveOf(verb, { orPresent: true }) ?? verb);
+}

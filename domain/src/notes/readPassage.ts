@@ -1,0 +1,67 @@
+import { fold } from '../text/fold';
+import { tokenize } from '../words/tokens';
+import type { NotesContext, Owner } from './draft';
+import { dueOf } from './dueWords';
+import { readFields } from './fields';
+import type { NoteLine } from './lines';
+import type { OwnerMatch, Owners } from './owners';
+import { readSentence, type SentenceTask } from './readSentence';
+import type { Finding } from './repeats';
+import type { Section } from './sections';
+import { sentencesOf } from './sentences';
+import type { Speech } from './speakers';
+
+/** "I'll do that" is no new task. */
+const POINTS_BACK =
+  /^(?:(?:do|take|handle|own|get|have|send|take care of|get on|look into) (?:it|that|this|them|those|so)\b(?! [a-z]{6})|hacerlo|do$|$)/;
+
+/** One line, with what its place in the notes says about it. */
+export interface Passage {
+  line: NoteLine;
+  section: Section;
+  speech: Speech | undefined;
+  /** It is an entry in a list of things to do. */
+  isEntry: boolean;
+  /** The task just before it, which it may complete with "Due: Friday" or "I'll do that". */
+  previous: Finding | undefined;
+}
+
+function ifKnown(match: OwnerMatch | null): Owner | null {
+  return match?.evidence === 'known' ? match.owner : null;
+}
+
+function complete(task: Finding | undefined, { owner, due }: Omit<SentenceTask, 'title'>): void {
+  if (!task) return;
+  task.owner ??= owner;
+  task.due ??= due;
+}
+
+export function readPassage(
+  { line, section, speech, isEntry, previous }: Passage,
+  owners: Owners,
+  context: NotesContext,
+): Finding[] {
+  const findings: Finding[] = [];
+  const speaker: Owner | null = speech ? speech.speaker : { kind: 'me' };
+  let lastNamed: Owner | null = null;
+
+  for (const [index, { text, isMarked }] of sentencesOf(speech?.words ?? line.text).entries()) {
+    const fields = readFields(text, owners, context);
+    if (fields.isDone) return [];
+    if (!/\p{L}/u.test(fields.rest)) {
+      complete(findings.at(-1) ?? previous, { owner: ifKnown(fields.named), due: fields.due });
+      continue;
+    }
+    lastNamed = ifKnown(owners.at(tokenize(text.replace(/^[^:]{1,50}: /, '')), 0)) ?? lastNamed;
+
+    const isListed = isMarked || (isEntry && index === 0);
+    const opensBullet = line.isBullet && index === 0;
+    const setting = { owners, section, speaker, lastNamed, isListed, opensBullet };
+    for (const task of readSentence(fields, setting, context)) {
+      const due = task.due ?? dueOf(section.deadline ?? '', context);
+      if (POINTS_BACK.test(fold(task.title))) complete(findings.at(-1) ?? previous, task);
+      else findings.push({ ...task, due, isListed, source: isListed ? line.text : text });
+    }
+  }
+  return findings;
+}
