@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { commonPorts } from '../commonPorts';
 import type { Ports } from '../ports';
 import type { Settings } from '../settings';
@@ -19,6 +20,7 @@ export function webPorts(settings: Settings): Ports {
     lifecycle,
     locale,
     posture: async () => 'browser',
+    onLink: () => noop,
     openSettings: null,
     contacts: contactPicker(),
     listener,

@@ -1,0 +1,26 @@
+import type { Unsubscribe } from '../ports';
+
+export interface PathRelay {
+  send(path: string): void;
+  listen(listener: (path: string) => void): Unsubscribe;
+}
+
+/** Holds the latest path while nobody listens, as at start-up and before sign-in. */
+export function pathRelay(): PathRelay {
+  const listeners = new Set<(path: string) => void>();
+  let held: string | null = null;
+
+  function send(path: string): void {
+    held = listeners.size === 0 ? path : null;
+    listeners.forEach(listener => listener(path));
+  }
+
+  return {
+    send,
+    listen(listener) {
+      listeners.add(listener);
+      if (held) send(held);
+      return () => listeners.delete(listener);
+    },
+  };
+}
