@@ -3,6 +3,7 @@ import type { AddressInfo, Server } from 'node:net';
 import { randomInt } from 'es-toolkit';
 import getPort, { portNumbers } from 'get-port';
 import { HOST, type EmulatorPorts } from './addresses';
+import { SetupError } from './setupError';
 
 /** For a process that binds it later, so it comes from below the range that the system hands out. */
 export function freePort(): Promise<number> {
@@ -22,4 +23,12 @@ export async function freeEmulatorPorts(): Promise<EmulatorPorts> {
 export async function listen(server: Server, port = 0): Promise<number> {
   await once(server.listen(port, HOST), 'listening');
   return (server.address() as AddressInfo).port;
+}
+
+export async function requireFreePorts(ports: Record<string, number>): Promise<void> {
+  for (const [use, port] of Object.entries(ports)) {
+    if ((await getPort({ host: HOST, port })) !== port) {
+      throw new SetupError(`Port ${port} (${use}) is in use. Stop what has it, then try again.`);
+    }
+  }
 }
