@@ -1,0 +1,84 @@
+import { isEqual, sortBy, uniqWith } from 'es-toolkit';
+import { ACTIVE_STATUSES } from '../../tasks/task';
+import { inStatus, only, requiredId, requirements, type Condition, type Filter } from '../query';
+import { has, is, type Clue, type Term } from './term';
+
+/** The clue that each "not" or "except" bears on. Null if one bears on nothing. */
+function negatedClues(clues: Clue[], terms: Term[]): Set<Clue> | null {
+  const negated = new Set<Clue>();
+  for (const [at, term] of terms.entries()) {
+    if (!is(term, 'not', 'except')) continue;
+    const later = clues.filter(clue => clue.at > at);
+    const target = (is(term, 'not') && later.find(clue => !clue.isSubject)) || later[0];
+    // Spanish says no twice: "no ha empezado nadie".
+    if (!target && negated.size === 0) return null;
+    if (target) negated.add(target);
+  }
+  return negated;
+}
+
+const ALTERNATIVES = ['overdue', 'due'];
+
+/** "Ben and Maya" and "late or due today" widen a filter; "late and not started" adds one. */
+function widens(last: Clue, clue: Clue, terms: Term[]): boolean {
+  const between = terms.slice(last.at + 1, clue.at);
+  const kinds = [last, clue].map(({ any }) => any[0]?.kind ?? '');
+  if (has(between, 'not', 'except')) return false;
+  if (has(between, 'or')) return true;
+  if (between.some(({ word }) => /^(?:but|pero)$/.test(word))) return false;
+  if (kinds[0] === kinds[1])
+    return has(between, 'and', 'pause') || (between.length === 0 && kinds[0] !== 'status');
+  return (
+    has(between, 'and') &&
+    kinds.every(kind => ALTERNATIVES.includes(kind)) &&
+    !is(terms[clue.at], 'age')
+  );
+}
+
+/** "Not done" is active, and "not started" is Open: neither brings in what was cancelled. */
+function withoutNegatedStatus(filter: Filter): Filter {
+  if (!filter.not || !filter.any.every(condition => 'status' in condition)) return filter;
+  const others = ACTIVE_STATUSES.filter(
+    status => !filter.any.some(condition => isEqual(condition, { kind: 'status', status })),
+  );
+  return only(...(others.length > 0 ? inStatus(...others) : inStatus('Done', 'Cancelled')));
+}
+
+/** Joins clues into filters by the "and", "or" and "not" between them. */
+export function combine(found: Clue[], terms: Term[]): Filter[] | null {
+  const clues = sortBy(found, ['at']);
+  const negated = negatedClues(clues, terms);
+  if (!negated) return null;
+
+  const filters: Filter[] = [];
+  for (const [place, clue] of clues.entries()) {
+    const [lastClue, last] = [clues[place - 1], filters.at(-1)];
+    const not = negated.has(clue) !== Boolean(clue.not);
+    if (lastClue && last && !not && widens(lastClue, clue, terms))
+      last.any = uniqWith([...last.any, ...clue.any], isEqual);
+    else filters.push({ any: clue.any, not });
+  }
+  return filters.map(withoutNegatedStatus);
+}
+
+/** Says each thing once, so that every chip matters. */
+export function simplify(given: Filter[], myId: string): Filter[] {
+  const isMine = requiredId(given, 'assignee') === myId;
+  const restate = (condition: Condition): Condition => {
+    if (isMine) return condition.kind === 'quiet' ? { kind: 'silent' } : condition;
+    return isEqual(condition, { kind: 'creator', id: myId }) ? { kind: 'handedOff' } : condition;
+  };
+  const filters = given.map(filter => (filter.not ? filter : only(...filter.any.map(restate))));
+  const kinds = requirements(filters).map(({ kind }) => kind);
+  const implied: Filter[] = [
+    ...(kinds.includes('quiet') ? [only({ kind: 'handedOff' })] : []),
+    ...(kinds.includes('author') ? [only({ kind: 'hasNotes' })] : []),
+    ...(kinds.includes('status') ? [only(...inStatus(...ACTIVE_STATUSES))] : []),
+    ...(kinds.includes('handedOff')
+      ? [{ ...only({ kind: 'assignee', id: myId }), not: true }]
+      : []),
+  ];
+  return uniqWith(filters, isEqual).filter(
+    filter => !implied.some(other => isEqual(other, filter)),
+  );
+}

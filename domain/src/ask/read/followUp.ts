@@ -1,0 +1,103 @@
+import { isEqual } from 'es-toolkit';
+import {
+  isOfKind,
+  namesTopic,
+  requirements,
+  type Filter,
+  type Kind,
+  type Moment,
+  type Query,
+} from '../query';
+import { coversActive } from '../run/reach';
+import { has, is, QUESTION_WORDS, type Term } from './term';
+
+/** `narrows` picks among the last answer's tasks. `varies` asks it again with one part changed. */
+export type Lean = 'narrows' | 'varies' | null;
+
+export function leanOf(terms: Term[]): Lean {
+  const [first] = terms;
+  const isWhole = has(terms, 'list') && has(terms, 'it');
+  if (has(terms, 'those') || (has(terms, 'it') && !has(terms, 'word') && !isWhole))
+    return is(first, 'instead') ? 'varies' : 'narrows';
+  if (has(terms, 'instead')) return 'varies';
+
+  const isSentence = has(terms, ...QUESTION_WORDS, 'do', 'be', 'hold', 'about');
+  if (!isSentence && (has(terms, 'only') || is(first, 'except', 'not'))) return 'narrows';
+  const hasSubject = has(
+    terms,
+    'person',
+    'I',
+    'my',
+    'me',
+    'word',
+    'group',
+    'task',
+    'list',
+    'anyone',
+  );
+  if (is(first, 'and')) return isSentence && hasSubject ? null : 'varies';
+  // "Which are late?" and "how many?" leave out what they choose from.
+  const picks =
+    is(first, 'howMany') || /^(?:which|cual(?:es)?|any|algun[ao]s?)$/.test(first?.word ?? '');
+  if (picks && !hasSubject && !has(terms, 'thing')) return 'narrows';
+  if (terms.every(term => is(term, 'when', 'who', 'why', 'due', 'by', 'from'))) return 'narrows';
+  const parts = terms.filter(term => !is(term, 'the', 'on', 'for', 'from', 'of', 'due', 'pause'));
+  return !isSentence && parts.length === 1 && !has(terms, 'task', 'list', 'thing')
+    ? 'varies'
+    : null;
+}
+
+/** What "and last week?" is the date of. */
+export function momentOf({ filters }: Query): Moment {
+  const period = filters
+    .flatMap(({ any }) => any)
+    .find(condition => 'from' in condition && condition.kind !== 'recent');
+  if (period && 'from' in period) return period.kind;
+  return coversActive(filters) ? 'due' : 'closed';
+}
+
+const STANDINGS: Kind[] = ['status', 'overdue', 'quiet', 'silent', 'doneLate'];
+
+/** Filters of one family answer the same part of a question, so a new one replaces the old. */
+const FAMILIES: Kind[][] = [['topic', 'mention'], ['due', 'dated', 'overdue'], STANDINGS];
+
+function isReplaced(old: Filter, added: Filter[], myId: string): boolean {
+  const isMine = (filter: Filter): boolean =>
+    isEqual(requirements([filter]), [{ kind: 'assignee', id: myId }]);
+  return added.some(filter => {
+    if (isMine(filter) && isOfKind(old, 'handedOff')) return true;
+    if (isMine(old) && isOfKind(filter, 'handedOff')) return true;
+    if (isOfKind(old, 'closed') && isOfKind(filter, 'due', ...STANDINGS))
+      return coversActive(added);
+    if (FAMILIES.some(kinds => isOfKind(old, ...kinds) && isOfKind(filter, ...kinds))) return true;
+    return !filter.not && isOfKind(old, ...filter.any.map(({ kind }) => kind));
+  });
+}
+
+export function varied(last: Query, added: Filter[], myId: string): Filter[] {
+  return [...last.filters.filter(old => !isReplaced(old, added, myId)), ...added];
+}
+
+/** In "and Noor?", Noor takes the part of whoever was named before. */
+function inLastRole(filter: Filter, last: Query, myId: string): Filter {
+  const named = requirements(last.filters).find(
+    condition => 'id' in condition && condition.kind !== 'group' && condition.id !== myId,
+  );
+  if (!named || !('id' in named) || !isOfKind(filter, 'assignee', 'creator')) return filter;
+  const any = filter.any.map(condition =>
+    'id' in condition && condition.id !== myId ? { ...condition, kind: named.kind } : condition,
+  );
+  return { ...filter, any };
+}
+
+/** The last question's filters with a follow-up's. */
+export function carryOver(last: Query, given: Filter[], terms: Term[], myId: string): Filter[] {
+  const lean = leanOf(terms);
+  const isBare = lean === 'varies' && !has(terms, 'hold', 'give', 'owe', 'await', 'handle');
+  const added = isBare ? given.map(filter => inLastRole(filter, last, myId)) : given;
+  // Another topic is another task, of which nothing said so far need be true.
+  const changesTask =
+    namesTopic(added) || (namesTopic(last.filters) && has(terms, 'person', 'group'));
+  if (lean === 'varies' && changesTask) return added;
+  return lean === 'varies' ? varied(last, added, myId) : [...last.filters, ...added];
+}

@@ -1,0 +1,86 @@
+import { addDays, daysBetween, type Day } from '../../time/days';
+import type { Moment } from '../query';
+import { daysOf } from './age';
+import { isFinishing, isNegated, isStillToCome } from './states';
+import { has, is, placeOf, type Clue, type Term } from './term';
+
+const SOON_DAYS = 7;
+const LATELY_DAYS = 7;
+
+/** What a date near a term would be the date of. `quiet` is the time without an update. */
+type Anchor = Moment | 'quiet';
+
+function anchorAt(terms: Term[], at: number): Anchor | null {
+  const term = terms[at];
+  if (is(term, 'hear', 'update')) return 'updated';
+  if (is(term, 'due', 'overdue', 'must')) return 'due';
+  if (is(term, 'quiet')) return 'quiet';
+  if (is(term, 'say', 'mention')) return 'noted';
+  if (isNegated(terms, at)) return null;
+  if (is(term, 'cancelled') || isFinishing(terms, at)) return 'closed';
+  if (is(term, 'started')) return isStillToCome(terms, at) ? null : 'started';
+  return is(term, 'give', 'handOffs', 'put') ? 'assigned' : null;
+}
+
+/** A date belongs to the nearest verb before it or, with none, the nearest after it. */
+function anchorFor(terms: Term[], at: number): Anchor | null {
+  if (is(terms[at + 1], 'due') && !has(terms.slice(at + 1), 'date')) return 'due';
+  const anchors = terms.map((_, place) => anchorAt(terms, place));
+  return anchors.slice(0, at).findLast(Boolean) ?? anchors.slice(at).find(Boolean) ?? null;
+}
+
+function clueOf(at: number, anchor: Anchor, from: Day | null, to: Day | null): Clue {
+  const kind = anchor === 'quiet' ? 'updated' : anchor;
+  return { at, any: [{ kind, from, to }], not: anchor === 'quiet' };
+}
+
+function readDate(terms: Term[], at: number, today: Day, usual: Moment): Clue[] {
+  const { dates, word = '' } = terms[at] ?? {};
+  if (!dates) return [];
+  const { future, past } = dates;
+  const anchor = anchorFor(terms, at) ?? usual;
+  if (anchor === 'due') {
+    const { from, to } = has(terms, 'past', 'overdue') && !has(terms, 'give', 'or') ? past : future;
+    // "What's overdue today" asks how things stand now.
+    const isAsOf = is(terms[at - 1], 'overdue') && from === today && to === today;
+    return isAsOf ? [] : [clueOf(at, 'due', from, to)];
+  }
+
+  const isToCome = past.from !== null && past.from > today;
+  const isSilence = anchor === 'quiet' || anchor === 'updated';
+  // "No news in a week" looks back, though "in a week" is a date ahead.
+  if (isSilence && isToCome && /^(?:in|en) /.test(word))
+    return [clueOf(at, anchor, addDays(today, 1 - daysBetween(today, past.from ?? today)), null)];
+  if (anchor === 'quiet' && past.from === today) return [];
+  const isDeadline = /^(?:for|para) /.test(word) || (/^by /.test(word) && anchor !== 'closed');
+  return isToCome || isDeadline
+    ? [clueOf(at, 'due', future.from, future.to)]
+    : [clueOf(at, anchor, past.from, past.to)];
+}
+
+function readAge(terms: Term[], at: number, age: Term, today: Day): Clue {
+  const anchor = anchorFor(terms, at) ?? 'assigned';
+  const then = addDays(today, -daysOf(age));
+  return anchor === 'quiet' || anchor === 'updated'
+    ? clueOf(at, anchor, addDays(then, 1), null)
+    : clueOf(at, anchor, null, then);
+}
+
+/** The periods in a question. A date that no verb explains is of the `usual` kind. */
+export function readPeriods(terms: Term[], today: Day, usual: Moment): Clue[] {
+  const given = terms.flatMap((term, at) =>
+    is(term, 'age') ? readAge(terms, at, term, today) : readDate(terms, at, today, usual),
+  );
+  if (
+    has(terms, 'date', 'age', 'word', 'it', 'number', 'next', 'first', 'last', 'newest', 'oldest')
+  )
+    return given;
+  if (has(terms, 'soon'))
+    return [clueOf(placeOf(terms, 'soon'), 'due', today, addDays(today, SOON_DAYS))];
+
+  const at = placeOf(terms, 'update', 'hear', 'lately');
+  const anchor = at < 0 || isNegated(terms, at) ? null : anchorFor(terms, at + 1);
+  return anchor && ['updated', 'assigned', 'started', 'noted'].includes(anchor)
+    ? [clueOf(at, anchor, addDays(today, -LATELY_DAYS), today)]
+    : [];
+}

@@ -1,0 +1,31 @@
+import type { Named } from '../../words/findPeople';
+import type { Sentence } from './clauses';
+import { has, is, type Term } from './term';
+
+/** The one who was picked, of the people who share a name. Until then, all of them. */
+export function pickAmong(named: Named[], meant: string[]): Named[] {
+  const picked = named.findLast(({ id }) => meant.includes(id));
+  return picked ? [picked] : named;
+}
+
+/** Gives "she" the person last spoken of, and a shared name the person who was picked. */
+export function withPeople(
+  { terms, remarks }: Sentence,
+  last: Named | undefined,
+  meant: string[],
+): Term[] {
+  const spokenOf = remarks.findLast(term => is(term, 'person'))?.named ?? (last && [last]);
+  return terms.flatMap((term, at): Term[] => {
+    if (is(term, 'person')) return [{ ...term, named: pickAmong(term.named ?? [], meant) }];
+    if (!is(term, 'them')) return [term];
+
+    const isPlural = /^(?:the|ell[ao]s)/.test(term.word);
+    const pointsWithin =
+      has(terms, 'person', 'who', 'anyone', 'others') ||
+      (isPlural && has(terms.slice(0, at), 'task', 'thing', 'list'));
+    if (pointsWithin) return [];
+    if (!spokenOf) return [{ ...term, sense: isPlural ? 'those' : 'untracked' }];
+    const isPossessive = /^(?:his|hers|their|su)/.test(term.word);
+    return [{ ...term, sense: 'person', named: pickAmong(spokenOf, meant), isPossessive }];
+  });
+}

@@ -1,0 +1,114 @@
+import { partition } from 'es-toolkit';
+import type { AppLanguage } from '../../text/language';
+import type { Named } from '../../words/findPeople';
+import type { Thread } from '../ask';
+import type { Asker } from '../asker';
+import { isOfKind, namesTopic, querySchema, ROLES, type Filter, type Query } from '../query';
+import { withRecency } from '../run/reach';
+import type { Topics } from '../topics';
+import { withoutRemarks } from './clauses';
+import { combine, simplify } from './combine';
+import { carryOver, leanOf, momentOf } from './followUp';
+import { lexiconOf } from './lexicon';
+import { readPeople } from './people';
+import { readPeriods } from './periods';
+import { withPeople } from './pronouns';
+import { placeOfLack, readFocus, readRank } from './ranking';
+import { readTerms } from './readTerms';
+import { settleWords } from './settleWords';
+import { readStates } from './states';
+import { isAboutTasks } from './subject';
+import { DEGREES, has, is, type Term } from './term';
+import { tidyQuestion } from './tidy';
+import { readTopic } from './topic';
+
+export interface Setting {
+  asker: Asker;
+  language: AppLanguage;
+  thread: Thread;
+  /** Whom the asker picked among people who share a name. */
+  meant: string[];
+  topics: Topics;
+}
+
+export type Reading =
+  | { kind: 'query'; query: Query; skipped: string[] }
+  | { kind: 'namesakes'; among: Named[] }
+  /** `rest` is what the question asks without the words that weren't understood. */
+  | { kind: 'puzzle'; words: string | null; rest: Query | null };
+
+export const OFF_TOPIC: Reading = { kind: 'puzzle', words: null, rest: null };
+
+/** Whether the tasks' words could matter: a word is unknown, or follows "the" as a title would. */
+export function mayNameTopic(question: string, { asker, language, topics }: Setting): boolean {
+  return readTerms(question, asker, lexiconOf(language), topics).some(
+    (term, at, terms) =>
+      is(term, 'word') ||
+      (is(terms[at - 1], 'the') && !is(term, 'task', 'thing', 'those', ...DEGREES)),
+  );
+}
+
+/** "Is the lease done?" wants the lease, done or not. */
+function splitClaims(filters: Filter[], terms: Term[]): [Filter[], Filter[]] {
+  const supposes =
+    is(
+      terms.find(term => !is(term, 'and')),
+      'do',
+      'be',
+      'hold',
+      'when',
+      'why',
+      'the',
+      'word',
+    ) || has(terms, 'whether', 'it');
+  if (!supposes || !namesTopic(filters) || has(terms, 'thing', 'task')) return [filters, []];
+  return partition(filters, filter =>
+    isOfKind(filter, ...ROLES, 'group', 'handedOff', 'topic', 'mention', 'recent'),
+  );
+}
+
+/** Reads a question into a query, or says what stands in the way. Every word has to count. */
+export function readQuestion(question: string, setting: Setting): Reading {
+  const { asker, language, thread, meant, topics } = setting;
+  const myId = asker.me.id;
+  const lexicon = lexiconOf(language);
+  const text = tidyQuestion(question, asker, lexicon, topics);
+  const read = settleWords(readTerms(text, asker, lexicon, topics), asker, topics);
+  const spokenOf = asker.people.find(({ id }) => id === thread.personId);
+  const sentence = withPeople(withoutRemarks(read), spokenOf, meant);
+  const lackAt = placeOfLack(sentence);
+  const terms = sentence.filter((_, at) => at !== lackAt);
+
+  const lean = leanOf(terms);
+  const last = lean && terms.length > 0 ? thread.query : null;
+  const topic = readTopic(terms, text, topics);
+  const clues = [
+    ...readPeople(terms, myId, language),
+    ...readStates(terms, myId),
+    ...readPeriods(terms, asker.today, last ? momentOf(last) : 'due'),
+    ...topic.clues,
+  ];
+  if (!isAboutTasks(sentence, clues, last !== null)) return OFF_TOPIC;
+
+  const given = combine(clues, terms);
+  if (!given) return { kind: 'puzzle', words: topic.unknown, rest: null };
+  const all = simplify(last ? carryOver(last, given, terms, myId) : given, myId);
+  const [filters, claims] = splitClaims(all, terms);
+  const focus = lackAt < 0 ? readFocus(terms) : 'idle';
+  const query: Query = {
+    filters: withRecency(filters, asker.today),
+    claims: has(terms, 'when', 'why') ? [] : claims,
+    rank: readRank(terms, filters) ?? last?.rank ?? null,
+    focus: focus === 'list' && lean === 'varies' ? (last?.focus ?? focus) : focus,
+  };
+
+  const stray = terms.find(
+    term => is(term, 'untracked') || (is(term, 'most', 'least') && !query.rank),
+  );
+  const words = topic.unknown ?? stray?.text;
+  if (!querySchema.safeParse(query).success) return OFF_TOPIC;
+  const shared = terms.find(term => is(term, 'person') && term.named?.length !== 1);
+  if (words) return { kind: 'puzzle', words, rest: filters.length > 0 && !shared ? query : null };
+  if (shared) return { kind: 'namesakes', among: shared.named ?? [] };
+  return { kind: 'query', query, skipped: topic.skipped };
+}

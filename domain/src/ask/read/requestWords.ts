@@ -1,0 +1,105 @@
+import { anyOf, phrase } from '../../words/phrases';
+
+const LIST =
+  anyOf(`(?<!play |contacts? )lists?, reminders?, to-?dos?, to dos?, tasks?, checklist, plate,
+  listas?, recordatorios?, tareas?, pendientes`);
+
+/** Anywhere in a request: it is about the asker's tasks. */
+export const NAMES_LIST = new RegExp(`(?:^| )${LIST}(?: |$)`);
+
+/** "To my to-do list", "off the list of chores", "de mi lista". */
+export const ON_A_LIST = phrase(
+  `(?:off of|off on|off|from|on ?to|to|on|in|into|a|en|de) (?:(?:my|the|our|mi|mis|la|las) (?:\\S+ ){0,3}?)?` +
+    `(?:to-?do |to do )?${LIST}(?: list)?(?: (?:of|de) \\S+)?(?: (?:to|por) (?:do|complete|accomplish|remember|hacer))?`,
+);
+
+/** What people say before a request, beyond a line's own preamble. */
+export const WISH = phrase(
+  anyOf(`i (?:need|want|would like|wanna)(?: to)?, i'd like(?: to)?, id like(?: you)? to, (?:can|could) (?:i|we), let 's, lets,
+    go ahead and, be sure to, (?:don't|dont) forget to, help me, help, olly, pda, now, then, actually,
+    quiero, necesito, hay que`),
+);
+
+export const ADDS = phrase(
+  anyOf(`add, put, place, include, insert, throw, stick, pop, append, enter, log, save, (?:jot|write|note|mark) down, jot,
+    create, make(?! sure), set, new, an? (?:new )?reminder, anade(?:me)?, anadir, agrega(?:me|r)?, pon(?:me|er)?,
+    apunta(?:me|r)?, anota(?:me|r)?, crea(?:me|r)?, mete, incluye, nuev[ao]`),
+);
+
+/** Anywhere in a sentence that isn't a question, these ask for something to be noted. */
+export const WANTS_NOTED = new RegExp(
+  `\\b${anyOf(`remind me, (?:be|get) (?:reminded|notified), let me forget, note to self,
+    (?:set|make|create|need|like|give me|want) (?:up )?an? (?:new )?reminder, recuerdame, recordarme,
+    no se me olvide, ^(?:apunta|anota)(?:me)?`)}\\b`,
+);
+
+export const WANTS_LISTED = /\b(?:add|added|put|needs to (?:be|go) on|make sure)\b/;
+
+/** A question, however it goes on. "Remind me what's due" is one too. */
+export const ASKS = phrase(
+  anyOf(`what, whats, which, who, when, where, why, how(?! about a), is, are, was, were, do, does, did, has, have (?:i|we|any),
+    anything, any, (?:tell|show|read) me(?! to), read, show, know, see, hear, let me know, check (?:if|whether|my|to),
+    remind me(?: again| of| about| ,)* (?:what|whats|who|whos|which|when|where|how|if|whether|everything|all),
+    remind me(?: of| about)? (?:the|my) (?:\\S+ )?(?:${LIST}|things|items|deadlines),
+    (?:que|cuales?|quien|cuando|cuant[ao]s|tengo|hay|esta|he)(?! que| no se me),
+    recuerdame (?:cuales?|quien|cuando|lo que|mis|que (?:tareas|tiene|vence|hay|me|le|tengo(?! que (?!hacer))))`),
+);
+
+/** Verbs that take a person and something for them to do. */
+export const HANDS_OFF = phrase(
+  anyOf(`ask, tell, have, get, remind, assign, give, hand, delegate, send, task, make, let, put, pass,
+    (?:pide|pedir|di|decir|recuerda|recordar|encarga|encargar|asigna|asignar|manda|mandar|da|pasa|pon)(?:le)?, delega`),
+);
+
+/** These hand off even to someone who isn't known yet. */
+export const ASKS_SOMEONE = phrase(
+  'ask (?!me )(?:my |the )?\\S+ to|(?:pidele|encargale) a \\S+ que',
+);
+
+const NUDGE = anyOf('nudge, check-?in, check in, follow-?up, follow up, ping, poke');
+const IT = '(?:l[aeo]s?)?';
+
+/** What can be asked of existing tasks, by the verb that opens the request. */
+export const ACTIONS = {
+  checkIn: phrase(
+    anyOf(`(?:draft|write|send|give)(?= .*\\b(?:${NUDGE}|a reminder)\\b)(?! me ), ${NUDGE}(?: with| on)?, chase(?: up| down)?, prod, bug,
+      nag, pester, check (?:up on|with), touch base with, remind(?! me )(?= .*\\babout\\b),
+      (?:ask|message|text|email)(?= (?:\\S+ ){1,2}(?:about|for an update|how|where)\\b),
+      (?:da|dar|manda|mandar|envia|enviar)(?:le)? un (?:toque|recordatorio|aviso|empujon), insiste(?:le)?,
+      (?:recuerdale|recuerda|recordarle|preguntale|pregunta)(?= a )(?!.* que ), haz(?:le)? seguimiento, persigue`),
+  ),
+  done: phrase(
+    anyOf(`(?:mark|set|marca${IT}|marcar|da|pon)(?= .*\\b(?:done|complete|completed|finished|off|hech[ao]s?|terminad[ao]s?|completad[ao]s?)\\b),
+      (?:check|tick|cross|scratch|strike)(?= .*\\boff\\b| off\\b)(?! if| whether), cross out, complete, finish, close(?: out)?,
+      i(?:'ve)? (?:just |have |already )*(?:finished|completed), (?:i'm|im) done with, (?:completa|termina|tacha|cierra)${IT},
+      ya (?:termine|he terminado|hice)`),
+  ),
+  start: phrase(
+    anyOf(
+      `(?:mark|set)(?= .*\\b(?:started|working|in progress)\\b), start(?: working)?(?: on)?, (?:empieza|inicia)${IT}`,
+    ),
+  ),
+  reopen: phrase(`re-?open|reabre${IT}|reabrir`),
+  cancel: phrase(
+    anyOf(`cancel, delete, remove, erase, clear(?: out)?, drop, scrap, nix, wipe, nuke, empty, get rid off?, call off,
+      take(?= .*\\boff\\b| off\\b), (?:cancela|borra|elimina|quita|anula|vacia)r?${IT}`),
+  ),
+  move: phrase(
+    anyOf(`move, push(?: back| out)?, postpone, reschedule, extend, delay, bump, shift, change,
+      (?:mueve|pospon|aplaza|retrasa|cambia|pasa)${IT}`),
+  ),
+  reassign: phrase(
+    anyOf(
+      're-?assign, assign, give(?! me), hand(?: off| over)?, move, transfer, pass, delegate, (?:reasigna|asigna|pasa|da)(?:le|sel[ao])?',
+    ),
+  ),
+};
+
+export type Action = keyof typeof ACTIONS;
+
+/** The rest of a verb, which says nothing of which tasks are meant. */
+export const ACTION_TAIL = phrase(
+  anyOf(`(?:as |to |como |por )?(?:done|complete|completed|finished|hech[ao]s?|terminad[ao]s?|completad[ao]s?),
+    (?:as|to) (?:started|working|in progress), an? (?:(?:quick|friendly|gentle|little|polite) )*(?:${NUDGE}|reminder)(?: message)?(?: to| for)?,
+    for an update, for me, (?:the )?(?:due date|deadline)(?: of| for| on)?, la fecha del?`),
+);

@@ -1,0 +1,59 @@
+import { findDates } from '../../words/dates/findDates';
+import type { Asker } from '../asker';
+import { keywordsOf, type Topics } from '../topics';
+import { numberOf } from './age';
+import type { Sense } from './senses';
+import { DEGREES, has, is, PREPOSITIONS, type Term } from './term';
+
+const GLUE: Sense[] = [...PREPOSITIONS, 'the', 'my', 'filler'];
+
+const NEVER_A_TOPIC: Sense[] = [
+  ...GLUE,
+  ...(['what', 'who', 'when', 'how', 'do', 'be', 'past', 'hold', 'I', 'me', 'it'] as const),
+  ...(['not', 'and', 'or', 'pause', 'word'] as const),
+];
+
+/** A month by itself, as in "April deadlines", and the number in "the three oldest". */
+function settleUnknown(term: Term, at: number, terms: Term[], asker: Asker): Term {
+  if (numberOf(term.word) > 0 && [terms[at - 1], terms[at + 1]].some(near => is(near, ...DEGREES)))
+    return { ...term, sense: 'number' };
+  if (!/^\p{L}{4,}$/u.test(term.word) || is(terms[at + 1], 'word')) return term;
+  const [future] = findDates(`in ${term.word}`, asker);
+  const [past] = findDates(`in ${term.word}`, { ...asker, direction: 'past' });
+  return future && past ? { ...term, sense: 'date', dates: { future, past } } : term;
+}
+
+/** "The late fee", "call Maya" and "the status report" are titles, if a task is called that. */
+function belongsToTitle(term: Term, at: number, terms: Term[], topics: Topics): boolean {
+  if (is(term, ...NEVER_A_TOPIC) || topics.find(term.text, 'title').length === 0) return false;
+  const before = terms.slice(0, at).findLast(near => !is(near, ...GLUE) && near.end <= term.start);
+  const after = terms.slice(at).find(near => !is(near, ...GLUE) && near.start >= term.end);
+  const sharesTitle = (near: Term | undefined): near is Term =>
+    near !== undefined &&
+    keywordsOf(near.text).length > 0 &&
+    topics.find(`${term.text} ${near.text}`, 'title').length > 0;
+  if ([before, after].some(near => is(near, 'word') && sharesTitle(near))) return true;
+
+  if (is(term, 'person', 'group', 'date', 'task', 'thing', 'team')) return false;
+  if (!is(terms[at - 1], 'the')) return false;
+  if (after && after === terms[at + 1] && !is(after, ...NEVER_A_TOPIC) && sharesTitle(after))
+    return true;
+  const asksAfterOne = has(terms, 'about', 'when', 'who', 'finish') && !has(terms, 'word');
+  return asksAfterOne && is(term, 'soft', 'list', 'planned', 'update', 'show', 'elsewhere');
+}
+
+/** Settles what only a term's neighbours and the tasks' titles can tell, and drops the fillers. */
+export function settleWords(read: Term[], asker: Asker, topics: Topics): Term[] {
+  const claim = (terms: Term[]): Term[] =>
+    terms.map((term, at) =>
+      belongsToTitle(term, at, terms, topics) ? { ...term, sense: 'word' } : term,
+    );
+  const known = read.map((term, at) =>
+    is(term, 'word') ? settleUnknown(term, at, read, asker) : term,
+  );
+  // Twice, as a word that a title has claimed can bring its own neighbour along.
+  return claim(claim(known)).filter(
+    (term, at, terms) =>
+      !is(term, 'filler', 'soft') && !(is(term, 'word') && terms[at - 1]?.start === term.start),
+  );
+}

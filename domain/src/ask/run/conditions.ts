@@ -1,0 +1,132 @@
+import type { TaskEvent } from '../../tasks/event';
+import { hasGoneQuiet, isOverdue, isSilent } from '../../tasks/quiet';
+import { isActive, isHandedOff, type Task } from '../../tasks/task';
+import type { Day } from '../../time/days';
+import type { Asker } from '../asker';
+import type { Condition, Filter, Kind, Moment, Role, Trait } from '../query';
+
+export type Field = keyof Task;
+
+/** A test of a task, with the fields that it reads beyond those that every scan has. */
+interface Rule<Given> {
+  reads: Field[];
+  holds(task: Task, given: Given): boolean;
+}
+
+export interface Interval {
+  from: number;
+  to: number;
+}
+
+export const ALL_TIME: Interval = { from: 0, to: Date.UTC(9999, 0) };
+
+export function intervalOf(
+  { from, to }: { from: Day | null; to: Day | null },
+  { calendar, timeZone }: Asker,
+): Interval {
+  return {
+    from: from === null ? ALL_TIME.from : calendar.instantOf(from, '00:00', timeZone),
+    to: to === null ? ALL_TIME.to : calendar.instantOf(to, null, timeZone),
+  };
+}
+
+/** What people wrote on a task, without the creator's check-ins. */
+export function notesOf(task: Task): TaskEvent[] {
+  return task.recentNotes.filter(
+    ({ type, actorId }) => type !== 'checkin_sent' || actorId !== task.creatorId,
+  );
+}
+
+const isWith = (task: Task, id: string): boolean =>
+  task.assigneeUserId === id || task.assigneePersonId === id;
+
+const BY_ID: Record<Role | 'group', Rule<string>> = {
+  assignee: { reads: [], holds: isWith },
+  creator: { reads: [], holds: (task, id) => task.creatorId === id },
+  with: { reads: [], holds: (task, id) => task.creatorId === id || isWith(task, id) },
+  author: {
+    reads: ['recentNotes'],
+    holds: (task, id) => task.recentNotes.some(({ actorId }) => actorId === id),
+  },
+  group: { reads: ['groupId'], holds: (task, id) => task.groupId === id },
+};
+
+const BY_INSTANT: Record<Exclude<Moment, 'due'>, Rule<(at: number | null) => boolean>> = {
+  assigned: { reads: ['assignedAt'], holds: (task, covers) => covers(task.assignedAt) },
+  started: { reads: ['startedAt'], holds: (task, covers) => covers(task.startedAt) },
+  closed: { reads: [], holds: (task, covers) => !isActive(task) && covers(task.closedAt) },
+  recent: { reads: [], holds: (task, covers) => isActive(task) || covers(task.closedAt) },
+  noted: {
+    reads: ['recentNotes'],
+    holds: (task, covers) => notesOf(task).some(({ at }) => covers(at)),
+  },
+  updated: {
+    reads: ['lastEventAt', 'assignedAt', 'startedAt', 'recentNotes'],
+    holds: ({ lastEventAt, assignedAt, startedAt, recentNotes }, covers) =>
+      [lastEventAt, assignedAt, startedAt, ...recentNotes.map(({ at }) => at)].some(covers),
+  },
+};
+
+const BY_TRAIT: Record<Trait, Rule<Asker>> = {
+  handedOff: { reads: [], holds: (task, { me }) => isHandedOff(task, me.id) },
+  overdue: { reads: [], holds: (task, { now }) => isOverdue(task, now) },
+  quiet: { reads: ['lastEventAt'], holds: (task, { me, now }) => hasGoneQuiet(task, me.id, now) },
+  silent: { reads: ['lastEventAt'], holds: (task, { now }) => isSilent(task, now) },
+  dated: { reads: [], holds: task => task.dueAt !== null },
+  opened: { reads: ['openedAt'], holds: task => task.openedAt !== null },
+  chased: { reads: ['chasedAt'], holds: task => task.chasedAt !== null },
+  hasNotes: { reads: ['recentNotes'], holds: task => notesOf(task).length > 0 },
+  wantsTime: { reads: ['request'], holds: task => task.request?.kind === 'time' },
+  handedBack: { reads: ['lastEvent'], holds: task => task.lastEvent.type === 'handed_back' },
+  undelivered: {
+    reads: ['delivery'],
+    holds: ({ delivery }) => delivery?.state === 'failed' || delivery?.state === 'unsent',
+  },
+  doneLate: {
+    reads: [],
+    holds: ({ status, closedAt, dueAt }) =>
+      status === 'Done' && (closedAt ?? 0) > (dueAt ?? Infinity),
+  },
+  grouped: { reads: ['groupId'], holds: task => task.groupId !== null },
+  chore: { reads: ['isChore'], holds: task => task.isChore },
+};
+
+const RULES: Partial<Record<Kind, { reads: Field[] }>> = {
+  ...BY_ID,
+  ...BY_INSTANT,
+  ...BY_TRAIT,
+  due: { reads: ['due'] },
+};
+
+export function fieldsReadBy(filters: Filter[]): Field[] {
+  return filters.flatMap(({ any }) => any.flatMap(({ kind }) => RULES[kind]?.reads ?? []));
+}
+
+export type Test = (task: Task) => boolean;
+
+/** The tasks that a topic or a mention was found in. */
+export type Hits = ReadonlyMap<Condition, ReadonlySet<string>>;
+
+function testOf(condition: Condition, asker: Asker, hits: Hits): Test {
+  if ('id' in condition) return task => BY_ID[condition.kind].holds(task, condition.id);
+  if ('status' in condition) return task => task.status === condition.status;
+  if ('words' in condition) return task => hits.get(condition)?.has(task.id) ?? false;
+  if (!('from' in condition)) return task => BY_TRAIT[condition.kind].holds(task, asker);
+
+  const { kind, from, to } = condition;
+  // A due day is the same for everyone, whatever their zone.
+  if (kind === 'due')
+    return ({ due }) => due !== null && due.day >= (from ?? due.day) && due.day <= (to ?? due.day);
+  const interval = intervalOf(condition, asker);
+  const covers = (at: number | null): boolean =>
+    at !== null && at >= interval.from && at <= interval.to;
+  return task => BY_INSTANT[kind].holds(task, covers);
+}
+
+export function passes(filters: Filter[], asker: Asker, hits: Hits = new Map()): Test {
+  const tests = filters.map(({ any, not }): Test => {
+    const options = any.map(condition => testOf(condition, asker, hits));
+    return task => options.some(holds => holds(task)) !== not;
+  });
+  return task => tests.every(holds => holds(task));
+}

@@ -1,0 +1,91 @@
+import { uniq, uniqBy } from 'es-toolkit';
+import { isActive, type Task } from '../../tasks/task';
+import type { Asker } from '../asker';
+import { isOfKind, namesTopic, type Filter, type Query } from '../query';
+import { fieldsReadBy, passes, type Field } from './conditions';
+import type { Library } from './library';
+import { applyRank, RANK_FIELDS } from './rank';
+import { closedWithin, coversActive, coversClosed, narrowingOf } from './reach';
+
+/** Enough to count, order and attribute tasks. A scan's time grows with each field. */
+const SUMMARY_FIELDS: Field[] = [
+  'id',
+  'status',
+  'dueAt',
+  'creatorId',
+  'assigneeUserId',
+  'assigneePersonId',
+  'assigneeName',
+];
+
+/** An answer tells of this many tasks at most by their titles or notes. */
+export const MOST_TOLD = 3;
+
+export interface Findings {
+  /** Every match, most pressing first, with the summary's fields and those the query reads. */
+  tasks: Task[];
+  /** The first few, whole. */
+  leading: Task[];
+}
+
+async function scan({ filters, rank, focus }: Query, asker: Asker, from: Library): Promise<Task[]> {
+  const fields = uniq([
+    ...SUMMARY_FIELDS,
+    ...fieldsReadBy(filters),
+    ...(rank ? RANK_FIELDS[rank.by] : []),
+    ...(focus === 'who' ? RANK_FIELDS.creator : []),
+  ]);
+  const scans = await Promise.all([
+    coversClosed(filters)
+      ? from.scanClosed(closedWithin(filters, asker), uniq([...fields, 'closedAt']))
+      : [],
+    coversActive(filters) ? from.scanActive(narrowingOf(filters, asker), fields) : [],
+  ]);
+  return uniqBy(scans.flat(), ({ id }) => id);
+}
+
+/** Words count in their likeliest place, and anywhere else only when that finds nothing. */
+async function search(query: Query, asker: Asker, library: Library): Promise<Task[]> {
+  const { filters } = query;
+  const topics = await library.topics(closedWithin(filters, asker));
+  const wanted = filters.flatMap(({ any }) => any).filter(condition => 'words' in condition);
+  const required = filters.find(filter => !filter.not && isOfKind(filter, 'topic', 'mention'));
+
+  async function look(isAnywhere: boolean): Promise<Task[]> {
+    const hits = new Map<Filter['any'][number], Set<string>>();
+    for (const condition of wanted) {
+      const likeliest = condition.kind === 'topic' ? 'title' : 'body';
+      hits.set(
+        condition,
+        new Set(topics.find(condition.words, isAnywhere ? 'anywhere' : likeliest)),
+      );
+    }
+    const ids = required?.any.flatMap(condition => [...(hits.get(condition) ?? [])]);
+    const tasks = await (ids ? library.get(uniq(ids)) : scan(query, asker, library));
+    return tasks.filter(passes(filters, asker, hits));
+  }
+
+  const likely = await look(false);
+  return likely.length === 0 && namesTopic(filters) ? look(true) : likely;
+}
+
+/** Active tasks by their due dates, then closed ones from the latest back. */
+function byPressure(a: Task, b: Task): number {
+  const placeOf = (task: Task): number =>
+    isActive(task) ? (task.dueAt ?? Number.MAX_SAFE_INTEGER) : -Number(task.closedAt);
+  return Number(isActive(b)) - Number(isActive(a)) || placeOf(a) - placeOf(b);
+}
+
+export async function runQuery(query: Query, asker: Asker, library: Library): Promise<Findings> {
+  const { filters, rank } = query;
+  const hasWords = filters.some(({ any }) => any.some(condition => 'words' in condition));
+  const matches = hasWords
+    ? await search(query, asker, library)
+    : (await scan(query, asker, library)).filter(passes(filters, asker));
+
+  matches.sort(byPressure);
+  const tasks = rank ? applyRank(matches, rank, asker.now) : matches;
+  const first = tasks.slice(0, MOST_TOLD);
+  const leading = namesTopic(filters) ? first : await library.get(first.map(({ id }) => id));
+  return { tasks, leading };
+}

@@ -1,0 +1,102 @@
+import { isOverdue, isSilent } from '../../tasks/quiet';
+import { isActive, isHandedOff, isMine, isSelfAssigned, type Task } from '../../tasks/task';
+import { DAY } from '../../time/durations';
+import { standingOf } from '../../writers/checkIn/standing';
+import { requiredId, type Query } from '../query';
+import { notesOf } from '../run/conditions';
+import { keywordsOf } from '../topics';
+import type { Speaker } from './speaker';
+
+/** The ending of the keys that speak to the asker about themselves. */
+const toYou = (isMe: boolean): '.you' | '' => (isMe ? '.you' : '');
+
+function standing(task: Task, voice: Speaker): string {
+  const isOwn = isMine(task, voice.asker.me.id);
+  const at = task.closedAt ?? task.startedAt ?? task.openedAt;
+  const about = { title: task.title, name: voice.short(task.assigneeName) };
+  if (at === null && !isOwn)
+    return voice.say(
+      standingOf(task) === 'undelivered' ? 'task.undelivered' : 'task.unopened',
+      about,
+    );
+  const when = voice.on(voice.dayOf(at ?? task.assignedAt));
+  return voice.say(`task.${task.status}${toYou(isOwn)}`, { ...about, when });
+}
+
+function deadline(task: Task, voice: Speaker, form: '' | '.titled' = ''): string {
+  const { due, title } = task;
+  if (!due) return form && voice.say('task.undated.titled', { title });
+  const day = voice.day(due.day);
+  const time =
+    due.time &&
+    new Date(`${due.day}T${due.time}Z`).toLocaleTimeString(voice.language, {
+      timeStyle: 'short',
+      timeZone: 'UTC',
+    });
+  return voice.say(`task.${isOverdue(task, voice.now) ? 'late' : 'due'}${form}`, {
+    title,
+    day: time ? voice.say('task.at', { day, time }) : day,
+  });
+}
+
+/** The latest note, by the person and with the words that were asked about if there is one. */
+export function quoteNote(task: Task, query: Query, voice: Speaker, form: '' | '.titled'): string {
+  const authorId = requiredId(query.filters, 'author');
+  const notes = authorId
+    ? task.recentNotes.filter(note => note.actorId === authorId)
+    : notesOf(task);
+  const sought = query.filters.flatMap(({ any }) =>
+    any.flatMap(condition => (condition.kind === 'mention' ? keywordsOf(condition.words) : [])),
+  );
+  const note =
+    notes.findLast(({ text = '' }) => keywordsOf(text).some(word => sought.includes(word))) ??
+    notes.at(-1);
+  if (!note?.text) return '';
+  return voice.say(`task.note${form}${toYou(note.actorId === voice.asker.me.id)}`, {
+    title: task.title,
+    name: voice.short(note.actorName),
+    when: voice.on(voice.dayOf(note.at)),
+    text: note.text,
+  });
+}
+
+function origin(task: Task, voice: Speaker): string {
+  if (isSelfAssigned(task)) return '';
+  return voice.say(`task.from${toYou(task.creatorId === voice.asker.me.id)}`, {
+    name: voice.short(task.creatorName),
+    when: voice.on(voice.dayOf(task.assignedAt)),
+  });
+}
+
+/** The one further thing that is most worth knowing. */
+function news(task: Task, query: Query, voice: Speaker): string {
+  const isTheirs = isHandedOff(task, voice.asker.me.id);
+  if (isTheirs && task.request?.kind === 'time') {
+    const day = voice.day(task.request.due.day);
+    return voice.say('task.wantsTime', { name: voice.short(task.assigneeName), day });
+  }
+  const silence = voice.amount(Math.floor((voice.now - task.lastEventAt) / DAY));
+  return (
+    quoteNote(task, query, voice, '') ||
+    (isTheirs && isSilent(task, voice.now) ? voice.say('task.silent', silence) : '')
+  );
+}
+
+/** One task in a few sentences, led by what was asked. Some may be empty. */
+export function describeTask(task: Task, query: Query, voice: Speaker): string[] {
+  const { focus, rank } = query;
+  if (focus === 'notes') {
+    const note = quoteNote(task, query, voice, '.titled');
+    return note ? [note] : [standing(task, voice), voice.say('task.noNotes')];
+  }
+  if (focus === 'when' && isActive(task)) {
+    const holder = { name: voice.short(task.assigneeName) };
+    const isOwn = isMine(task, voice.asker.me.id);
+    return [deadline(task, voice, '.titled'), voice.say(`task.with${toYou(isOwn)}`, holder)];
+  }
+  return [
+    standing(task, voice),
+    isActive(task) ? deadline(task, voice) : '',
+    focus === 'who' || rank?.by === 'assigned' ? origin(task, voice) : news(task, query, voice),
+  ];
+}

@@ -1,0 +1,60 @@
+import { stemmer as english } from '@orama/stemmers/english';
+import { stemmer as spanish } from '@orama/stemmers/spanish';
+import { memoize, once } from 'es-toolkit';
+import MiniSearch from 'minisearch';
+import type { Task } from '../tasks/task';
+import { fold } from '../text/fold';
+import type { AppLanguage } from '../text/language';
+import { wordSet } from '../words/phrases';
+
+export const TEXT_FIELDS = ['id', 'title', 'details', 'recentNotes'] as const;
+
+type TaskText = Pick<Task, (typeof TEXT_FIELDS)[number]>;
+
+export type Place = 'title' | 'body' | 'anywhere';
+
+/** The words of the asker's tasks. */
+export interface Topics {
+  /** The tasks that hold every word of a text, in any of its forms. */
+  find(text: string, place: Place): string[];
+  titleOf(id: string): string;
+  titleWords(): string[];
+}
+
+const STOP_WORDS = wordSet(`
+  a an the my our your his her their its s of to for in on at with from about and or up out off
+  el la los las un una unos unas mi mis su sus de del al en con para por sobre y o
+`);
+
+const STEMMERS: Record<AppLanguage, (word: string) => string> = {
+  en: english,
+  // The stemmer knows this ending only by its accent.
+  es: word => spanish(word.replace(/cion$/, 'ción')),
+};
+
+export function keywordsOf(text: string): string[] {
+  return (fold(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).filter(word => !STOP_WORDS.has(word));
+}
+
+function bodyOf({ details, recentNotes }: TaskText): string {
+  return [details, ...recentNotes.map(({ text }) => text)].join(' ');
+}
+
+export function indexTopics(tasks: TaskText[], language: AppLanguage): Topics {
+  const titles = new Map(tasks.map(({ id, title }) => [id, title]));
+  const index = new MiniSearch({
+    fields: ['title', 'body'],
+    tokenize: keywordsOf,
+    processTerm: memoize(STEMMERS[language]),
+  });
+  index.addAll(tasks.map(task => ({ id: task.id, title: task.title, body: bodyOf(task) })));
+
+  return {
+    find: (text, place) =>
+      index
+        .search(text, { combineWith: 'AND', ...(place !== 'anywhere' && { fields: [place] }) })
+        .map(({ id }) => String(id)),
+    titleOf: id => titles.get(id) ?? '',
+    titleWords: once(() => [...new Set(keywordsOf([...titles.values()].join(' ')))]),
+  };
+}

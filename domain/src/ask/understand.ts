@@ -1,0 +1,32 @@
+import type { InWords } from './ask';
+import type { Exchange } from './exchange';
+import { namesTopic } from './query';
+import { mayNameTopic, readQuestion, type Reading } from './read/readQuestion';
+import { intervalOf } from './run/conditions';
+import { recentPeriod } from './run/reach';
+import { runQuery } from './run/runQuery';
+import { indexTopics } from './topics';
+
+/** Reads a question with the built-in reader. The tasks' words are loaded only if it may need them. */
+export async function understand(
+  { question, meant }: InWords,
+  exchange: Exchange,
+): Promise<Reading> {
+  const { asker, thread, library } = exchange;
+  const { language } = exchange.voice;
+  const bare = { asker, language, thread, meant, topics: indexTopics([], language) };
+  const setting = mayNameTopic(question, bare)
+    ? { ...bare, topics: await library.topics(intervalOf(recentPeriod(asker.today), asker)) }
+    : bare;
+  const reading = readQuestion(question, setting);
+  if (reading.kind !== 'namesakes') return reading;
+
+  // "Daniel's note on the contract" needs no asking if only one Daniel has to do with it.
+  const fitting: Reading[] = [];
+  for (const { id } of reading.among) {
+    const guess = readQuestion(question, { ...setting, meant: [...meant, id] });
+    if (guess.kind !== 'query' || !namesTopic(guess.query.filters)) return reading;
+    if ((await runQuery(guess.query, asker, library)).tasks.length > 0) fitting.push(guess);
+  }
+  return (fitting.length === 1 && fitting[0]) || reading;
+}
