@@ -1,0 +1,48 @@
+import type { Narrowing, TaskSource } from '@overto/domain/ask/run/reach';
+import { CONTACT_ID_PREFIX } from '@overto/domain/people/person';
+import type { Task } from '@overto/domain/tasks/task';
+import type { Firestore, Query } from 'firebase-admin/firestore';
+import { all, converter } from '../../platform/collection';
+import { tasks } from '../../tasks/store';
+import { activeTasksSeenBy, closedTasksSeenBy } from '../store';
+import {
+  activeTasksDue,
+  activeTasksFrom,
+  activeTasksInGroup,
+  activeTasksWithAccount,
+  activeTasksWithContact,
+} from './store';
+
+/** One bound is enough, and spares an index for each way that they combine. */
+function narrowest(
+  db: Firestore,
+  userId: string,
+  { assigneeId, creatorId, groupId, dueAt }: Narrowing,
+): Query<Task> {
+  if (assigneeId?.startsWith(CONTACT_ID_PREFIX))
+    return activeTasksWithContact(db, userId, assigneeId);
+  if (assigneeId) return activeTasksWithAccount(db, userId, assigneeId);
+  if (creatorId) return activeTasksFrom(db, userId, creatorId);
+  if (groupId) return activeTasksInGroup(db, userId, groupId);
+  return dueAt ? activeTasksDue(db, userId, dueAt.from, dueAt.to) : activeTasksSeenBy(db, userId);
+}
+
+function scan(query: Query<Task>, fields: readonly string[]): Promise<Task[]> {
+  // `select` drops the converter.
+  return all(query.select(...fields).withConverter(converter<Task>()));
+}
+
+/** Ask's only way to tasks. Whatever a query says, it gets just those that the user is on. */
+export function visibleTasks(db: Firestore, userId: string): TaskSource {
+  return {
+    scanActive: (narrowing, fields) => scan(narrowest(db, userId, narrowing), fields),
+    scanClosed: ({ from, to }, fields) => scan(closedTasksSeenBy(db, userId, from, to), fields),
+    async get(ids) {
+      if (ids.length === 0) return [];
+      const snapshots = await db.getAll(...ids.map(id => tasks(db).doc(id)));
+      return snapshots
+        .flatMap(snapshot => (snapshot.data() as Task | undefined) ?? [])
+        .filter(task => task.participantIds.includes(userId));
+    },
+  };
+}
