@@ -20,5 +20,6 @@ export function withDue(text: string, context: NotesContext): Pick<NoteDraft, 't
 /** Null unless the words are a date and nothing else. */
 export function wholeDateOf(words: string, context: NotesContext): DueDate | null {
   const [phrase] = findDates(`due ${words}`, context);
-  return phrase && phrase.end - phrase.start === words.length ? phrase.due : null;
+  const isTimeStamp = !phrase?.namesDay && /^\d/.test(words);
+  return phrase && phrase.end - phrase.start === words.length && !isTimeStamp ? phrase.due : null;
 }

@@ -1,13 +1,17 @@
 import { LIMITS } from '../limits';
 import { clip } from '../text/length';
 import type { Named } from '../words/findPeople';
+import { wordSet } from '../words/phrases';
 import { isCapitalised, type Token } from '../words/tokens';
-import { isTaskVerb } from '../words/verbs';
+import { isEnglishVerb, isTaskVerb } from '../words/verbs';
 import { whoAt, type Who } from '../words/who';
 import type { NotesContext, Owner } from './draft';
 import { NOT_NAMES, NOUN_ENDING } from './ownerWords';
 
 const MAX_NAME_WORDS = 3;
+const SHORT_VERBS = wordSet(
+  'abrir bajar crear dar dejar fijar hacer ir lavar leer medir mirar pagar pasar pedir poner regar sacar subir traer usar ver',
+);
 
 export interface NameInNotes {
   owner: Owner;
@@ -34,12 +38,14 @@ function couldBeSurname(word: string): boolean {
     /^\p{L}[\p{L}'-]+$/u.test(word) &&
     !/'(?:ll|d|m|re|ve|t)$/.test(word) &&
     !NOT_NAMES.has(word) &&
-    !isTaskVerb(word)
+    !isEnglishVerb(word)
   );
 }
 
 export function couldBeFirstName(word: string): boolean {
-  return couldBeSurname(word) && !NOUN_ENDING.test(word);
+  // Short names end like Spanish verbs: Oskar, Samir.
+  const isVerb = isTaskVerb(word) && (word.length > 5 || SHORT_VERBS.has(word));
+  return couldBeSurname(word) && !isVerb && !NOUN_ENDING.test(word);
 }
 
 function isNamePart(token: Token | undefined, couldBe: (word: string) => boolean): boolean {

@@ -57,8 +57,11 @@ export function isPlainVerb(word: string): boolean {
   return PLAIN.has(word) || isSpanishInfinitive(word);
 }
 
+export function isEnglishVerb(word: string): boolean {
+  return [word, word.replace(/^re-?/, '')].some(verb => PLAIN.has(verb) || ALSO_NOUNS.has(verb));
+}
+
 /** Whether a task could begin with this word. */
 export function isTaskVerb(word: string): boolean {
-  const stem = word.replace(/^re-?/, '');
-  return isPlainVerb(word) || ALSO_NOUNS.has(word) || PLAIN.has(stem) || ALSO_NOUNS.has(stem);
+  return isEnglishVerb(word) || isSpanishInfinitive(word);
 }
