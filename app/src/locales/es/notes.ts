@@ -1,1 +1,40 @@
-export const notes = {};
+export const notes = {
+  title: 'Pegar notas',
+  label: 'Notas de la reunión',
+  example: 'Maya enviará la presentación el viernes.\nBen: reservar la sala para el 20 de marzo.',
+  hint: 'Sirven listas, tablas, actas y transcripciones. Revisas cada tarea antes de que se envíe nada.',
+  find: 'Buscar tareas',
+  reading: 'Leyendo tus notas…',
+  noneFound:
+    'No encontramos tareas. Prueba con una por línea, como «Maya: enviar el informe el viernes».',
+  resume: 'Volver a tus borradores',
+  review: 'Revisa los borradores',
+  found_one: '1 tarea encontrada',
+  found_other: '{{count}} tareas encontradas',
+  selectAll: 'Marcar todas',
+  selectNone: 'Desmarcar',
+  leftOut_one:
+    'Se crean hasta {{max}} tareas cada vez. Pega de nuevo el final de tus notas para la que falta.',
+  leftOut_other:
+    'Se crean hasta {{max}} tareas cada vez. Pega de nuevo el final de tus notas para las otras {{count}}.',
+  ownTexts: 'Los SMS salen de tu teléfono. Quedarán listos para que los envíes.',
+  create_one: 'Crear 1 tarea',
+  create_other: 'Crear {{count}} tareas',
+  createAll_one: 'Crear 1 tarea',
+  createAll_other: 'Crear las {{count}} tareas',
+  created_one: '1 tarea creada',
+  created_other: '{{count}} tareas creadas',
+  drafts: {
+    include: 'Incluir «{{title}}»',
+    editNamed: 'Editar «{{title}}»',
+    edit: 'Editar borrador',
+    finish: 'Listo',
+    who: '¿Para quién es?',
+    whoIs: '¿Quién es {{name}}?',
+    which: '¿Qué {{name}}?',
+    choose: 'Elegir',
+    someoneElse: 'Otra persona',
+    needsPerson: 'Elige para quién es «{{title}}» o desmárcala.',
+    needsTitle: 'Hay un título vacío o demasiado largo. Edita ese borrador o desmárcalo.',
+  },
+};
