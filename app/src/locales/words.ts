@@ -6,6 +6,7 @@ import { firstName } from '@overto/domain/text/names';
 import type { InputProblem } from '@overto/domain/text/schemas';
 import { daysBetween, localDay, type ClockTime, type Day } from '@overto/domain/time/days';
 import { DAY, HOUR, MINUTE } from '@overto/domain/time/durations';
+import dayjs from 'dayjs';
 import { mapValues, memoize, once, upperFirst } from 'es-toolkit';
 import type { i18n as I18n } from 'i18next';
 
@@ -19,9 +20,11 @@ const FORMATS = {
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-// Making a formatter takes far longer than using one.
+// Formatters are slow to make, so they are kept. They work in UTC, as the device's zone can change.
 const formattersFor = memoize((tag: string) =>
-  mapValues(FORMATS, options => once(() => new Intl.DateTimeFormat(tag, options))),
+  mapValues(FORMATS, options =>
+    once(() => new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' })),
+  ),
 );
 
 export interface Words {
@@ -58,9 +61,8 @@ export function createWords(i18n: I18n, language: string, region: string, now: n
   const formatters = formattersFor(tag);
   const today = localDay(now);
 
-  const date: Words['date'] = (day, format) =>
-    formatters[format]().format(new Date(`${day}T12:00`));
-  const time: Words['time'] = clock => formatters.time().format(new Date(`2000-01-01T${clock}`));
+  const date: Words['date'] = (day, format) => formatters[format]().format(new Date(day));
+  const time: Words['time'] = clock => formatters.time().format(new Date(`2000-01-01T${clock}Z`));
   const dated = (day: Day, format: 'short' | 'bare'): string =>
     date(day, day.slice(0, 4) === today.slice(0, 4) ? format : 'withYear');
 
@@ -77,7 +79,7 @@ export function createWords(i18n: I18n, language: string, region: string, now: n
     due.time ? t('dates.at', { day: text, time: time(due.time) }) : text;
 
   function momentParts(instant: number): string[] {
-    const clock = formatters.time().format(instant);
+    const clock = time(dayjs(instant).format('HH:mm'));
     const then = localDay(instant);
     if (then >= today) return [clock];
     return daysBetween(then, today) < 7

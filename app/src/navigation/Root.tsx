@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, StatusBar } from 'react-native';
 import { Recovery } from '../components/Recovery/Recovery';
 import { Toasts } from '../components/Toasts/Toasts';
 import { useChosenTheme } from '../hooks/root/useChosenTheme';
@@ -35,7 +35,10 @@ export function Root(): ReactElement {
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'} />
-      <View style={{ flex: 1, backgroundColor: theme.colors.page }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ flex: 1, backgroundColor: theme.colors.page }}
+      >
         <Recovery>
           {isSignedOut && (
             <Navigator audience="guest" initialState={hadSession ? AFTER_SIGN_OUT : undefined} />
@@ -48,7 +51,7 @@ export function Root(): ReactElement {
             </SessionContext>
           )}
         </Recovery>
-      </View>
+      </KeyboardAvoidingView>
       <Toasts />
     </ThemeContext>
   );

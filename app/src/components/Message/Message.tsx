@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Ink } from '../../theme/theme';
 import { SIZE } from '../../theme/tokens';
 import { Icon } from '../Icon/Icon';

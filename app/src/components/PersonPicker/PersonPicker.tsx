@@ -18,13 +18,15 @@ import { PersonForm } from './PersonForm';
 interface Props {
   /** Its members are offered first. */
   group?: Group;
+  /** What to call someone new, where a name is already known. */
+  newName?: string;
   /** Leaves people out. `id` is their account's id, or else their contact's. */
   hide?(id: string, assignee: AssigneeRef): boolean;
   onPick(assignee: AssigneeRef): void;
 }
 
 /** The content of a sheet: Me, recent people, the device's contacts, or someone typed in. */
-export function PersonPicker({ group, hide, onPick }: Props): ReactElement {
+export function PersonPicker({ group, newName = '', hide, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const { language } = useMe();
   const myself = useMyself();
@@ -81,7 +83,10 @@ export function PersonPicker({ group, hide, onPick }: Props): ReactElement {
         label={t('people.someoneNew')}
         detail={t('people.someoneNewDetail')}
         onPress={() =>
-          setNewcomer({ name: isAddress ? '' : typed, address: isAddress ? typed : '' })
+          setNewcomer({
+            name: isAddress ? newName : typed || newName,
+            address: isAddress ? typed : '',
+          })
         }
       />
       {group && (

@@ -12,7 +12,7 @@ import { Row } from '../Layout/Layout';
 import { ErrorMessage } from '../Message/Message';
 import { Text } from '../Text/Text';
 
-export function UpgradePrompt({ body }: { body?: string }): ReactElement {
+export function UpgradePrompt({ title, body }: { title?: string; body?: string }): ReactElement {
   const { t } = useTranslation();
   const words = useWords();
   const { purchase } = usePorts().entitlements;
@@ -22,7 +22,7 @@ export function UpgradePrompt({ body }: { body?: string }): ReactElement {
       <Row>
         <Icon of={Sparkles} ink="onTint" />
         <Text variant="section" ink="onTint" heading={2}>
-          {t('pro.title')}
+          {title ?? t('pro.title')}
         </Text>
       </Row>
       <Text ink="onTint">{body ?? t('pro.body')}</Text>

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useGoBack } from '../../hooks/useGoBack';
 import { usePageTitle } from '../../hooks/usePageTitle';
@@ -44,46 +44,44 @@ export function Screen({
   const goBack = useGoBack();
   usePageTitle(title);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView style={styles.page}>
-        {(exit !== 'none' || !hideTitle) && (
-          <Row style={[styles.column, styles.header]}>
-            <View style={styles.corner}>
-              {exit !== 'none' && (
-                <IconButton
-                  icon={exit === 'back' ? ChevronLeft : X}
-                  label={t(`common.${exit}`)}
-                  onPress={onExit ?? goBack}
-                />
-              )}
-            </View>
-            <Column fill>
-              {!hideTitle && (
-                <Text variant="section" heading={1} centred numberOfLines={2}>
-                  {title}
-                </Text>
-              )}
-            </Column>
-            <View style={styles.corner}>{action}</View>
-          </Row>
-        )}
-        {fixed ? (
-          <Column fill gap="none">
-            {children}
+    <SafeAreaView style={styles.page}>
+      {(exit !== 'none' || !hideTitle) && (
+        <Row style={[styles.column, styles.header]}>
+          <View style={styles.corner}>
+            {exit !== 'none' && (
+              <IconButton
+                icon={exit === 'back' ? ChevronLeft : X}
+                label={t(`common.${exit}`)}
+                onPress={onExit ?? goBack}
+              />
+            )}
+          </View>
+          <Column fill>
+            {!hideTitle && (
+              <Text variant="section" heading={1} centred numberOfLines={2}>
+                {title}
+              </Text>
+            )}
           </Column>
-        ) : (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.column, styles.content]}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer ? <Column style={[styles.column, styles.footer]}>{footer}</Column> : null}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+          <View style={styles.corner}>{action}</View>
+        </Row>
+      )}
+      {fixed ? (
+        <Column fill gap="none">
+          {children}
+        </Column>
+      ) : (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.content]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer ? <Column style={[styles.column, styles.footer]}>{footer}</Column> : null}
+    </SafeAreaView>
   );
 }
 

@@ -34,7 +34,7 @@ interface Props extends PropsWithChildren {
 export function SheetPanel({ title, onClose, footer, tall, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const isDialog = useWindowDimensions().width > SIZE.column;
   const [pulled] = useState(() => new Animated.Value(0));
   const pull = usePanGesture({
@@ -54,7 +54,10 @@ export function SheetPanel({ title, onClose, footer, tall, children }: Props): R
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={[styles.stage, isDialog && styles.centred]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.stage, isDialog && styles.centred, { paddingTop: top }]}
+        >
           <View
             aria-hidden
             style={styles.scrim}

@@ -12,8 +12,13 @@ import { Touchable } from '../Touchable/Touchable';
 import { TaskByline } from './TaskByline';
 import { useStyles } from './TaskRow.styles';
 
+interface Props extends Pick<Task, 'id' | 'title'> {
+  /** Why it is cited, in place of who has it and when it is due. */
+  detail?: string;
+}
+
 /** A task that the assistant draws on, set into a card. An old one may not be on the device yet. */
-export function TaskCitation({ id, title }: Pick<Task, 'id' | 'title'>): ReactElement {
+export function TaskCitation({ id, title, detail }: Props): ReactElement {
   const { account } = useSession();
   const openTask = useOpenTask();
   const task = useTask(id);
@@ -24,7 +29,13 @@ export function TaskCitation({ id, title }: Pick<Task, 'id' | 'title'>): ReactEl
         <Text variant="label" numberOfLines={2}>
           {task?.title ?? title}
         </Text>
-        {task && <TaskByline task={task} />}
+        {detail ? (
+          <Text variant="meta" ink="muted" numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : (
+          task && <TaskByline task={task} />
+        )}
       </Column>
       <Icon of={ChevronRight} ink="muted" />
     </Touchable>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ToastAction } from '../../services/toast';
 import { SPACE } from '../../theme/tokens';
 import { Row } from '../Layout/Layout';
@@ -15,6 +16,7 @@ function ToastCard({
   props: { action },
 }: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null {
   const styles = useStyles();
+  useAnnouncement(isVisible ? text1 : undefined);
   if (!isVisible) return null;
   return (
     <Row role="alert" gap="card" style={styles.toast}>

@@ -44,7 +44,9 @@ function CheckIn({ task }: { task: Task }): ReactElement {
     goBack();
     if (task.delivery?.state !== 'shared')
       toast(t(isOnline ? 'checkIn.sent' : 'checkIn.queued', { name }));
-    act(taskIds, { type: 'checkIn', text, ...(draft.data && { language: draft.data.language }) });
+    // An edited draft is still in the recipient's language. Words that replaced it are the user's.
+    const drafted = draft.data && text.startsWith(draft.data.text.slice(0, 4)) ? draft.data : null;
+    act(taskIds, { type: 'checkIn', text, ...(drafted && { language: drafted.language }) });
   }
 
   return (
