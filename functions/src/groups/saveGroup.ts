@@ -67,7 +67,7 @@ export async function finishGroupJob(server: Server, jobId: string): Promise<voi
         await work.load([groupRef, ...refs]);
         shareTasks(work, job.groupId, await work.get(groupRef));
       }),
-    { concurrency: TRANSACTIONS_AT_ONCE },
+    { concurrency: TRANSACTIONS_AT_ONCE, stopOnError: false },
   );
   await jobRef.delete();
 }
