@@ -1,16 +1,12 @@
 import * as z from 'zod';
 import type { Endpoint } from '../api/endpoint';
+import { digitsOf } from '../text/digits';
 import { idSchema, languageSchema } from '../text/schemas';
 import { MINUTE } from '../time/durations';
 
 export const PAIRING_CODE_LENGTH = 6;
 export const PAIRING_CODE_LIFETIME = 15 * MINUTE;
 export const PAIRING_LOCKOUT = 10 * MINUTE;
-
-/** The digits of a code, however it was spaced, typed or pasted. */
-export function digitsOf(text: string): string {
-  return text.normalize('NFKC').replace(/\D/g, '');
-}
 
 export const pairKid = {
   name: 'pairKid',

@@ -1,6 +1,6 @@
 import type { Kid } from '@overto/domain/kids/kid';
 import { without } from 'es-toolkit';
-import type { FirebaseError } from 'firebase-admin/app';
+import { deleteAuthUser } from '../accounts/authUsers';
 import { all } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { transact, type Work } from '../platform/work';
@@ -28,10 +28,7 @@ async function deleteRecords({ db, auth }: Server, kidId: string): Promise<void>
     ...deletions,
     writer.close(),
     db.recursiveDelete(removals(db, kidId)),
-    auth.deleteUser(kidId).catch((error: FirebaseError) => {
-      // A kid who never paired has no Auth user.
-      if (error.code !== 'auth/user-not-found') throw error;
-    }),
+    deleteAuthUser(auth, kidId),
   ]);
 }
 
