@@ -1,6 +1,6 @@
 import { changeGroup } from '@overto/domain/groups/changeGroup';
+import { addressKeyOf, stopRef } from '../../functions/src/delivery/stops';
 import { groups } from '../../functions/src/groups/store';
-import { keyedHash } from '../../functions/src/platform/hash';
 import { newId } from '../support/makers';
 import type { World } from '../support/world';
 
@@ -27,8 +27,10 @@ export function groupMakers({ account, call, contact, db, server }: World) {
     return { ana, ben, cy, group: await found(ana, ...(await Promise.all(contacts))) };
   }
 
-  const stop = (sender, address) =>
-    db.doc(`stops/${keyedHash(server, sender.id, address)}`).set({});
+  function stop({ id: senderId }, address) {
+    const pair = { senderId, addressKey: addressKeyOf(server, address) };
+    return stopRef(db, pair).set({ ...pair, bySharedLink: false, at: server.now() });
+  }
 
   return { change, found, groupOf, stop, team };
 }

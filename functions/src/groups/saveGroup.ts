@@ -1,33 +1,29 @@
 import type { Group } from '@overto/domain/groups/group';
 import { audienceOf } from '@overto/domain/tasks/rules/placement';
-import { chunk, isEqual, xor } from 'es-toolkit';
-import pMap from 'p-map';
+import type { Task } from '@overto/domain/tasks/task';
+import { isEqual, xor } from 'es-toolkit';
+import { inBatches, refsOf } from '../accounts/inBatches';
 import type { Server } from '../platform/server';
-import { transact, type Work } from '../platform/work';
+import type { Work } from '../platform/work';
 import { amendTask } from '../tasks/saveTask';
 import { tasks } from '../tasks/store';
 import { groupJobs, groups, tasksOfGroup } from './store';
 
-const MOST_TASKS_PER_TRANSACTION = 200;
+const MOST_TASKS_AT_ONCE = 200;
 /** Each person who gains or loses a task adds index entries, and perhaps a removal record. */
-const MOST_ACCESS_CHANGES_PER_TRANSACTION = 2_000;
-const TRANSACTIONS_AT_ONCE = 5;
+const MOST_ACCESS_CHANGES_AT_ONCE = 2_000;
 
-/** Gives each of the group's tasks that the transaction holds the group's name and members. */
-function shareTasks(work: Work, groupId: string, group: Group | null): void {
-  for (const task of work.known(tasks(work.server.db))) {
-    if (task.groupId !== groupId) continue;
-    const audience = audienceOf(task, group);
-    const isInStep =
-      task.groupName === audience.groupName &&
-      xor(task.participantIds, audience.participantIds).length === 0;
-    if (!isInStep) amendTask(work, task, audience);
-  }
+function shareTask(work: Work, task: Task, group: Group | null): void {
+  const audience = audienceOf(task, group);
+  const isInStep =
+    task.groupName === audience.groupName &&
+    xor(task.participantIds, audience.participantIds).length === 0;
+  if (!isInStep) amendTask(work, task, audience);
 }
 
 /**
- * Saves a change to a group; a null `after` deletes it. Its tasks follow in the same
- * transaction or, if they are too many, through a job that is retried until it is done.
+ * Saves a change to a group; a null `after` deletes it. Its tasks follow in the same transaction
+ * or, if they are too many, through a job that is retried until it is done.
  */
 export async function saveGroup(work: Work, before: Group, after: Group | null): Promise<void> {
   const { db } = work.server;
@@ -37,16 +33,15 @@ export async function saveGroup(work: Work, before: Group, after: Group | null):
 
   const movers = xor(before.participantIds, after?.participantIds ?? []).length;
   if (movers === 0 && before.name === after?.name) return;
-  const tasksPerTransaction = Math.min(
-    MOST_TASKS_PER_TRANSACTION,
-    Math.ceil(MOST_ACCESS_CHANGES_PER_TRANSACTION / movers),
-  );
   const { count } = (await tasksOfGroup(db, groupId).count().get()).data();
-  if (count > tasksPerTransaction) {
-    work.set(groupJobs(db).doc(), { groupId, tasksPerTransaction });
-  } else {
-    await work.find(tasksOfGroup(db, groupId));
-    shareTasks(work, groupId, after);
+  if (count > MOST_TASKS_AT_ONCE || count * movers > MOST_ACCESS_CHANGES_AT_ONCE) {
+    work.set(groupJobs(db).doc(), { groupId });
+    return;
+  }
+  await work.find(tasksOfGroup(db, groupId));
+  // Tasks made earlier in this transaction count too.
+  for (const task of work.known(tasks(db))) {
+    if (task.groupId === groupId) shareTask(work, task, after);
   }
 }
 
@@ -54,20 +49,10 @@ export async function saveGroup(work: Work, before: Group, after: Group | null):
 export async function finishGroupJob(server: Server, jobId: string): Promise<void> {
   const { db } = server;
   const jobRef = groupJobs(db).doc(jobId);
-  const job = (await jobRef.get()).data();
-  if (!job) return;
-  const groupRef = groups(db).doc(job.groupId);
-  const { docs } = await tasksOfGroup(db, job.groupId).select().get();
-  const taskRefs = docs.map(({ id }) => tasks(db).doc(id));
-
-  await pMap(
-    chunk(taskRefs, job.tasksPerTransaction),
-    refs =>
-      transact(server, async work => {
-        await work.load([groupRef, ...refs]);
-        shareTasks(work, job.groupId, await work.get(groupRef));
-      }),
-    { concurrency: TRANSACTIONS_AT_ONCE, stopOnError: false },
-  );
+  const groupId = (await jobRef.get()).data()?.groupId;
+  if (!groupId) return;
+  await inBatches(server, await refsOf(tasksOfGroup(db, groupId)), async (work, task) => {
+    if (task.groupId === groupId) shareTask(work, task, await work.get(groups(db).doc(groupId)));
+  });
   await jobRef.delete();
 }

@@ -25,7 +25,6 @@ export function tasksOfGroup(db: Firestore, groupId: string): Query<Task> {
 /** A change to a large group that has yet to reach all its tasks. */
 export interface GroupJob {
   groupId: string;
-  tasksPerTransaction: number;
 }
 
 export function groupJobs(db: Firestore): CollectionReference<GroupJob> {

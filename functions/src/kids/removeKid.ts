@@ -1,6 +1,7 @@
 import type { Kid } from '@overto/domain/kids/kid';
 import { without } from 'es-toolkit';
 import { deleteAuthUser } from '../accounts/authUsers';
+import { refsOf } from '../accounts/inBatches';
 import { all } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { transact, type Work } from '../platform/work';
@@ -19,13 +20,14 @@ export async function unpair(work: Work, kid: Kid): Promise<void> {
 }
 
 async function deleteRecords({ db, auth }: Server, kidId: string): Promise<void> {
-  const found = await Promise.all(
-    [stampsOf, pairingCodesOf, receiptsOfKid].map(query => query(db, kidId).select().get()),
+  const refs = await refsOf<object>(
+    stampsOf(db, kidId),
+    pairingCodesOf(db, kidId),
+    receiptsOfKid(db, kidId),
   );
   const writer = db.bulkWriter();
-  const deletions = found.flatMap(({ docs }) => docs.map(({ ref }) => writer.delete(ref)));
   await Promise.all([
-    ...deletions,
+    ...refs.map(ref => writer.delete(ref)),
     writer.close(),
     db.recursiveDelete(removals(db, kidId)),
     deleteAuthUser(auth, kidId),
