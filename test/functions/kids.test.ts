@@ -2,7 +2,8 @@ import { changeKid } from '@overto/domain/kids/changeKid';
 import { isOverdue } from '@overto/domain/tasks/quiet';
 import { HOUR } from '@overto/domain/time/durations';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { kidsOf, pairingCodesOf, receiptsOfKid, stampsOf } from '../../functions/src/kids/store';
+import { receiptsOf } from '../../functions/src/accounts/store';
+import { kidsOf, pairingCodesOf, stampsOf } from '../../functions/src/kids/store';
 import { all } from '../../functions/src/platform/collection';
 import { removals } from '../../functions/src/tasks/store';
 import { newId } from '../support/makers';
@@ -67,7 +68,7 @@ describe('a parent', () => {
 
     await call(changeKid, parent, { type: 'remove', kidId: kid.id });
 
-    for (const query of [stampsOf, pairingCodesOf, receiptsOfKid, removals]) {
+    for (const query of [stampsOf, pairingCodesOf, receiptsOf, removals]) {
       expect(await all(query(db, kid.id))).toEqual([]);
     }
     await expect(auth.getUser(kid.id)).rejects.toThrow('no user record');

@@ -2,13 +2,14 @@ import type { Kid } from '@overto/domain/kids/kid';
 import { without } from 'es-toolkit';
 import { deleteAuthUser } from '../accounts/authUsers';
 import { refsOf } from '../accounts/inBatches';
+import { receiptsOf } from '../accounts/store';
 import { all } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { transact, type Work } from '../platform/work';
 import { deleteTask } from '../tasks/saveTask';
 import { removals } from '../tasks/store';
 import { spendCodesOf } from './pairingCodes';
-import { choresOf, kids, kidsOf, pairingCodesOf, receiptsOfKid, stampsOf } from './store';
+import { choresOf, kids, kidsOf, pairingCodesOf, stampsOf } from './store';
 
 const CHORES_PER_TRANSACTION = 200;
 
@@ -20,11 +21,8 @@ export async function unpair(work: Work, kid: Kid): Promise<void> {
 }
 
 async function deleteRecords({ db, auth }: Server, kidId: string): Promise<void> {
-  const refs = await refsOf<object>(
-    stampsOf(db, kidId),
-    pairingCodesOf(db, kidId),
-    receiptsOfKid(db, kidId),
-  );
+  const queries = [stampsOf, pairingCodesOf, receiptsOf].map(query => query(db, kidId));
+  const refs = await refsOf<object>(...queries);
   const writer = db.bulkWriter();
   await Promise.all([
     ...refs.map(ref => writer.delete(ref)),

@@ -3,7 +3,7 @@ import type { Stamp } from '@overto/domain/kids/stamp';
 import type { Task } from '@overto/domain/tasks/task';
 import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
 import { collectionOf } from '../platform/collection';
-import { receipts, tasks, type Receipt } from '../tasks/store';
+import { tasks } from '../tasks/store';
 
 export interface PairingCode {
   /** The keyed hash of its digits. */
@@ -44,8 +44,4 @@ export function pairingCodesOf(db: Firestore, kidId: string): Query<PairingCode>
 
 export function choresOf(db: Firestore, kidId: string): Query<Task> {
   return tasks(db).where('assigneePersonId', '==', kidId);
-}
-
-export function receiptsOfKid(db: Firestore, kidId: string): Query<Receipt> {
-  return receipts(db).where('actorId', '==', kidId);
 }
