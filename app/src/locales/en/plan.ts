@@ -1,1 +1,35 @@
-export const plan = {};
+export const plan = {
+  title: 'Plan it',
+  what: 'What’s the event?',
+  whatExample: 'Leo’s 7th birthday in the park, about 12 kids',
+  when: 'When is it?',
+  past: 'That day has passed. Pick today or later.',
+  where: 'Where is it?',
+  whereExample: 'Town or city',
+  whereHint: 'Optional. It adds the typical weather, daylight and nearby places.',
+  locate: 'Use my location',
+  notLocated: 'Your location isn’t available. Type the town instead.',
+  here: 'Where I am now',
+  notHere: 'Where I am now. Type a place instead',
+  make: 'Make a plan',
+  unknownPlace:
+    'We couldn’t find that place, so there’s no weather. The nearest large town may work.',
+  weather: {
+    label: 'Typical for {{month}} in {{city}}',
+    text_zero: 'Highs of {{high}}, lows of {{low}} and hardly any rain. Not a forecast.',
+    text_one: 'Highs of {{high}}, lows of {{low}} and one wet day in the month. Not a forecast.',
+    text_other:
+      'Highs of {{high}}, lows of {{low}} and {{count}} wet days in the month. Not a forecast.',
+  },
+  daylight: { label: 'Daylight on {{day}}', text: '{{sunrise}} to {{sunset}}, local time' },
+  nearby: 'Nearby',
+  credits: 'Data: {{sources}}',
+  group: 'New group',
+  groupName: 'Group name',
+  needsName: 'Check the group’s name first.',
+  onlyYou: 'Just you so far. Anyone you hand a task to joins the group.',
+  members: 'With you: {{names}}',
+  checklist: 'Checklist',
+  create_one: 'Create group and 1 task',
+  create_other: 'Create group and {{count}} tasks',
+};

@@ -1,1 +1,45 @@
-export const writers = {};
+export const writers = {
+  week: 'My week',
+  summary: 'Summary',
+  nothing: 'Nothing to report',
+  showMore: 'Show {{count}} more',
+  andMore: 'And {{count, number}} more',
+  startOver: {
+    action: 'Start over',
+    title: 'Start over?',
+    body: 'This draft and your edits to it will be gone.',
+    confirm: 'Discard the draft',
+  },
+  review: {
+    title: 'Write my review',
+    intro:
+      'Turn what you finished, and what you handed off and saw through, into a draft that you can edit.',
+    period: 'What should it cover?',
+    spans: {
+      month: 'Last 30 days',
+      quarter: 'Last 90 days',
+      year: 'Past year',
+      custom: 'Pick dates',
+    },
+    from: 'From',
+    to: 'To',
+    backwards: 'The first day comes after the last. Change one of them.',
+    write: 'Write the draft',
+    widen: 'Try a longer period.',
+    draft: 'Your draft',
+    share: 'Share',
+    notShared: 'That didn’t work. Select the text and copy it instead.',
+  },
+  oneOnOne: {
+    title: 'Prep 1:1',
+    who: 'Who are you meeting?',
+    with: '1:1 with {{name}}',
+    values: 'Company values',
+    addValues: 'Add yours, and the talking points will draw on them.',
+    nobody: {
+      title: 'No one to meet yet',
+      body: 'Prep 1:1 gives you talking points for anyone in a group that you lead.',
+      action: 'Make a group',
+    },
+  },
+};

@@ -1,1 +1,45 @@
-export const writers = {};
+export const writers = {
+  week: 'Mi semana',
+  summary: 'Resumen',
+  nothing: 'Nada que contar',
+  showMore: 'Ver {{count}} más',
+  andMore: 'Y {{count, number}} más',
+  startOver: {
+    action: 'Empezar de nuevo',
+    title: '¿Empezar de nuevo?',
+    body: 'Se perderán este borrador y tus cambios.',
+    confirm: 'Descartar el borrador',
+  },
+  review: {
+    title: 'Escribir mi evaluación',
+    intro:
+      'Convierte lo que terminaste, y lo que delegaste y seguiste hasta el final, en un borrador que puedes editar.',
+    period: '¿Qué debe abarcar?',
+    spans: {
+      month: 'Últimos 30 días',
+      quarter: 'Últimos 90 días',
+      year: 'Último año',
+      custom: 'Elegir fechas',
+    },
+    from: 'Desde',
+    to: 'Hasta',
+    backwards: 'El primer día es posterior al último. Cambia uno de los dos.',
+    write: 'Escribir el borrador',
+    widen: 'Prueba con un periodo más largo.',
+    draft: 'Tu borrador',
+    share: 'Compartir',
+    notShared: 'No funcionó. Selecciona el texto y cópialo.',
+  },
+  oneOnOne: {
+    title: 'Preparar 1:1',
+    who: '¿Con quién te reúnes?',
+    with: '1:1 con {{name}}',
+    values: 'Valores de la empresa',
+    addValues: 'Añade los tuyos y los temas se apoyarán en ellos.',
+    nobody: {
+      title: 'Aún no hay con quién reunirse',
+      body: 'Preparar 1:1 te da temas para hablar con cualquier persona de un grupo que lideres.',
+      action: 'Crear un grupo',
+    },
+  },
+};

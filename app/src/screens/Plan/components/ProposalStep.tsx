@@ -1,0 +1,115 @@
+import { changeGroup } from '@overto/domain/groups/changeGroup';
+import { LIMITS } from '@overto/domain/limits';
+import type { PlannedEvent } from '@overto/domain/plan/planEvent';
+import { nameSchema } from '@overto/domain/text/schemas';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { noop } from 'es-toolkit';
+import Info from 'lucide-react-native/icons/info';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card/Card';
+import { Column } from '../../../components/Layout/Layout';
+import { ErrorMessage, Message } from '../../../components/Message/Message';
+import { Screen } from '../../../components/Screen/Screen';
+import { Eyebrow } from '../../../components/Section/Section';
+import { StartOver } from '../../../components/StartOver/StartOver';
+import { CreateDrafts } from '../../../components/TaskDrafts/CreateDrafts';
+import { creationsOf } from '../../../components/TaskDrafts/taskDraft';
+import { TaskDrafts } from '../../../components/TaskDrafts/TaskDrafts';
+import { TextField } from '../../../components/TextField/TextField';
+import { useCall } from '../../../hooks/useCall';
+import { useSubmit } from '../../../hooks/useSession';
+import { useMe } from '../../../hooks/useView';
+import { useWords } from '../../../hooks/useWords';
+import { membersOf, type Proposal } from '../proposal';
+import { SurroundingsCard } from './SurroundingsCard';
+
+interface Props {
+  event: PlannedEvent;
+  proposal: Proposal;
+  /** Null throws the proposal away. */
+  onChange(proposal: Proposal | null): void;
+  onCreated(): void;
+}
+
+export function ProposalStep({ event, proposal, onChange, onCreated }: Props): ReactElement {
+  const { t } = useTranslation();
+  const words = useWords();
+  const me = useMe();
+  const submit = useSubmit();
+  const navigation = useNavigation();
+  const saveGroup = useCall(changeGroup);
+  const { groupId, groupName, drafts, surroundings } = proposal;
+  const members = membersOf(proposal, me.id);
+  const names = members.map(member => member.name).join(', ');
+  const name = nameSchema.safeParse(groupName);
+
+  function saveTasks(): void {
+    submit(...creationsOf(drafts, { sourceLang: me.language, groupId }));
+    onCreated();
+  }
+
+  // The tasks follow the group even if the user has left the screen by then.
+  function create(): void {
+    const onSuccess = (): void => navigation.dispatch(StackActions.replace('Group', { groupId }));
+    saveGroup
+      .mutateAsync(
+        { type: 'create', kind: 'event', groupId, name: groupName, members },
+        { onSuccess },
+      )
+      .then(saveTasks, noop);
+  }
+
+  const header = (
+    <Column gap="m">
+      {surroundings && <SurroundingsCard surroundings={surroundings} day={event.day} />}
+      {!surroundings && event.location !== '' && (
+        <Message icon={Info} text={t('plan.unknownPlace')} />
+      )}
+      <Card title={t('plan.group')}>
+        <TextField
+          hideLabel
+          label={t('plan.groupName')}
+          value={groupName}
+          error={words.problem(name.error?.issues[0]?.message, LIMITS.name)}
+          onChangeText={text => onChange({ ...proposal, groupName: text })}
+        />
+        <Message icon={Users} text={names ? t('plan.members', { names }) : t('plan.onlyYou')} />
+      </Card>
+      <Eyebrow>{t('plan.checklist')}</Eyebrow>
+    </Column>
+  );
+
+  const footer = (
+    <>
+      <ErrorMessage
+        text={
+          saveGroup.isError && name.error ? t('plan.needsName') : words.failure(saveGroup.error)
+        }
+      />
+      <CreateDrafts
+        drafts={drafts}
+        label={t('plan.create', { count: drafts.filter(({ isChosen }) => isChosen).length })}
+        busy={saveGroup.isPending}
+        onCreate={create}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      fixed
+      title={t('plan.title')}
+      action={<StartOver onConfirm={() => onChange(null)} />}
+      footer={footer}
+    >
+      <TaskDrafts
+        drafts={drafts}
+        header={header}
+        hide={(_, { kind }) => kind === 'kid'}
+        onChange={edited => onChange({ ...proposal, drafts: edited })}
+      />
+    </Screen>
+  );
+}
