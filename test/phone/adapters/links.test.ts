@@ -21,7 +21,10 @@ test('the link that started the app opens once, not again for the next person to
   await settle();
 
   const open = jest.fn();
-  onLink(open)();
+  const signOut = onLink(open);
+  await settle();
+  signOut();
   onLink(open);
+  await settle();
   expect(open.mock.calls).toEqual([['/needs-you']]);
 });

@@ -39,5 +39,6 @@ test('the tap that started the app waits for a listener', async () => {
 
   const open = jest.fn();
   notices.onOpen(open);
+  await settle();
   expect(open.mock.calls).toEqual([['/tasks/a']]);
 });

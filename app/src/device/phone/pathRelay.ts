@@ -19,7 +19,8 @@ export function pathRelay(): PathRelay {
     send,
     listen(listener) {
       listeners.add(listener);
-      if (held) send(held);
+      // A listener arrives from an effect, before the navigator around it has finished mounting.
+      Promise.resolve().then(() => held && send(held));
       return () => listeners.delete(listener);
     },
   };
