@@ -26,3 +26,8 @@ body {
   display: flex;
   flex-direction: column;
 }
+
+/* A phone's multi-line field grows with its text. */
+textarea {
+  field-sizing: content;
+}

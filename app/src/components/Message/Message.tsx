@@ -29,6 +29,7 @@ export function Message({
   lines,
   role,
 }: Props): ReactElement {
+  useAnnouncement(role && text);
   return (
     <Row gap="snug" role={role}>
       <Icon of={icon} ink={ink} size={SIZE.smallIcon} />

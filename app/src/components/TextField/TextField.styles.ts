@@ -13,9 +13,10 @@ export const useStyles = makeStyles(({ colors }) => ({
     color: colors.text,
     // Safari on a phone zooms the page in on anything smaller.
     fontSize: 16,
+    lineHeight: 22,
     fontWeight: '500',
   },
-  tall: { minHeight: 104, textAlignVertical: 'top' },
+  tall: { minHeight: 104, maxHeight: 360, textAlignVertical: 'top' },
   round: { maxHeight: 140, borderRadius: RADIUS.banner, backgroundColor: colors.card },
   focused: {
     borderColor: colors.accent,
