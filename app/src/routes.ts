@@ -18,9 +18,11 @@ export type Routes = {
   NeedsYou: WithPane | undefined;
   Person: WithPane<{ personId: string }>;
   Task: { taskId: string };
-  NewTask: { text?: string; personId?: string; groupId?: string } | undefined;
+  NewTask:
+    { text?: string; personId?: string; groupId?: string; day?: string; time?: string } | undefined;
   EditTask: { taskId: string };
-  CheckIn: { taskId: string };
+  /** `also` lists, with commas between, more of the same person's tasks to cover. */
+  CheckIn: { taskId: string; also?: string };
   Unsent: undefined;
 
   Groups: undefined;

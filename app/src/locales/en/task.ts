@@ -157,7 +157,7 @@ export const checkIn = {
   useDraft: 'Use the draft instead',
   about: 'About',
   thisTask: 'This task',
-  allQuiet: 'All {{count}} quiet tasks',
+  allTasks: 'All {{count}} at once',
   send: 'Send to {{name}}',
   sent: 'Your check-in is on its way to {{name}}.',
   queued: '{{name}} will get it when you’re back online.',

@@ -178,7 +178,7 @@ export const checkIn = {
   useDraft: 'Usar el borrador',
   about: 'Sobre',
   thisTask: 'Esta tarea',
-  allQuiet: 'Las {{count}} sin noticias',
+  allTasks: 'Las {{count}} a la vez',
   send: 'Enviar a {{name}}',
   sent: 'Tu mensaje va de camino a {{name}}.',
   queued: '{{name}} lo recibirá cuando vuelvas a tener conexión.',

@@ -23,8 +23,9 @@ import { useWords } from '../../hooks/useWords';
 import type { ScreenProps } from '../../routes';
 import { toast } from '../../services/toast';
 import { Subjects } from './components/Subjects';
+import { useRelatedTasks } from './useRelatedTasks';
 
-function CheckIn({ task }: { task: Task }): ReactElement {
+function CheckIn({ task, also }: { task: Task; also: string[] }): ReactElement {
   const { t } = useTranslation();
   const words = useWords();
   const act = useAct();
@@ -32,7 +33,10 @@ function CheckIn({ task }: { task: Task }): ReactElement {
   const hasPro = useHasPro();
   const isOnline = useIsOnline();
   const name = words.firstName(counterpartOf(task, useMe().id).name);
-  const [taskIds, setTaskIds] = useState([task.id]);
+  const related = useRelatedTasks(task, also);
+  const [coversAll, setCoversAll] = useState(also.length > 0);
+  const subjects = coversAll ? related : [task];
+  const taskIds = subjects.map(({ id }) => id);
   const draft = useAnswer(draftCheckIn, hasPro ? { taskIds } : null, isOnline);
   const [own, setOwn] = useDraft<{ text: string } | null>(`checkIn/${task.id}`, null);
   const typed = own?.text ?? draft.data?.text ?? '';
@@ -86,7 +90,7 @@ function CheckIn({ task }: { task: Task }): ReactElement {
           <Button kind="quiet" label={t('common.retry')} onPress={draft.refetch} />
         )}
       </Card>
-      <Subjects task={task} chosen={taskIds} onChange={setTaskIds} />
+      <Subjects tasks={subjects} possible={related.length} onCoverAll={setCoversAll} />
       {!hasPro && <UpgradePrompt body={t('checkIn.needsPro')} />}
     </Screen>
   );
@@ -95,7 +99,7 @@ function CheckIn({ task }: { task: Task }): ReactElement {
 export function CheckInScreen({ route }: ScreenProps<'CheckIn'>): ReactElement {
   return (
     <WithTask taskId={route.params.taskId}>
-      {task => <CheckIn key={task.id} task={task} />}
+      {task => <CheckIn key={task.id} task={task} also={route.params.also?.split(',') ?? []} />}
     </WithTask>
   );
 }

@@ -1,4 +1,5 @@
 import type { AssigneeRef, TaskFields } from '@overto/domain/tasks/commands';
+import { dueDateSchema } from '@overto/domain/tasks/due';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAcquaintances, useMyself } from '../../hooks/useAcquaintances';
@@ -21,6 +22,8 @@ function NewTask({
   text = '',
   personId = '',
   groupId,
+  day,
+  time,
   draftName,
   cameFromArea,
 }: Props): ReactElement {
@@ -33,7 +36,7 @@ function NewTask({
   const base = {
     title: text,
     details: '',
-    due: null,
+    due: dueDateSchema.safeParse({ day, time: time ?? null }).data ?? null,
     sourceLang: useMe().language,
     groupId: useView(view => view.groups.find(({ id }) => id === groupId)?.id ?? null),
     assignee: useAcquaintances().find(({ ids }) => ids.includes(personId))?.assignee ?? myself,

@@ -1,52 +1,36 @@
-import { LIMITS } from '@overto/domain/limits';
-import { byUrgency, hasGoneQuiet } from '@overto/domain/tasks/quiet';
-import { assigneeIdOf, type Task } from '@overto/domain/tasks/task';
+import type { Task } from '@overto/domain/tasks/task';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card/Card';
 import { Choices } from '../../../components/Chip/Choices';
 import { TaskCitation } from '../../../components/TaskRow/TaskCitation';
-import { useSession } from '../../../hooks/useSession';
-import { useNow } from '../../../hooks/useSurroundings';
-import { useView } from '../../../hooks/useView';
 
 interface Props {
-  task: Task;
-  chosen: string[];
-  onChange(taskIds: string[]): void;
+  tasks: Task[];
+  /** How many tasks the check-in could cover. */
+  possible: number;
+  onCoverAll(coversAll: boolean): void;
 }
 
-/** What the check-in is about: one task, or all that have gone quiet with the same person. */
-export function Subjects({ task, chosen, onChange }: Props): ReactElement {
+export function Subjects({ tasks, possible, onCoverAll }: Props): ReactElement {
   const { t } = useTranslation();
-  const { id } = useSession().account;
-  const now = useNow();
-  const others = [...useView(view => view.tasks).values()].filter(
-    other =>
-      other.id !== task.id &&
-      assigneeIdOf(other) === assigneeIdOf(task) &&
-      hasGoneQuiet(other, id, now),
-  );
-  const all = [task, ...others.sort(byUrgency)].slice(0, LIMITS.commandsPerCall);
   return (
     <Card title={t('checkIn.about')}>
-      {others.length > 0 && (
+      {possible > 1 && (
         <Choices
           hideLabel
           label={t('checkIn.about')}
-          value={chosen.length > 1 ? 'all' : 'one'}
+          value={tasks.length > 1 ? 'all' : 'one'}
           options={[
             { value: 'one', label: t('checkIn.thisTask') },
-            { value: 'all', label: t('checkIn.allQuiet', { count: all.length }) },
+            { value: 'all', label: t('checkIn.allTasks', { count: possible }) },
           ]}
-          onChange={scope => onChange(scope === 'all' ? all.map(subject => subject.id) : [task.id])}
+          onChange={scope => onCoverAll(scope === 'all')}
         />
       )}
-      {all
-        .filter(subject => chosen.includes(subject.id))
-        .map(subject => (
-          <TaskCitation key={subject.id} id={subject.id} title={subject.title} />
-        ))}
+      {tasks.map(({ id, title }) => (
+        <TaskCitation key={id} id={id} title={title} />
+      ))}
     </Card>
   );
 }
