@@ -1,12 +1,11 @@
 import { isActive, type DeliveryMark, type Task } from '../tasks/task';
 import type { Delivery } from './delivery';
-import { isOngoing } from './messageKind';
+import { isOngoing, mustBeSent } from './messageKind';
 
 /** How a message shows on its task, or null if the creator would have nothing to do about it. */
 export function markFor({ id, kind, channel, state }: Delivery, task: Task): DeliveryMark | null {
   if (!isOngoing(kind) || !isActive(task)) return null;
-  // Texting a change by hand is an offer. Only a hand-off or a check-in waits in Needs you.
-  if (state === 'unsent' && kind !== 'handOff' && kind !== 'checkIn') return null;
+  if (state === 'unsent' && !mustBeSent(kind)) return null;
   return {
     id,
     kind,

@@ -22,3 +22,8 @@ export function isFinal(kind: MessageKind): boolean {
 export function isAnswer(kind: MessageKind): kind is AnswerKind {
   return ANSWERS.some(answer => answer === kind);
 }
+
+/** With no gateway, these wait in Needs you until they are texted. The rest are only offered. */
+export function mustBeSent(kind: MessageKind): boolean {
+  return kind === 'handOff' || kind === 'checkIn';
+}

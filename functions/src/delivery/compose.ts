@@ -1,12 +1,12 @@
 import { isAnswer } from '@overto/domain/delivery/messageKind';
 import { users } from '../accounts/store';
 import { mintLink, mintStopLink, type LinkHolder } from '../links/tokens';
+import { read } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { appUrlOf, itemize } from './itemize';
 import { renderLetter } from './mail/renderLetter';
 import type { Mail } from './mailer';
 import type { News } from './news';
-import { read } from './read';
 import { addressKeyOf } from './stops';
 import type { StoredDelivery } from './store';
 import type { Item, Occasion } from './wording/item';

@@ -4,10 +4,9 @@ import { Failure } from '@overto/domain/api/failure';
 import type { manageStops, StoppedSender } from '@overto/domain/delivery/manageStops';
 import { compact, orderBy } from 'es-toolkit';
 import { users } from '../accounts/store';
-import { all } from '../platform/collection';
+import { all, read } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { tasks } from '../tasks/store';
-import { read } from './read';
 import { addressKeyOf, stopRef } from './stops';
 import { stopsMadeBy } from './store';
 

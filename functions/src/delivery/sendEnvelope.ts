@@ -1,12 +1,11 @@
 import { compact } from 'es-toolkit';
 import pMap from 'p-map';
-import { all } from '../platform/collection';
+import { all, read } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { claim } from './claim';
 import { compose } from './compose';
 import { gatherNews } from './news';
 import { post } from './post';
-import { read } from './read';
 import { settle } from './settle';
 import { deliveries, stuckEnvelopes } from './store';
 

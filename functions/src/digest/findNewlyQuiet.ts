@@ -3,8 +3,7 @@ import { byUrgency, QUIET_AFTER } from '@overto/domain/tasks/quiet';
 import type { Task } from '@overto/domain/tasks/task';
 import { compact, keyBy, uniqBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import { read } from '../delivery/read';
-import { all } from '../platform/collection';
+import { read, all } from '../platform/collection';
 import { tasks } from '../tasks/store';
 import { snoozesOutlasting, tasksDueBetween, tasksLastHeardBetween } from './store';
 

@@ -7,7 +7,7 @@ import {
   type Firestore,
   type Query,
 } from 'firebase-admin/firestore';
-import { users } from '../accounts/store';
+import { marks, users } from '../accounts/store';
 import { collectionOf } from '../platform/collection';
 import { tasks } from '../tasks/store';
 
@@ -60,9 +60,5 @@ export function tasksLastHeardBetween(
 }
 
 export function snoozesOutlasting(db: Firestore, userId: string, instant: number): Query<Mark> {
-  return collectionOf<Mark>(db, `users/${userId}/marks`).where(
-    'snooze.hiddenUntil',
-    '>',
-    new Date(instant),
-  );
+  return marks(db, userId).where('snooze.hiddenUntil', '>', new Date(instant));
 }

@@ -14,7 +14,7 @@ function quote(text: string): Markup {
 function card(content: Card): Markup {
   const { eyebrow, title, url, details, facts = [], flag } = content;
   const link =
-    url && markup`<a class="text" style="${STYLES.titleLink}" href="${url}">${title}</a>`;
+    url && markup`<a class="brand" style="${STYLES.titleLink}" href="${url}">${title}&nbsp;›</a>`;
   return markup`<div class="card" style="${STYLES.card}">
 ${eyebrow && markup`<p class="muted" style="${STYLES.eyebrow}">${eyebrow}</p>`}
 <h2 dir="auto" style="${STYLES.title}">${link ?? title}</h2>

@@ -18,7 +18,7 @@ export const STYLES = {
   card: CARD,
   eyebrow: 'margin:0 0 4px;color:#566763;font-size:13px;font-weight:700',
   title: 'margin:0;font-size:20px;line-height:1.3;font-weight:800',
-  titleLink: 'color:#10201D;text-decoration:none',
+  titleLink: 'color:#0F766E;text-decoration:none',
   details: 'margin:8px 0 0',
   fact: 'margin:6px 0 0;color:#566763;font-size:14px',
   late: `${FLAG};background:#FEE2E2;color:#991B1B`,
@@ -33,7 +33,6 @@ export const STYLES = {
 export const DARK_STYLES = markup`<style>@media (prefers-color-scheme:dark){
 .page{background:#0A1210!important;color:#F4FAF8!important}
 .card{background:#14211E!important;border-color:#26352F!important}
-.text{color:#F4FAF8!important}
 .muted{color:#9DB0AB!important}
 .brand{color:#2DD4BF!important}
 .quote{background:#134E4A!important;color:#CCFBF1!important}

@@ -8,12 +8,31 @@ const ELLIPSIS = '...';
 
 export type Shorten = (text: string) => string;
 
+const glyphs = new Intl.Segmenter();
+
+/** Phones type curly quotes by themselves, and one of those would halve the room as well. */
+function straighten(text: string): string {
+  return text
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[–—]/g, '-')
+    .replaceAll('…', ELLIPSIS);
+}
+
 function shortenTo(max: number): Shorten {
-  return text => {
-    const glyphs = Array.from(new Intl.Segmenter().segment(text), ({ segment }) => segment);
-    if (glyphs.length <= max + ELLIPSIS.length) return text;
-    return glyphs.slice(0, max).join('').trimEnd() + ELLIPSIS;
+  return typed => {
+    const text = straighten(typed);
+    if (text.length <= max + ELLIPSIS.length) return text;
+    return text.slice(0, glyphs.segment(text).containing(max)?.index).trimEnd() + ELLIPSIS;
   };
+}
+
+function fits(text: string): boolean {
+  // Mail carries a line break as two characters, and a gateway may pass both on.
+  const asSent = text.replaceAll('\n', '\r\n');
+  return (
+    asSent.length <= MOST_CHARACTERS && new SegmentedMessage(asSent).segmentsCount <= MOST_PARTS
+  );
 }
 
 /**
@@ -21,14 +40,13 @@ function shortenTo(max: number): Shorten {
  * `shorten`, which takes from the longest pieces first. The rest, such as a link, stays whole.
  */
 export function fitText(write: (shorten: Shorten) => string): string {
-  let fits = 0;
-  let tooLong = MOST_CHARACTERS + 1;
-  while (tooLong - fits > 1) {
-    const max = Math.floor((fits + tooLong) / 2);
-    // Mail carries a line break as two characters, and a gateway may pass both on.
-    const asSent = write(shortenTo(max)).replaceAll('\n', '\r\n');
-    if (new SegmentedMessage(asSent).segmentsCount <= MOST_PARTS) fits = max;
+  const whole = write(straighten);
+  if (fits(whole)) return whole;
+  let [fitting, tooLong] = [0, MOST_CHARACTERS];
+  while (tooLong - fitting > 1) {
+    const max = Math.floor((fitting + tooLong) / 2);
+    if (fits(write(shortenTo(max)))) fitting = max;
     else tooLong = max;
   }
-  return write(shortenTo(fits));
+  return write(shortenTo(fitting));
 }

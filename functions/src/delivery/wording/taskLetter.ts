@@ -9,9 +9,9 @@ import { phrasesFor, type Phrasebook } from './phrases';
 /** How the reader can get fewer of these. */
 export type WayOut = { by: 'linkPage' } | { by: 'settings' | 'stopLink'; url: string };
 
-/** Gmail cuts a message off at about 100 kB, and would take the last links with it. */
+/** More come as a plain list: Gmail cuts mail off at about 100 kB, and the last links with it. */
+const MOST_FULL_CARDS = 10;
 const DETAILS_IN_ALL = 10_000;
-const MOST_BUTTONS = 10;
 
 function factsOf(item: Item, occasion: Occasion, phrases: Phrasebook): string[] {
   const reader = { language: phrases.language, now: occasion.now };
@@ -32,44 +32,57 @@ function footerOf(
   return { footer: phrases.sentWith, footerLink: { label, url: wayOut.url } };
 }
 
+/** The heading, and whether it says enough that no card needs one of its own. */
+function headingOf(
+  items: Item[],
+  name: string,
+  phrases: Phrasebook,
+): { text: string; coversAll: boolean } {
+  const [kind = 'handOff', ...otherKinds] = uniq(items.map(item => item.kind));
+  if (items.length === 1 || (kind === 'checkIn' && otherKinds.length === 0))
+    return { text: phrases.headings[kind](name), coversAll: true };
+  return kind === 'handOff' && otherKinds.length === 0
+    ? { text: phrases.severalTasks(name, items.length), coversAll: true }
+    : { text: phrases.severalUpdates(name, items.length), coversAll: false };
+}
+
+function wayInto({ url, details }: Item, count: number, phrases: Phrasebook): Partial<Card> {
+  if (url === null) return {};
+  if (count > MOST_FULL_CARDS) return { url };
+  return {
+    details: clip(details, Math.floor(DETAILS_IN_ALL / count)),
+    button: { label: phrases.open, url },
+  };
+}
+
 /** One email for all that one person did, in one go, to tasks that they share with the reader. */
 export function taskLetter(items: Item[], occasion: Occasion, wayOut: WayOut): Letter {
-  const { senderName } = occasion;
-  const kinds = uniq(items.map(({ kind }) => kind));
-  const phrases = phrasesFor(occasion.language, kinds);
+  const phrases = phrasesFor(
+    occasion.language,
+    items.map(({ kind }) => kind),
+  );
+  const heading = headingOf(items, occasion.senderName, phrases);
+  const name = firstName(occasion.senderName);
   const [only] = items.length === 1 ? items : [];
   const said = only?.kind === 'handOff' ? [] : commonNotes(items);
-  const isAllNew = kinds.every(kind => kind === 'handOff');
-  const several = isAllNew ? phrases.severalTasks : phrases.severalUpdates;
-  const heading = only
-    ? phrases.headings[only.kind](senderName)
-    : several(senderName, items.length);
 
   const cardOf = (item: Item): Card => ({
     type: 'card',
-    eyebrow:
-      only || isAllNew || said.length > 0
-        ? undefined
-        : phrases.headings[item.kind](firstName(senderName)),
+    eyebrow: heading.coversAll ? undefined : phrases.headings[item.kind](name),
     title: item.title,
-    details: clip(item.details, Math.floor(DETAILS_IN_ALL / items.length)),
     facts: factsOf(item, occasion, phrases),
     quote: said.length > 0 ? undefined : item.notes.join('\n\n'),
-    ...(item.url &&
-      (items.length > MOST_BUTTONS
-        ? { url: item.url }
-        : { button: { label: phrases.open, url: item.url } })),
+    ...wayInto(item, items.length, phrases),
   });
 
-  const { footer, footerLink } = footerOf(wayOut, firstName(senderName), phrases);
+  const { footer, footerLink } = footerOf(wayOut, name, phrases);
+  const isTranslated = items.some(item => item.isTranslated);
   return {
     language: phrases.language,
-    subject: only ? `${heading}${phrases.colon}${only.title}` : heading,
-    heading,
+    subject: only ? heading.text + phrases.colon + only.title : heading.text,
+    heading: heading.text,
     blocks: [...said.map((text): Block => ({ type: 'quote', text })), ...items.map(cardOf)],
-    footer: items.some(({ isTranslated }) => isTranslated)
-      ? `${phrases.translated} ${footer}`
-      : footer,
+    footer: isTranslated ? `${phrases.translated} ${footer}` : footer,
     footerLink,
   };
 }

@@ -5,27 +5,17 @@ import { fitText } from './fitText';
 import { commonNotes, type Item, type Occasion } from './item';
 import { phrasesFor } from './phrases';
 
-const SHORTEST_USEFUL_TITLE = 20;
-
 function textOf(item: Item, { senderName, language, now }: Occasion): string {
   const { headings, colon } = phrasesFor(language, [item.kind]);
   const note = tidyLine(item.notes.join(' '));
-  const write = (date: string | null): string =>
-    fitText(shorten =>
-      compact([
-        headings[item.kind](shorten(senderName)) +
-          colon +
-          shorten(item.title) +
-          (date ? ` (${date})` : ''),
-        note && `"${shorten(note)}"`,
-        item.url,
-      ]).join('\n'),
-    );
-
-  // Intl puts a narrow space before "PM", which plain texts have no character for.
-  const dated = write(item.due && tidyLine(formatDue(item.due, { language, now }, 'short')));
-  const isUseful = dated.includes(item.title.slice(0, SHORTEST_USEFUL_TITLE));
-  return isUseful && !note ? dated : write(null);
+  // A note needs the room more. Tidied, since Intl's narrow space isn't in the plain encoding.
+  const date = !note && item.due && tidyLine(formatDue(item.due, { language, now }, 'short'));
+  return fitText(shorten => {
+    const headline = headings[item.kind](shorten(senderName)) + colon + shorten(item.title);
+    // Half a date would mislead, so it goes whole or not at all.
+    const when = date && shorten(date) === date ? ` (${date})` : '';
+    return compact([headline + when, note && `"${shorten(note)}"`, item.url]).join('\n');
+  });
 }
 
 /** Each task in two parts at most, since the operator pays by the part. The link has all the words. */

@@ -12,7 +12,7 @@ export const ar: RecipientPhrases = {
     takenOff: name => `سحب مهمة كانت من ${name}`,
   },
   severalTasks: (name, count) => `مهام جديدة من ${name} (${count})`,
-  severalUpdates: (name, count) => `رسالة من ${name} بشأن عدة مهام (${count})`,
+  severalUpdates: (name, count) => `تحديثات من ${name} على عدة مهام (${count})`,
   colon: ': ',
   due: date => `الموعد: ${date}`,
   noDue: 'بلا موعد',

@@ -12,7 +12,7 @@ export const de: RecipientPhrases = {
     takenOff: name => `${name} hat das von deiner Liste genommen`,
   },
   severalTasks: (name, count) => `${name} hat ${count} Aufgaben für dich`,
-  severalUpdates: (name, count) => `${name} schreibt zu ${count} Aufgaben`,
+  severalUpdates: (name, count) => `${name} hat ${count} Aufgaben aktualisiert`,
   colon: ': ',
   due: date => `Bis ${date}`,
   noDue: 'Kein Termin',

@@ -28,7 +28,7 @@ export const en: RecipientPhrases = {
     takenOff: name => `${name} took this off your list`,
   },
   severalTasks: (name, count) => `${name} handed you ${count} tasks`,
-  severalUpdates: (name, count) => `${name} wrote about ${count} tasks`,
+  severalUpdates: (name, count) => `${name} updated ${count} tasks`,
   colon: ': ',
   due: date => `Due ${date}`,
   noDue: 'No due date',

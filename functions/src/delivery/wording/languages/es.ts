@@ -12,7 +12,7 @@ export const es: RecipientPhrases = {
     takenOff: name => `${name} quitó esto de tu lista`,
   },
   severalTasks: (name, count) => `${name} te encargó ${count} tareas`,
-  severalUpdates: (name, count) => `${name} te escribe sobre ${count} tareas`,
+  severalUpdates: (name, count) => `${name} actualizó ${count} tareas`,
   colon: ': ',
   due: date => `Para el ${date}`,
   noDue: 'Sin fecha',

@@ -12,7 +12,7 @@ export const fr: RecipientPhrases = {
     takenOff: name => `${name} a retiré ceci de votre liste`,
   },
   severalTasks: (name, count) => `${name} vous confie ${count} tâches`,
-  severalUpdates: (name, count) => `${name} vous écrit au sujet de ${count} tâches`,
+  severalUpdates: (name, count) => `${name} a mis à jour ${count} tâches`,
   colon: ' : ',
   due: date => `Pour le ${date}`,
   noDue: 'Sans échéance',

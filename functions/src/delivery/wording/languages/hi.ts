@@ -12,7 +12,7 @@ export const hi: RecipientPhrases = {
     takenOff: name => `${name} ने काम वापस लिया है`,
   },
   severalTasks: (name, count) => `${name} ने आपको ${count} काम सौंपे हैं`,
-  severalUpdates: (name, count) => `${name} ने ${count} कामों के बारे में लिखा है`,
+  severalUpdates: (name, count) => `${name} ने ${count} काम अपडेट किए हैं`,
   colon: ': ',
   due: date => `${date} तक`,
   noDue: 'कोई तय तारीख नहीं',

@@ -12,7 +12,7 @@ export const pt: RecipientPhrases = {
     takenOff: name => `${name} tirou isto da sua lista`,
   },
   severalTasks: (name, count) => `${name} passou ${count} tarefas para você`,
-  severalUpdates: (name, count) => `${name} escreveu sobre ${count} tarefas`,
+  severalUpdates: (name, count) => `${name} atualizou ${count} tarefas`,
   colon: ': ',
   due: date => `Para ${date}`,
   noDue: 'Sem prazo',

@@ -12,7 +12,7 @@ export const zh: RecipientPhrases = {
     takenOff: name => `${name} 收回了任务`,
   },
   severalTasks: (name, count) => `${name} 交给你 ${count} 项任务`,
-  severalUpdates: (name, count) => `${name} 发来 ${count} 项任务的消息`,
+  severalUpdates: (name, count) => `${name} 更新了 ${count} 项任务`,
   colon: '：',
   due: date => `截止：${date}`,
   noDue: '没有截止日期',
