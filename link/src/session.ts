@@ -37,6 +37,7 @@ function look(): Promise<void> {
     const { result, failure } = await reply;
     if (result) await show(result);
     else if (failure === 'linkInactive' || !state.view) await show(null, failure);
+    else paint();
   });
 }
 

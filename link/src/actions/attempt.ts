@@ -11,13 +11,13 @@ const PROBLEMS: Partial<Record<string, Word>> = {
   tooManyLinkChanges: 'tooManyChanges',
 };
 
-/** The same change keeps its id until it is saved, so a retry after a lost reply can't repeat it. */
+/** Words keep their id until they are saved, so a retry after a lost reply can't say them twice. */
 const unconfirmedIds = new Map<string, string>();
 
 export function identified(change: LinkChange): { id: string; change: LinkChange } {
   const key = JSON.stringify(change);
   const id = unconfirmedIds.get(key) ?? crypto.getRandomValues(new Uint32Array(4)).join('-');
-  unconfirmedIds.set(key, id);
+  if ('text' in change) unconfirmedIds.set(key, id);
   return { id, change };
 }
 

@@ -12,6 +12,7 @@ function sheet(
   afterwards: () => void,
 ): () => void {
   const dialog = byId<HTMLDialogElement>(id);
+  dialog.oninput = () => report(id, null);
   dialog.onreset = event => {
     // Cancel keeps what was typed, for the reader who opens the sheet again.
     event.preventDefault();

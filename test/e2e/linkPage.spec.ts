@@ -1,0 +1,201 @@
+import { addDays, localDay } from '@overto/domain/time/days';
+import { expect, test } from './support/fixtures';
+import { expectAccessible, photograph } from './support/pages';
+
+const SINK = { title: 'Fix the sink', details: 'It drips underneath. The key is at reception.' };
+const inDays = (count: number) => ({ day: addDays(localDay(Date.now()), count), time: null });
+
+/** Hands a task to someone with no account, and takes the link from their email. */
+async function sendLink({ world, inbox }, fields = {}, person = {}) {
+  const ana = await world.account('Ana Weber');
+  const luis = await world.contact(ana, 'Luis the plumber', person);
+  const task = await world.handOff(ana, luis, { ...SINK, due: inDays(3), ...fields });
+  const [link] = (await inbox.waitFor(luis.email)).links;
+  return { ana, luis, task, link };
+}
+
+const button = (page, name: string) => page.getByRole('button', { name, exact: true });
+
+test('scanners and previews leave a task unopened, and a touch opens it', async ({
+  world,
+  inbox,
+  page,
+}) => {
+  const { task, link } = await sendLink({ world, inbox });
+  const token = new URL(link).hash.slice(1);
+  const seenByServers = [];
+  page.on('request', request =>
+    seenByServers.push(request.url().split('#')[0], request.headers().referer),
+  );
+
+  expect((await page.request.head(link)).ok()).toBe(true);
+  expect(await (await page.request.get(link)).text()).not.toContain(SINK.title);
+  await page.goto(link);
+  await expect(page.getByRole('heading', { name: SINK.title })).toBeVisible();
+  await page.evaluate(() => {
+    scrollTo(0, 500);
+    document.body.click();
+  });
+  await page.reload();
+  await expect(page.getByText('Ana will see that you opened this.')).toBeVisible();
+  expect(await world.task(task.id)).toMatchObject({ status: 'Open', openedAt: null, rev: 1 });
+
+  await page.getByText(SINK.details).tap();
+  await expect.poll(async () => (await world.task(task.id)).openedAt).not.toBeNull();
+  expect((await world.task(task.id)).lastEventAt).toBe(task.lastEventAt);
+  expect(seenByServers.join()).not.toContain(token);
+});
+
+test('a recipient starts, writes, asks for time, finishes and owns up to a slip', async ({
+  world,
+  inbox,
+  page,
+}) => {
+  const { ana, task, link } = await sendLink({ world, inbox });
+  const note = page.getByRole('textbox', { name: 'Add a note' });
+  await page.goto(link);
+  await expect(page.getByText('Ana Weber asks you')).toBeVisible();
+  await expectAccessible(page);
+  await photograph(page, 'link');
+
+  await note.fill('Ordered the <b>washer</b>');
+  await button(page, 'Working').tap();
+  await expect(button(page, 'Working')).toHaveAttribute('aria-pressed', 'true');
+  await expect(page.getByRole('listitem')).toHaveText([/^You.*Ordered the <b>washer<\/b>$/]);
+  await expect(note).toBeEmpty();
+
+  await button(page, 'I need more time').tap();
+  await page.getByLabel('When can you have it done?').fill(task.due.day);
+  await button(page, 'Send request').tap();
+  await expect(page.getByRole('alert')).toHaveText('Choose a later date.');
+  await page.getByLabel('When can you have it done?').fill(inDays(6).day);
+  await page.getByRole('textbox', { name: 'Reason' }).fill('The part comes late');
+  await expectAccessible(page);
+  await photograph(page, 'link-more-time');
+  await button(page, 'Send request').tap();
+  await expect(page.getByText('Ana hasn’t answered yet.')).toBeFocused();
+
+  await world.act(ana, task, { type: 'note', text: 'No rush, thank you!' });
+  await page.reload();
+  await expect(page.getByRole('listitem').first()).toHaveText(/^Ana Weber.*No rush/);
+  await photograph(page, 'link-working');
+  expect((await world.task(task.id)).request).toMatchObject({
+    due: inDays(6),
+    text: 'The part comes late',
+  });
+
+  await button(page, 'Done').tap();
+  await expect(page.getByText('Ana can see that it’s done.')).toBeVisible();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectAccessible(page);
+  await photograph(page, 'link-done');
+  await button(page, 'Marked by mistake?').tap();
+  await expect(page.getByText('You asked Ana to reopen it.')).toBeVisible();
+  await expect(page.locator('body')).not.toContainText('plumber');
+});
+
+test('a tap that fails keeps its note, and a retry saves it once', async ({
+  world,
+  inbox,
+  page,
+}) => {
+  const { ana, task, link } = await sendLink({ world, inbox });
+  const note = page.getByRole('textbox', { name: 'Add a note' });
+  await page.route('**/api/getLink', route => route.abort('internetdisconnected'), { times: 1 });
+  await page.goto(link);
+  await button(page, 'Try again').tap();
+
+  await note.fill('👍'.repeat(501));
+  await button(page, 'Done').tap();
+  await expect(page.getByRole('alert')).toHaveText(
+    'A note can have 500 characters. This one is 1 over.',
+  );
+
+  const loseReply = async route =>
+    void (await route.fetch(), await route.abort('internetdisconnected'));
+  await page.route('**/api/updateLink', loseReply, { times: 1 });
+  await note.fill('All dry now');
+  await button(page, 'Done').tap();
+  await expect(page.getByRole('alert')).toContainText('That didn’t go through.');
+  await expect(note).toHaveValue('All dry now');
+  await photograph(page, 'link-failed');
+  await button(page, 'Done').tap();
+  await expect(page.getByText('Ana can see that it’s done.')).toBeVisible();
+  await expect(page.getByRole('listitem')).toHaveCount(1);
+
+  await world.act(ana, task, { type: 'cancel' });
+  await note.fill('Invoice to follow');
+  await button(page, 'Send note').tap();
+  await expect(page.getByRole('heading', { name: 'This link is no longer active.' })).toBeFocused();
+  await expect(page.getByText('Invoice to follow')).toBeVisible();
+  await expectAccessible(page);
+  await photograph(page, 'link-inactive');
+
+  await page.goto(link.slice(0, -5));
+  await expect(page.getByRole('heading', { name: 'This link is incomplete.' })).toBeVisible();
+});
+
+test('a recipient hands a task back and stops its sender, right to left too', async ({
+  world,
+  inbox,
+  page,
+}) => {
+  const { ana, luis, task, link } = await sendLink({ world, inbox }, {}, { language: 'ar' });
+  await world.act(ana, task, { type: 'note', text: 'Ring twice.' });
+  await page.goto(`${link}).`);
+  await expect(button(page, 'تمّت')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+  await photograph(page, 'link-arabic');
+  await page.getByRole('combobox').selectOption('English');
+  await expect(button(page, 'Done')).toBeVisible();
+  await page.reload();
+
+  await page.getByRole('textbox', { name: 'Add a note' }).fill('I’m away all month');
+  await button(page, 'I can’t do it').tap();
+  await button(page, 'Hand it back').tap();
+  await expect(page.getByRole('heading', { name: 'It’s back with Ana.' })).toBeVisible();
+  await inbox.waitFor(ana.email, 'I’m away all month');
+
+  await button(page, 'Stop messages from Ana').tap();
+  await photograph(page, 'link-stop');
+  await button(page, 'Stop messages').tap();
+  await expect(button(page, 'Allow them again')).toBeFocused();
+  expect((await world.handOff(ana, luis)).delivery.state).toBe('failed');
+  await button(page, 'Allow them again').tap();
+  await expect(button(page, 'Stop messages from Ana')).toBeVisible();
+  expect((await world.handOff(ana, luis)).delivery.state).toBe('dispatched');
+});
+
+test('a day set in Tokyo and edited in Los Angeles is the same day in Madrid', async ({
+  world,
+  inbox,
+}) => {
+  const ana = await world.account('Ana Weber', { timeZone: 'Asia/Tokyo' });
+  const luis = await world.contact(ana, 'Luis');
+  const day = `${new Date().getFullYear() + 1}-01-15`;
+  const task = await world.handOff(ana, luis, { due: { day, time: null } });
+  await world.db.doc(`users/${ana.id}`).update({ timeZone: 'America/Los_Angeles' });
+  for (const title of ['One', 'Two', 'Three'])
+    await world.act(ana, task, { type: 'edit', fields: { title } });
+
+  const [link] = (await inbox.waitFor(luis.email, 'January 15')).links;
+  for (const timezoneId of ['Europe/Madrid', 'America/Los_Angeles']) {
+    const page = await world.open(null, link, { timezoneId });
+    await expect(page.getByText(/^Due \w+, January 15, \d{4}$/)).toBeVisible();
+  }
+});
+
+test('with a translator that never answers, the original shows and Done works', async ({
+  world,
+  inbox,
+}) => {
+  const { link } = await sendLink({ world, inbox }, {}, { language: 'de' });
+  const model = await world.useModel();
+  model.hang();
+  const page = await world.open(null, link);
+
+  await expect(page.getByRole('heading', { name: SINK.title })).toBeVisible();
+  await expect.poll(() => model.requests.length).toBeGreaterThan(0);
+  await button(page, 'Erledigt').tap();
+  await expect(page.getByText('Ana sieht, dass es erledigt ist.')).toBeVisible();
+});
