@@ -4,8 +4,9 @@ import { CLAIM_LENGTH } from '../../functions/src/delivery/claim';
 import { smtpMailer } from '../../functions/src/delivery/smtpMailer';
 import { envelopes } from '../../functions/src/delivery/store';
 import { all } from '../../functions/src/platform/collection';
+import { creation } from '../support/creation';
 import { startMailServer } from '../support/mailServer';
-import { creation, postOffice, tokensIn } from '../support/postOffice';
+import { postOffice, tokensIn } from '../support/postOffice';
 import { createWorld } from '../support/world';
 
 const world = await createWorld({ now: '2027-01-11T09:00Z' });

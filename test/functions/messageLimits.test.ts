@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import { linkRef } from '../../functions/src/links/tokens';
 import { spend } from '../../functions/src/platform/quota';
 import { transact } from '../../functions/src/platform/work';
-import { creation, postOffice } from '../support/postOffice';
+import { creation } from '../support/creation';
+import { postOffice } from '../support/postOffice';
 import { createWorld } from '../support/world';
 
 const world = await createWorld({ settings: { SMS_GATEWAY: '{number}@sms.example.com' } });

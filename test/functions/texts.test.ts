@@ -1,6 +1,7 @@
 import { prepareText } from '@overto/domain/delivery/prepareText';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { creation, postOffice, tokensIn } from '../support/postOffice';
+import { creation } from '../support/creation';
+import { postOffice, tokensIn } from '../support/postOffice';
 import { createWorld } from '../support/world';
 
 const world = await createWorld({ now: '2027-01-11T09:00Z' });

@@ -42,9 +42,3 @@ export function postOffice({ db, mail, fire, call }: World) {
       call(updateLink, null, { token, language: 'en', stopped }),
   };
 }
-
-/** A `create` command, for tests that put several in one batch. */
-export function creation(assignee, title: string) {
-  const fields = { title, details: '', due: null, sourceLang: 'en', groupId: null } as const;
-  return { type: 'create', taskId: newId(), assignee, fields } as const;
-}
