@@ -27,6 +27,8 @@ export interface StoredEntry {
 export interface Entry extends StoredEntry {
   /** Once the server has it: the revision at which the copy will show it. */
   ackedRev?: number;
+  /** The server had it already, perhaps for a long time. */
+  wasReplay?: boolean;
   /** Server errors met so far. Unset until a try has failed. */
   strikes?: number;
   /** It has waited long enough to be shown as pending. */

@@ -10,6 +10,8 @@ export interface Preferences {
   /** The language last shown, so that the first frame is already in it. */
   language: AppLanguage | null;
   wasAskedForNotices: boolean;
+  /** Made when a kid first tries a pairing code. Wrong tries are counted by it. */
+  installId: string | null;
 }
 
 const initialState: Preferences = {
@@ -18,6 +20,7 @@ const initialState: Preferences = {
   grouping: 'due',
   language: null,
   wasAskedForNotices: false,
+  installId: null,
 };
 
 export const preferences = createSlice({

@@ -42,7 +42,7 @@ export const failures: Record<FailureReason, string> = {
   lastLeader: 'A group needs a leader. Name another one first.',
   tooManyKids: 'You can add up to {{kids}} kids.',
   wrongPairingCode: 'That code didn’t work. Check the numbers, or ask your grown-up for a new one.',
-  expiredPairingCode: 'That code is too old. Ask your grown-up for a new one.',
+  expiredPairingCode: 'That code was already used, or is too old. Ask your grown-up for a new one.',
   pairingLocked: 'Too many tries. Take a 10-minute break, then try again.',
 };
 

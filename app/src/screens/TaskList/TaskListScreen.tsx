@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { AreaScreen } from '../../components/AreaScreen/AreaScreen';
 import { IconButton } from '../../components/Button/IconButton';
 import { Gutters } from '../../components/Screen/Screen';
+import { OlderTasks } from '../../components/TaskList/OlderTasks';
 import { TaskList } from '../../components/TaskList/TaskList';
 import { TextField } from '../../components/TextField/TextField';
 import { TwoPanes } from '../../components/TwoPanes/TwoPanes';
@@ -19,7 +20,6 @@ import type { ScreenProps } from '../../routes';
 import { SIZE } from '../../theme/tokens';
 import { EmptyList } from './components/EmptyList';
 import { NoticeOffer } from './components/NoticeOffer';
-import { OlderTasks } from './components/OlderTasks';
 import { StatusFilters } from './components/StatusFilters';
 import { useSections } from './useSections';
 

@@ -52,6 +52,7 @@ export class Feed {
     this.run?.stop?.();
     clearTimeout(this.run?.renewal);
     this.run = null;
+    this.replica.setCurrent(false);
   }
 
   private fail(run: Run): void {
@@ -80,7 +81,7 @@ export class Feed {
         caughtUp: () => {
           this.backoff.reset();
           this.cursor = Math.max(this.cursor, reached);
-          this.replica.markComplete();
+          this.replica.setCurrent(true);
           void this.replica.disk.advanceCursor(reached);
         },
       },

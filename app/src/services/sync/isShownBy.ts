@@ -15,8 +15,13 @@ function rowChangedBy(copy: Copy, change: Change): Row | undefined {
 }
 
 /** An acknowledged change stays in the outbox until the copy has it too, so nothing flickers. */
-export function isShownBy(copy: Copy, { change, ackedRev }: Entry): boolean {
+export function isShownBy(
+  copy: Copy,
+  { change, ackedRev, wasReplay = false }: Entry,
+  isCurrent: boolean,
+): boolean {
   if (ackedRev === undefined) return false;
   const row = rowChangedBy(copy, change);
-  return row !== undefined && (row.version ?? Infinity) >= ackedRev;
+  // A current copy that lacks the task of an old change will never get it: it is long gone.
+  return row ? (row.version ?? Infinity) >= ackedRev : wasReplay && isCurrent;
 }

@@ -43,6 +43,7 @@ export class Replica {
   private readonly queue: OutboxRepository;
   private readonly known = new Set<string>();
   private saved: Promise<unknown> = Promise.resolve();
+  private isCurrent = false;
   private isClosed = false;
 
   constructor(
@@ -115,14 +116,17 @@ export class Replica {
     if (copy !== before) this.update({ copy });
   }
 
-  markComplete(): void {
-    if (!this.state.isComplete) this.update({ isComplete: true });
+  /** Says whether a listener has brought the copy up to now. */
+  setCurrent(isCurrent: boolean): void {
+    this.isCurrent = isCurrent;
+    if (isCurrent) this.update({ isComplete: true });
   }
 
   answer(batch: Entry[], results: CommandResult[]): void {
     this.revise(batch, entry => {
       const result = results.find(({ id }) => id === idOf(entry));
-      if (result?.status !== 'refused') return { ...entry, ackedRev: result?.rev };
+      if (result?.status !== 'refused')
+        return { ...entry, ackedRev: result?.rev, wasReplay: result?.status === 'duplicate' };
       const refused = { ...entry, refusal: result.reason };
       if (typedTextOf(entry.change)) this.track(this.store([refused]));
       if (isDeliberate(entry)) this.events.refused(refused);
@@ -173,7 +177,7 @@ export class Replica {
     if (this.isClosed) return;
     const next = { ...this.state, ...patch };
     const [settled, outbox] = partition(next.outbox, entry =>
-      entry.refusal ? !typedTextOf(entry.change) : isShownBy(next.copy, entry),
+      entry.refusal ? !typedTextOf(entry.change) : isShownBy(next.copy, entry, this.isCurrent),
     );
     this.cache.setQueryData(replicaKey(this.accountId), { ...next, outbox });
     if (settled.length > 0) this.forget(settled.map(idOf));

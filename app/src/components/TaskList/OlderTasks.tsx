@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button/Button';
-import { Column } from '../../../components/Layout/Layout';
-import { ErrorMessage } from '../../../components/Message/Message';
-import { useFinishedPages } from '../../../hooks/useFinishedPages';
-import { useWords } from '../../../hooks/useWords';
+import { useFinishedPages } from '../../hooks/useFinishedPages';
+import { useWords } from '../../hooks/useWords';
+import { Button } from '../Button/Button';
+import { Column } from '../Layout/Layout';
+import { ErrorMessage } from '../Message/Message';
 
 export function OlderTasks(): ReactElement {
   const { t } = useTranslation();
