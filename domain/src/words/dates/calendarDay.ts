@@ -1,13 +1,18 @@
 import { casual as monthFirst, GB as dayFirst } from 'chrono-node/en';
 import { addDays, type Day } from '../../time/days';
 import type { DateContext } from './context';
-import { nthDayOf, periodAround, shift } from './periods';
 
 /** A date this recent means the one just gone, not the one most of a year away. */
 const JUST_GONE_DAYS = 21;
 
 function writesMonthFirst(locale: string): boolean {
   return /^en$|^en[-_](?:CA|PH)\b|[-_](?:US|PR)\b/i.test(locale);
+}
+
+/** Null when the month has no such day. Month 13 is January of the next year. */
+function dayOf(year: number, month: number, nth: number): Day | null {
+  const date = new Date(Date.UTC(year, month - 1, nth));
+  return date.getUTCDate() === nth ? date.toISOString().slice(0, 10) : null;
 }
 
 /** Of days in order, the first from `earliest` on or, looking back, the last so far. */
@@ -28,11 +33,9 @@ export function calendarDay(written: string, context: DateContext): Day | null {
   if (!result?.start.isCertain('day')) return null;
 
   const { start } = result;
-  const dayIn = (year: number | null): Day | null => {
-    const month = shift(`${year}-01-01`, Number(start.get('month')) - 1, 'month');
-    return nthDayOf(periodAround(month, 'month'), Number(start.get('day')));
-  };
-  if (start.isCertain('year')) return dayIn(start.get('year'));
+  const dayIn = (year: number): Day | null =>
+    dayOf(year, Number(start.get('month')), Number(start.get('day')));
+  if (start.isCertain('year')) return dayIn(Number(start.get('year')));
 
   const year = Number(context.today.slice(0, 4));
   const earliest = addDays(context.today, -JUST_GONE_DAYS);
@@ -41,8 +44,7 @@ export function calendarDay(written: string, context: DateContext): Day | null {
 
 /** "The 26th", in the nearest month that has one. */
 export function dayOfMonth(nth: number, context: DateContext): Day | null {
-  const days = [-2, -1, 0, 1, 2].map(months =>
-    nthDayOf(periodAround(shift(context.today, months, 'month'), 'month'), nth),
-  );
+  const [year = 0, month = 0] = context.today.split('-').map(Number);
+  const days = [-2, -1, 0, 1, 2].map(step => dayOf(year, month + step, nth));
   return nearest(days, context.today, context);
 }

@@ -1,7 +1,8 @@
-import { matchAt, phrase } from '../phrases';
+import { anyOf, matchAt, phrase } from '../phrases';
 import type { Token } from '../tokens';
 import type { DateContext } from './context';
 import { isMeantAsDate } from './doubt';
+import { MONTH, UNIT } from './patterns';
 import type { Period } from './periods';
 import { readPeriod } from './readPeriod';
 import { readRange } from './readRange';
@@ -12,6 +13,12 @@ export interface Moment {
   times: TimeMatch[];
   next: number;
 }
+
+/** Most words open no date, and this spares trying each form on them. */
+const COULD_OPEN = new RegExp(
+  `^(?:[0-9].*|.*day|q[1-4]|${MONTH}|${UNIT}|${anyOf(`the, a, at, in, within, back, this, next, last, coming, past,
+    tomorrow, end, start, middle, early, late, rest, half, morning, afternoon, night, eod`)})$`,
+);
 
 const TIME_TO_DAY = phrase('on|of|for|,');
 const DAY_TO_TIME = phrase('by|before|for|,|-');
@@ -62,6 +69,7 @@ export function readMoment(
   lead: string,
   context: DateContext,
 ): Moment | null {
+  if (!COULD_OPEN.test(terms[first]?.word ?? '')) return null;
   return (
     readDayThenTime(terms, first, lead, context) ?? readTimeThenDay(terms, first, lead, context)
   );
