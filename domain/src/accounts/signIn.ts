@@ -1,23 +1,13 @@
 import * as z from 'zod';
 import type { Endpoint } from '../api/endpoint';
 import { digitsOf } from '../text/digits';
-import { lengthOf } from '../text/length';
 import { emailSchema, languageSchema, nameSchema } from '../text/schemas';
 import { MINUTE } from '../time/durations';
 
 export const CODE_DIGITS = 6;
 export const CODE_LIFETIME = 10 * MINUTE;
-export const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
 
 export const codeSchema = z.string().overwrite(digitsOf).length(CODE_DIGITS, 'code');
-
-export const passwordSchema = z
-  .string()
-  .refine(text => lengthOf(text) >= PASSWORD_LENGTH.min, 'password')
-  .refine(text => lengthOf(text) <= PASSWORD_LENGTH.max, {
-    error: 'tooLong',
-    params: { max: PASSWORD_LENGTH.max },
-  });
 
 /** The same shape that the security rules accept. */
 const timeZoneSchema = z.string().regex(/^[\w+:/-]{1,64}$/);

@@ -1,1 +1,35 @@
-export const signIn = {};
+export const signIn = {
+  email: 'Email',
+  password: 'Password',
+  reveal: 'Show what I typed',
+  conceal: 'Hide what I typed',
+  submit: 'Sign in',
+  sendCode: 'Email me a code',
+  usePassword: 'Use my password',
+  kid: 'I’m a kid with a pairing code',
+  picture: { coworker: 'A coworker', partner: 'Your partner', kid: 'Your kid' },
+  address: {
+    title: 'Over to you.',
+    body: 'Hand a task to anyone, and see what became of it.',
+    hint: 'New here? A code also starts your free account.',
+    forgot: 'Forgot it? Sign in with a code, then set a new one.',
+  },
+  code: {
+    title: 'Check your email',
+    body: 'We sent a code to {{email}}. It works for 10 minutes.',
+    label: 'Six-digit code',
+    submit: 'Continue',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+  },
+  signUp: {
+    title: 'Welcome to Overto',
+    body: 'One last step for {{email}}.',
+    name: 'Your name',
+    nameHint: 'People see it on the tasks you hand them.',
+    password: 'Password (optional)',
+    passwordHint: 'At least {{min}} characters. Without one, you sign in by emailed code.',
+    submit: 'Create my account',
+    trial: 'Pro is yours for the first {{days}} days. No card, no ads, no tracking.',
+  },
+};

@@ -1,1 +1,35 @@
-export const signIn = {};
+export const signIn = {
+  email: 'Correo electrónico',
+  password: 'Contraseña',
+  reveal: 'Mostrar lo que escribí',
+  conceal: 'Ocultar lo que escribí',
+  submit: 'Iniciar sesión',
+  sendCode: 'Enviarme un código',
+  usePassword: 'Usar mi contraseña',
+  kid: 'Soy peque y tengo un código',
+  picture: { coworker: 'Tu colega', partner: 'Tu pareja', kid: 'Tu peque' },
+  address: {
+    title: 'Te toca a ti.',
+    body: 'Encarga una tarea a quien quieras y mira en qué quedó.',
+    hint: '¿Primera vez? El código también crea tu cuenta gratis.',
+    forgot: '¿La olvidaste? Entra con un código y elige otra.',
+  },
+  code: {
+    title: 'Revisa tu correo',
+    body: 'Enviamos un código a {{email}}. Sirve durante 10 minutos.',
+    label: 'Código de seis dígitos',
+    submit: 'Continuar',
+    resend: 'Enviar otro código',
+    resent: 'Va un código nuevo en camino.',
+  },
+  signUp: {
+    title: 'Te damos la bienvenida',
+    body: 'Un último paso para {{email}}.',
+    name: 'Tu nombre',
+    nameHint: 'Los demás lo ven en las tareas que les encargas.',
+    password: 'Contraseña (opcional)',
+    passwordHint: 'Al menos {{min}} caracteres. Sin ella, entras con un código por correo.',
+    submit: 'Crear mi cuenta',
+    trial: 'Tienes Pro los primeros {{days}} días. Sin tarjeta, sin anuncios y sin rastreo.',
+  },
+};
