@@ -117,7 +117,7 @@ test('the list is searched, filtered and grouped, and a person’s tasks move at
   await expect(page.getByRole('heading', { name: 'Waiting on Ben · 1' })).toBeVisible();
   await expectAccessible(page);
   await photograph(page, 'person');
-  await button(page, 'Move all to someone else').click();
+  await button(page, 'Reassign all').click();
   await sheet(page).getByRole('button', { name: 'Maya Chen' }).click();
   await button(page, 'Move 2 tasks to Maya').click();
   await expect(page.getByText('Nothing open between you')).toBeVisible();

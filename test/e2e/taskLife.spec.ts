@@ -27,7 +27,7 @@ test('a task is given more time, finished by mistake, reopened, edited and hande
   await expect(creator.getByText('Maya asks to move it to tomorrow')).toBeVisible();
   await expectAccessible(creator);
   await photograph(creator, 'detail-request');
-  await button(creator, 'Move to tomorrow').click();
+  await button(creator, 'Move it').click();
   await expect(assignee.getByText('Due tomorrow')).toBeVisible();
 
   await button(assignee, 'Done').click();

@@ -6,7 +6,6 @@ import type { Entry } from '../../app/src/repositories/outbox';
 import { createQueryClient } from '../../app/src/services/queryClient';
 import type { Remote } from '../../app/src/services/sync/remote';
 import { Sync } from '../../app/src/services/sync/sync';
-import { viewOf } from '../../app/src/services/sync/viewOf';
 import type { MemoryServer } from './memoryServer';
 import { MemoryStorage } from './memoryStorage';
 
@@ -41,7 +40,7 @@ export class Device {
   ) {}
 
   get view() {
-    return viewOf(this.sync.replica.state);
+    return this.sync.view;
   }
 
   get tasks() {

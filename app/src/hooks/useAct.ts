@@ -4,7 +4,6 @@ import type { Task } from '@overto/domain/tasks/task';
 import { firstName } from '@overto/domain/text/names';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { viewOf } from '../services/sync/viewOf';
 import { toast } from '../services/toast';
 import type { OwnText } from '../store/sheet';
 import { useAbilitiesQuery } from './useServerAbilities';
@@ -40,7 +39,7 @@ export function useAct(): (taskIds: string[], intent: TaskIntent) => void {
   const showSheet = useShowSheet();
 
   return (taskIds, intent) => {
-    const { tasks, persons } = viewOf(sync.replica.state);
+    const { tasks, persons } = sync.view;
     const before = tasks.get(taskIds[0] ?? '');
     sync.submit(...taskIds.map(taskId => ({ ...intent, taskId })));
     if (before && before.creatorId !== account.id) return;

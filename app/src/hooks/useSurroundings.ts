@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useAppState } from '../store/store';
 
 const UNFOLDED_WIDTH = 600;
+const SHORT_HEIGHT = 600;
 const DESK_WIDTH = 1_000;
 
 export function useIsOnline(): boolean {
@@ -17,9 +18,13 @@ export function useToday(): Day {
   return useAppState(state => localDay(state.surroundings.now));
 }
 
-export function useLayout(): { hasRail: boolean; hasTwoPanes: boolean } {
+export function useLayout(): { hasRail: boolean; hasTwoPanes: boolean; isShort: boolean } {
   const posture = useAppState(state => state.surroundings.posture);
-  const { width } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const hasRail = posture === 'browser' && width >= DESK_WIDTH;
-  return { hasRail, hasTwoPanes: hasRail || (posture === 'foldable' && width >= UNFOLDED_WIDTH) };
+  return {
+    hasRail,
+    hasTwoPanes: hasRail || (posture === 'foldable' && width >= UNFOLDED_WIDTH),
+    isShort: height / fontScale < SHORT_HEIGHT,
+  };
 }

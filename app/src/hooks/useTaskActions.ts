@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { TaskSheetKind } from '../store/sheet';
 import { useMyself } from './useAcquaintances';
 import { useAct, type TaskIntent } from './useAct';
+import { useFinishFromRow } from './useFinishFromRow';
 import { useSubmit } from './useSession';
 import { useShowSheet } from './useSheet';
 import { useNow } from './useSurroundings';
@@ -43,6 +44,7 @@ export function useTaskActions(task: Task, names: ActionName[]): TaskAction[] {
   const myself = useMyself();
   const now = useNow();
   const act = useAct();
+  const finish = useFinishFromRow();
   const submit = useSubmit();
   const showSheet = useShowSheet();
   const mark = useMark(task.id);
@@ -57,7 +59,7 @@ export function useTaskActions(task: Task, names: ActionName[]): TaskAction[] {
 
   const handlers: Record<ActionName, (() => void) | false> = {
     start: can('start') && status === 'Open' && run({ type: 'start' }),
-    done: can('done') && isActive(task) && run({ type: 'done' }),
+    done: can('done') && isActive(task) && (() => finish(task)),
     askTime: can('askTime') && show('askTime'),
     handBack: can('handBack') && show('handBack'),
     askReopen: can('askReopen') && status === 'Done' && !request && run({ type: 'askReopen' }),
@@ -105,9 +107,7 @@ export function useTaskActions(task: Task, names: ActionName[]): TaskAction[] {
 
   function labelOf(name: ActionName): string {
     if (name === 'accept')
-      return request?.kind === 'time'
-        ? t('actions.moveTo', { when: words.due(request.due) })
-        : t('actions.reopen');
+      return request?.kind === 'time' ? t('actions.moveIt') : t('actions.reopen');
     if (name !== 'decline') return t(`actions.${name}`);
     if (request?.kind === 'reopen') return t('actions.keepDone');
     return task.due ? t('actions.keep', { when: words.due(task.due) }) : t('actions.keepUndated');

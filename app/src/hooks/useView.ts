@@ -14,7 +14,7 @@ import { useNow } from './useSurroundings';
 /** Reads the account's data. It renders again when `select` gives a different value or object. */
 export function useView<T>(select: (view: View) => T): T {
   const { account, sync } = useSession();
-  const { data = select(viewOf(sync.replica.state)) } = useQuery({
+  const { data = select(sync.view) } = useQuery({
     queryKey: replicaKey(account.id),
     queryFn: skipToken,
     select: (state: ReplicaState) => select(viewOf(state)),

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { onDemand } from '../components/OnDemand/onDemand';
 import { SyncBar } from '../components/SyncBar/SyncBar';
 import { SideRail } from '../components/TabBar/SideRail';
@@ -28,7 +29,8 @@ export function AccountFrame({
       {account.kind === 'user' && <SyncBar />}
       <View style={styles.beside}>
         {hasRail && account.kind === 'user' && <SideRail routes={routes} />}
-        <View style={styles.fill}>{children}</View>
+        {/* Its own provider, so that screens don't clear the status bar again under the sync bar. */}
+        <SafeAreaProvider>{children}</SafeAreaProvider>
       </View>
       {sheet && <TaskSheet sheet={sheet} />}
     </View>

@@ -28,7 +28,7 @@ export function AreaScreen({ area, actions, fixed, children }: Props): ReactElem
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useWords().date(useToday(), 'long');
-  const { hasRail } = useLayout();
+  const { hasRail, isShort } = useLayout();
   const title = t(`common.areas.${area}`);
   usePageTitle(title);
 
@@ -43,9 +43,11 @@ export function AreaScreen({ area, actions, fixed, children }: Props): ReactElem
       <Column gap="m" style={[styles.column, styles.header]}>
         <Row>
           <Column fill gap="none">
-            <Text variant="meta" ink="muted">
-              {upperFirst(today)}
-            </Text>
+            {!isShort && (
+              <Text variant="meta" ink="muted">
+                {upperFirst(today)}
+              </Text>
+            )}
             <Text variant="title" heading={1}>
               {title}
             </Text>

@@ -23,5 +23,7 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
     borderColor: colors.accent,
     backgroundColor: colors.card,
   },
+  slim: { paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },
+  slimRing: { minWidth: 38, minHeight: 38 },
   calmRing: { borderColor: colors.divider },
 }));

@@ -6,6 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNeeds } from '../../hooks/useNeeds';
+import { useLayout } from '../../hooks/useSurroundings';
 import { useView } from '../../hooks/useView';
 import { Icon } from '../Icon/Icon';
 import { Column } from '../Layout/Layout';
@@ -19,6 +20,7 @@ export const NeedsYouBanner = memo(function NeedsYouBanner(): ReactElement {
   const navigation = useNavigation();
   const { waiting, quiet } = useNeeds();
   const isComplete = useView(view => view.isComplete);
+  const { isShort } = useLayout();
   const count = waiting.length + quiet.length;
   const ink = count > 0 ? 'onTint' : 'muted';
   const parts = compact([
@@ -29,19 +31,21 @@ export const NeedsYouBanner = memo(function NeedsYouBanner(): ReactElement {
   return (
     <Touchable
       testID="needs-you"
-      style={[styles.banner, count === 0 && styles.calm]}
+      style={[styles.banner, isShort && styles.slim, count === 0 && styles.calm]}
       onPress={() => navigation.navigate('NeedsYou')}
     >
-      <View style={[styles.ring, count === 0 && styles.calmRing]}>
+      <View style={[styles.ring, isShort && styles.slimRing, count === 0 && styles.calmRing]}>
         {count > 0 ? <Text variant="section">{count}</Text> : <Icon of={Check} ink="accent" />}
       </View>
       <Column fill gap="none">
         <Text variant="row" ink={count > 0 ? 'onTint' : 'text'}>
           {t('needs.title')}
         </Text>
-        <Text variant="meta" ink={ink}>
-          {parts.join(' · ') || t(isComplete ? 'needs.banner.calm' : 'common.loading')}
-        </Text>
+        {!isShort && (
+          <Text variant="meta" ink={ink}>
+            {parts.join(' · ') || t(isComplete ? 'needs.banner.calm' : 'common.loading')}
+          </Text>
+        )}
       </Column>
       <Icon of={ChevronRight} ink={ink} />
     </Touchable>

@@ -17,6 +17,15 @@ export const useStyles = makeStyles(({ colors, shadows }) => {
       gap: SPACE.m,
       pointerEvents: 'box-none',
     },
+    // Hides the slivers of rows that would show below the capsule.
+    floor: {
+      position: 'absolute',
+      left: -SIZE.tabBarInset,
+      right: -SIZE.tabBarInset,
+      bottom: -SIZE.tabBarInset,
+      height: SIZE.tabBarInset + SIZE.tabBar / 2,
+      backgroundColor: colors.page,
+    },
     shortcuts: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -17,6 +17,7 @@ export const TabBar = memo(function TabBar({ current }: { current: Area }): Reac
   const navigation = useNavigation();
   return (
     <View style={styles.dock}>
+      <View style={styles.floor} />
       <View style={styles.shortcuts}>
         <Button
           kind="quiet"

@@ -2,10 +2,10 @@ import { hasGoneQuiet } from '@overto/domain/tasks/quiet';
 import { isActive, isHandedOff, isMine, type Task } from '@overto/domain/tasks/task';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAct } from '../../hooks/useAct';
 import { useDeliveryError } from '../../hooks/useDeliveryError';
 import { useSession } from '../../hooks/useSession';
 import { useNow } from '../../hooks/useSurroundings';
-import { useTaskActions } from '../../hooks/useTaskActions';
 import { useWords } from '../../hooks/useWords';
 import { Button } from '../Button/Button';
 import { Card } from '../Card/Card';
@@ -15,6 +15,8 @@ import { describeQuiet, describeRequest } from '../TaskActions/describeNeed';
 import { TaskButtons } from '../TaskActions/TaskButtons';
 import { Text } from '../Text/Text';
 import { useStyles } from './TaskDetail.styles';
+
+const STEPS = { Open: ['start', 'done'], Working: ['done'], Done: [], Cancelled: [] } as const;
 
 function Callout({
   tone,
@@ -87,7 +89,7 @@ function ForAssignee({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const words = useWords();
-  const steps = useTaskActions(task, ['start', 'done']);
+  const act = useAct();
   const { request } = task;
   const name = words.firstName(task.creatorName);
   return (
@@ -103,15 +105,15 @@ function ForAssignee({ task }: { task: Task }): ReactElement {
         />
       )}
       <Row gap="row">
-        {steps.map(({ name: step, label, onPress }, index) => (
+        {STEPS[task.status].map((step, index) => (
           <Button
             key={step}
             main
             kind={index === 0 ? 'primary' : 'secondary'}
             icon={ACTION_ICONS[step]}
-            label={label}
+            label={t(`actions.${step}`)}
             style={styles.half}
-            onPress={onPress}
+            onPress={() => act([task.id], { type: step })}
           />
         ))}
       </Row>

@@ -1,4 +1,5 @@
-import { isActive, isHandedOff, type Task } from '@overto/domain/tasks/task';
+import { counterpartOf, isActive, isHandedOff, type Task } from '@overto/domain/tasks/task';
+import { upperFirst } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -39,10 +40,12 @@ export function LatestNews({ task }: { task: Task }): ReactElement {
       return <Message icon={EVENT_ICONS.created} lines={1} text={text} />;
     }
   }
+  const [who, deed] = describeEvent(lastEvent, id, t, words);
+  const isNamedAbove = lastEvent.actorId !== id && lastEvent.actorId === counterpartOf(task, id).id;
   const what =
     lastEvent.type === 'note'
       ? t('common.quote', { text: lastEvent.text })
-      : describeEvent(lastEvent, id, t, words).join(' ');
+      : upperFirst(isNamedAbove ? deed : `${who} ${deed}`);
   return (
     <Message
       icon={EVENT_ICONS[lastEvent.type]}

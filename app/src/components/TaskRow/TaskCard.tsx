@@ -1,7 +1,7 @@
 import { isUnread } from '@overto/domain/tasks/mark';
 import { counterpartOf, type Task } from '@overto/domain/tasks/task';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { use, type PropsWithChildren, type ReactElement } from 'react';
+import { use, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SelectedTask, useOpenTask } from '../../hooks/useOpenTask';
@@ -20,10 +20,12 @@ interface Props extends PropsWithChildren {
   task: Task;
   /** Actions in place. The menu then takes the corner that the status has otherwise. */
   buttons?: ReactElement;
+  /** An icon button beside the menu's. */
+  shortcut?: ReactNode;
 }
 
 /** A task in a list: a tap opens it, and the corner button or a long press opens its menu. */
-export function TaskCard({ task, buttons, children }: Props): ReactElement {
+export function TaskCard({ task, buttons, shortcut, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { id } = useSession().account;
@@ -50,6 +52,7 @@ export function TaskCard({ task, buttons, children }: Props): ReactElement {
         {hasNews && <View role="img" aria-label={t('lists.unread')} style={styles.unread} />}
       </Touchable>
       {buttons && <View style={styles.buttons}>{buttons}</View>}
+      {shortcut}
       <IconButton
         kind="bare"
         icon={Ellipsis}

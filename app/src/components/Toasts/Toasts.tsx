@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ToastAction } from '../../services/toast';
-import { SPACE } from '../../theme/tokens';
+import { SIZE } from '../../theme/tokens';
 import { Row } from '../Layout/Layout';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -43,5 +43,11 @@ function ToastCard({
 const config: ToastConfig = { info: params => <ToastCard {...params} /> };
 
 export function Toasts(): ReactElement {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + SPACE.m} />;
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + SIZE.dock}
+    />
+  );
 }

@@ -4,7 +4,6 @@ import { I18nContext } from 'react-i18next';
 import { typedTextOf } from '../../repositories/outbox';
 import { noticesFor } from '../../services/notices';
 import type { SyncEvents } from '../../services/sync/sync';
-import { viewOf } from '../../services/sync/viewOf';
 import { toast } from '../../services/toast';
 import { usePorts } from '../usePorts';
 import type { Session } from '../useSession';
@@ -18,7 +17,11 @@ export function useSyncEvents(): (session: () => Session) => SyncEvents {
     session => ({
       refused({ change, refusal = 'invalid' }) {
         const why = i18n.t(`refusals.${refusal}`, LIMITS);
-        toast(i18n.t(typedTextOf(change) ? 'sync.refusedAndKept' : 'sync.refused', { why }));
+        const task = 'taskId' in change && session().sync.view.tasks.get(change.taskId);
+        const what = task
+          ? i18n.t('sync.refusedFor', { title: task.title, why })
+          : i18n.t('sync.refused', { why });
+        toast(typedTextOf(change) ? `${what} ${i18n.t('sync.kept')}` : what);
       },
       notStored: () => toast(i18n.t('sync.notStored')),
       accountGone() {
@@ -26,7 +29,7 @@ export function useSyncEvents(): (session: () => Session) => SyncEvents {
         void session().signOut();
       },
       async news(tasks) {
-        const { user } = viewOf(session().sync.replica.state);
+        const { user } = session().sync.view;
         const due = user ? noticesFor(tasks, user, i18n.t) : [];
         if (due.length > 0 && (await notices.permission()) === 'granted')
           await Promise.all(due.map(notices.show));

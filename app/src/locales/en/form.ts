@@ -86,7 +86,7 @@ export const people = {
     finished: 'Finished lately',
   },
   move: {
-    action: 'Move all to someone else',
+    action: 'Reassign all',
     confirm_one: 'Move 1 task to {{name}}',
     confirm_other: 'Move {{count}} tasks to {{name}}',
   },

@@ -33,6 +33,7 @@ export const lists = {
   opened: 'Opened {{ago}}',
   unread: 'Unread',
   actionsFor: 'Actions for {{title}}',
+  markDone: 'Mark {{title}} done',
   older: 'Show older tasks',
   pick: { title: 'Pick a task', body: 'It opens here, with its history and notes.' },
   empty: {

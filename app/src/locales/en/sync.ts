@@ -8,7 +8,8 @@ export const sync = {
   troubled_one: '1 change didn’t go through. Take a look',
   troubled_other: '{{count}} changes didn’t go through. Take a look',
   refused: 'Your change didn’t go through. {{why}}',
-  refusedAndKept: 'Your change didn’t go through. {{why}} What you wrote is kept.',
+  refusedFor: 'Your change to “{{title}}” didn’t go through. {{why}}',
+  kept: 'What you wrote is kept.',
   notStored: 'This device is out of space. Keep Overto open until your change is sent.',
   gone: {
     user: 'This account no longer exists, so you’ve been signed out.',

@@ -5,6 +5,7 @@ export const task = {
     title: 'Not on this device',
     body: 'This task will open once you have a connection.',
   },
+  finished: 'Marked done.',
   moreActions: 'More actions',
   progress: 'Progress',
   steps: {
@@ -103,6 +104,8 @@ export const actions = {
   handBack: 'Hand back',
   askReopen: 'Marked by mistake?',
   stop: 'Stop this sender',
+  undo: 'Undo',
+  moveIt: 'Move it',
   moveTo: 'Move to {{when}}',
   keep: 'Keep {{when}}',
   keepUndated: 'Leave it undated',

@@ -86,7 +86,7 @@ export const people = {
     finished: 'Terminadas hace poco',
   },
   move: {
-    action: 'Pasar todo a otra persona',
+    action: 'Reasignar todo',
     confirm_one: 'Pasar 1 tarea a {{name}}',
     confirm_other: 'Pasar {{count}} tareas a {{name}}',
   },

@@ -33,6 +33,7 @@ export const lists = {
   opened: 'Vista {{ago}}',
   unread: 'Sin leer',
   actionsFor: 'Acciones de {{title}}',
+  markDone: 'Marcar {{title}} como hecha',
   older: 'Ver tareas anteriores',
   pick: { title: 'Elige una tarea', body: 'Se abre aquí, con su historial y sus notas.' },
   empty: {

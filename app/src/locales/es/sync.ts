@@ -8,7 +8,8 @@ export const sync = {
   troubled_one: '1 cambio no se ha guardado. Échale un vistazo',
   troubled_other: '{{count}} cambios no se han guardado. Échales un vistazo',
   refused: 'Tu cambio no se ha guardado. {{why}}',
-  refusedAndKept: 'Tu cambio no se ha guardado. {{why}} Conservamos lo que escribiste.',
+  refusedFor: 'Tu cambio en «{{title}}» no se ha guardado. {{why}}',
+  kept: 'Conservamos lo que escribiste.',
   notStored:
     'No queda espacio en este dispositivo. Deja Overto abierto hasta que se envíe el cambio.',
   gone: {

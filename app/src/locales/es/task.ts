@@ -8,6 +8,7 @@ export const task = {
     title: 'No está en este dispositivo',
     body: 'La tarea se abrirá cuando tengas conexión.',
   },
+  finished: 'Marcada como hecha.',
   moreActions: 'Más acciones',
   progress: 'Progreso',
   steps: {
@@ -103,6 +104,8 @@ export const actions = {
   handBack: 'Devolver',
   askReopen: '¿Marcada por error?',
   stop: 'No recibir más de esta persona',
+  undo: 'Deshacer',
+  moveIt: 'Aplazar',
   moveTo: 'Dejar para {{when}}',
   keep: 'Mantener {{when}}',
   keepUndated: 'Dejar sin fecha',

@@ -3,19 +3,25 @@ import { use, useEffect, type ReactElement } from 'react';
 import { TaskDetail } from '../../components/TaskDetail/TaskDetail';
 import { InSight } from '../../hooks/inSight';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useSession } from '../../hooks/useSession';
 import { useLayout } from '../../hooks/useSurroundings';
+import { useTask } from '../../hooks/useView';
 import { PANE_HOSTS, type ScreenProps } from '../../routes';
 
 export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactElement {
   const { taskId } = route.params;
-  const isUnfolded = useLayout().hasTwoPanes && use(InSight);
+  const { id } = useSession().account;
+  const task = useTask(taskId);
+  const isTheirs = task !== null && isHandedOff(task, id);
+  const isUnfolded = useLayout().hasTwoPanes && use(InSight) && task !== null;
 
   // With room for two panes, the task moves beside the list that it was opened from.
   useEffect(() => {
     const list = navigation.getState().routes.at(-2);
     if (!isUnfolded || !list || !PANE_HOSTS.includes(list.name)) return;
-    navigation.dispatch(StackActions.popTo(list.name, { task: taskId }, { merge: true }));
-  }, [isUnfolded, navigation, taskId]);
+    const host = list.name === 'Mine' && isTheirs ? 'HandedOff' : list.name;
+    navigation.dispatch(StackActions.popTo(host, { task: taskId }, { merge: true }));
+  }, [isUnfolded, isTheirs, navigation, taskId]);
 
   return <TaskDetail key={taskId} taskId={taskId} onClose={useGoBack()} />;
 }

@@ -17,6 +17,8 @@ import { Feed, type FeedEvents } from './feed';
 import type { Remote } from './remote';
 import { Replica, type ReplicaEvents, type ReplicaPorts } from './replica';
 import { Sender } from './sender';
+import type { View } from './view';
+import { viewOf } from './viewOf';
 
 export interface SyncEvents extends ReplicaEvents, Pick<FeedEvents, 'news'> {
   /** The account was deleted, or this kid's device was unpaired. */
@@ -51,6 +53,10 @@ export class Sync {
   ) {
     this.replica = new Replica(ports, cache, accountId, events);
     this.opened = this.replica.open();
+  }
+
+  get view(): View {
+    return viewOf(this.replica.state);
   }
 
   async connect(remote: Remote): Promise<void> {
