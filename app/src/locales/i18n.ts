@@ -25,4 +25,6 @@ export async function speak(i18n: I18n, language: AppLanguage): Promise<void> {
   if (language === 'es')
     i18n.addResourceBundle('es', 'translation', (await import('./es/catalogue')).es);
   await i18n.changeLanguage(language);
+  // In a browser, screen readers choose their voice by this.
+  globalThis.document?.documentElement.setAttribute('lang', language);
 }

@@ -1,3 +1,4 @@
+import { isHandedOff } from '@overto/domain/tasks/task';
 import { StackActions } from '@react-navigation/native';
 import { use, useEffect, type ReactElement } from 'react';
 import { TaskDetail } from '../../components/TaskDetail/TaskDetail';
