@@ -8,7 +8,7 @@ export default defineConfig({
           name: 'unit',
           include: [
             '{domain,functions,app,link}/src/**/*.test.ts',
-            '{dev,bench,test/fakes}/**/*.test.ts',
+            '{dev,bench,test/fakes,test/sync}/**/*.test.ts',
           ],
           testTimeout: 30_000,
         },
