@@ -10,6 +10,7 @@ import { seedDemo } from './demo/seedDemo';
 import { requirePrerequisites } from './emulators/prerequisites';
 import { localSettings, writeSettings } from './emulators/serverSettings';
 import { startEmulators, type Emulators } from './emulators/startEmulators';
+import { withDemoTranslator } from './functions/withDemoTranslator';
 import { requireFreePorts } from './network';
 import { fillHosting, serveApp } from './pages';
 import { inProject } from './project';
@@ -65,7 +66,7 @@ export async function startDevStack(stack: DevStack, onStop: OnStop): Promise<Em
   const emulators = await startEmulators({ name, ports, builds, dataFolder });
   onStop(emulators.stop);
   Object.assign(process.env, emulators.environment);
-  const server = emulatedServer(settings);
+  const server = withDemoTranslator(emulatedServer(settings));
   if (!isSeeded) {
     console.log('Seeding a week of demo work, with one email that bounces…');
     await emulators.withoutTriggers(() => seedDemo(server));
