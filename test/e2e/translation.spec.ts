@@ -1,0 +1,45 @@
+import { expect, test } from './support/fixtures';
+import { photograph } from './support/pages';
+
+const SPANISH = {
+  'Fix the sink': 'Arreglar el fregadero',
+  'The key is at reception': 'La llave está en recepción',
+};
+
+async function useTranslator(world) {
+  const model = await world.useModel();
+  model.reply(({ input }) => ({ translation: SPANISH[input] }));
+}
+
+test('a recipient who reads Spanish opens the link in Spanish, and can show the original', async ({
+  world,
+  inbox,
+}) => {
+  await useTranslator(world);
+  const ana = await world.account('Ana Weber');
+  const luis = await world.contact(ana, 'Luis Ramos', { language: 'es' });
+  await world.handOff(ana, luis, { title: 'Fix the sink' });
+  const { links } = await inbox.waitFor(luis.email, 'Fix the sink');
+
+  const page = await world.open(null, links[0]);
+  await expect(page.getByRole('heading', { name: 'Arreglar el fregadero' })).toBeVisible();
+  await page.getByRole('button', { name: 'Ver original' }).click();
+  await expect(page.getByRole('heading', { name: 'Fix the sink' })).toBeVisible();
+});
+
+test('in the app, a task and its notes are in the reader’s language', async ({ world }) => {
+  await useTranslator(world);
+  const ana = await world.account('Ana Weber');
+  const luis = await world.account('Luis Ramos', { language: 'es' });
+  const contact = await world.contact(ana, 'Luis', { email: luis.email });
+  const task = await world.handOff(ana, contact, { title: 'Fix the sink' });
+  await world.act(ana, task, { type: 'note', text: 'The key is at reception' });
+
+  const page = await world.open(luis, `/tasks/${task.id}`);
+  const shown = text => page.getByText(text).filter({ visible: true });
+  await expect(page.getByRole('heading', { name: 'Arreglar el fregadero' })).toBeVisible();
+  await expect(shown('La llave está en recepción')).toBeVisible();
+  await photograph(page, 'task-translated');
+  await page.getByRole('button', { name: 'Ver original' }).click();
+  await expect(shown('The key is at reception')).toBeVisible();
+});
