@@ -34,7 +34,7 @@ export async function photograph(page: Page, name: string) {
     const path = inProject('.local', 'screenshots', `${name}-${width}-${colorScheme}.png`);
     await page.screenshot({ path, caret: 'initial' });
   }
-  await page.setViewportSize(original);
+  if (original) await page.setViewportSize(original);
 }
 
 /** Waits until the app would load offline. The page needs `serviceWorkers: 'allow'`. */
