@@ -1,1 +1,76 @@
-export const groups = {};
+export const groups = {
+  new: 'New group',
+  kinds: { team: 'Team', family: 'Family', event: 'Event' },
+  people_one: '1 person',
+  people_other: '{{count}} people',
+  toDo_zero: 'Nothing to do',
+  toDo_one: '1 to do',
+  toDo_other: '{{count, number}} to do',
+  empty: {
+    title: 'Work on things together',
+    body: 'A group gives a team, a family or an event one board, with a chat on every task.',
+  },
+  gone: {
+    title: 'This group isn’t here',
+    body: 'It was deleted, or you’re not in it. Your own tasks are still in your lists.',
+    action: 'See your groups',
+  },
+  form: {
+    name: 'Group name',
+    examples: { team: 'Design team', family: 'Home', event: 'Summer party' },
+    kind: 'Kind of group',
+    who: 'Who’s in it?',
+    drop: 'Leave out {{name}}',
+    create: 'Create group',
+  },
+  board: {
+    columns: 'Columns',
+    summarize: 'Summarize',
+    empty: {
+      Open: { title: 'Nothing waiting', body: 'Add a task, and everyone here can follow it.' },
+      Working: { title: 'Nothing under way', body: 'A task moves here when someone starts it.' },
+      Done: { title: 'Nothing finished lately', body: 'A task moves here when it’s done.' },
+    },
+  },
+  members: {
+    title: 'Members',
+    add: 'Add someone',
+    you: '{{name}} (you)',
+    leader: 'Leader',
+    member: 'Member',
+    linksOnly: 'Gets links to their own tasks',
+    whoSees:
+      'Members with an account see all the group’s tasks and chats. The others get links to their own tasks only.',
+    leadersCan: 'Leaders add and remove people, edit the group and can ask for its summary.',
+    noAccount: '{{name}} has no Overto account, so gets links and doesn’t see the board.',
+    promote: 'Make a leader',
+    demote: 'Make a regular member',
+    stepDown: 'Step down as leader',
+  },
+  leftOut: {
+    stopped: '{{name}} has asked not to hear from you, so wasn’t added.',
+    unknownPerson: '{{name}} can no longer be reached, so wasn’t added.',
+  },
+  edit: { action: 'Edit group', title: 'Edit group' },
+  leave: {
+    action: 'Leave group',
+    title: 'Leave {{name}}?',
+    body: 'You’ll keep the tasks that you made or were handed, and lose sight of the rest.',
+  },
+  delete: {
+    action: 'Delete group',
+    title: 'Delete {{name}}?',
+    body: 'The board goes for everyone. Each task stays with the person who made it and the person who has it.',
+  },
+  remove: {
+    action: 'Remove from group',
+    title: 'Remove {{name}}?',
+    body: '{{name}} will keep the tasks that they made or were handed, and lose sight of the rest.',
+  },
+  parting: {
+    ends: 'Nobody else here has an account, so the group will end.',
+    heir: '{{name}} will lead the group.',
+    contacts_one: 'One contact who has no account will leave too.',
+    contacts_other: '{{count}} contacts who have no account will leave too.',
+  },
+};

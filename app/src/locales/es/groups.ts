@@ -1,1 +1,76 @@
-export const groups = {};
+export const groups = {
+  new: 'Nuevo grupo',
+  kinds: { team: 'Equipo', family: 'Familia', event: 'Evento' },
+  people_one: '1 persona',
+  people_other: '{{count}} personas',
+  toDo_zero: 'Nada por hacer',
+  toDo_one: '1 por hacer',
+  toDo_other: '{{count, number}} por hacer',
+  empty: {
+    title: 'Mejor en compañía',
+    body: 'Un grupo da a un equipo, una familia o un evento un solo tablero, con un chat en cada tarea.',
+  },
+  gone: {
+    title: 'Este grupo no está aquí',
+    body: 'Se eliminó o no estás en él. Tus propias tareas siguen en tus listas.',
+    action: 'Ver tus grupos',
+  },
+  form: {
+    name: 'Nombre del grupo',
+    examples: { team: 'Equipo de diseño', family: 'Casa', event: 'Fiesta de verano' },
+    kind: 'Tipo de grupo',
+    who: '¿Quién está?',
+    drop: 'Dejar fuera a {{name}}',
+    create: 'Crear grupo',
+  },
+  board: {
+    columns: 'Columnas',
+    summarize: 'Resumir',
+    empty: {
+      Open: { title: 'Nada en espera', body: 'Añade una tarea y todo el grupo podrá seguirla.' },
+      Working: { title: 'Nada en curso', body: 'Una tarea pasa aquí cuando alguien la empieza.' },
+      Done: { title: 'Nada hecho últimamente', body: 'Una tarea pasa aquí cuando se termina.' },
+    },
+  },
+  members: {
+    title: 'Miembros',
+    add: 'Añadir a alguien',
+    you: '{{name}} (tú)',
+    leader: 'Líder',
+    member: 'Miembro',
+    linksOnly: 'Recibe enlaces a sus tareas',
+    whoSees:
+      'Los miembros con cuenta ven todas las tareas y los chats del grupo. Los demás solo reciben enlaces a sus propias tareas.',
+    leadersCan: 'Quien lidera añade y quita personas, edita el grupo y puede pedir su resumen.',
+    noAccount: '{{name}} no tiene cuenta en Overto, así que recibe enlaces y no ve el tablero.',
+    promote: 'Nombrar líder',
+    demote: 'Dejar como miembro',
+    stepDown: 'Dejar de ser líder',
+  },
+  leftOut: {
+    stopped: 'No se añadió a {{name}}: ha pedido no recibir nada tuyo.',
+    unknownPerson: 'No se añadió a {{name}}: ya no está disponible.',
+  },
+  edit: { action: 'Editar grupo', title: 'Editar grupo' },
+  leave: {
+    action: 'Salir del grupo',
+    title: '¿Salir de {{name}}?',
+    body: 'Conservarás las tareas que creaste o te encargaron, y dejarás de ver las demás.',
+  },
+  delete: {
+    action: 'Eliminar grupo',
+    title: '¿Eliminar {{name}}?',
+    body: 'El tablero desaparece para todos. Cada tarea se queda con quien la creó y con quien la tiene.',
+  },
+  remove: {
+    action: 'Quitar del grupo',
+    title: '¿Quitar a {{name}}?',
+    body: '{{name}} conservará las tareas que creó o le encargaron, y dejará de ver las demás.',
+  },
+  parting: {
+    ends: 'Nadie más tiene cuenta aquí, así que el grupo se cerrará.',
+    heir: '{{name}} pasará a liderar el grupo.',
+    contacts_one: 'También saldrá un contacto que no tiene cuenta.',
+    contacts_other: 'También saldrán {{count}} contactos que no tienen cuenta.',
+  },
+};
