@@ -1,3 +1,81 @@
-export function KidScreen(): null {
-  return null;
+import { inListOrder } from '@overto/domain/tasks/lists';
+import { isActive } from '@overto/domain/tasks/task';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button/Button';
+import { IconButton } from '../../components/Button/IconButton';
+import { GoneScreen } from '../../components/GoneScreen/GoneScreen';
+import { Column } from '../../components/Layout/Layout';
+import { Screen } from '../../components/Screen/Screen';
+import { Eyebrow } from '../../components/Section/Section';
+import { StampCard } from '../../components/StampCard/StampCard';
+import { TaskList } from '../../components/TaskList/TaskList';
+import { Text } from '../../components/Text/Text';
+import { useView } from '../../hooks/useView';
+import type { ScreenProps } from '../../routes';
+import { DeviceCard } from './components/DeviceCard';
+import { GiveAgain } from './components/GiveAgain';
+import { KidSheet } from './components/KidSheet';
+
+/** A parent's page for one kid. */
+export function KidScreen({ route, navigation }: ScreenProps<'Kid'>): ReactElement {
+  const { t } = useTranslation();
+  const { kidId } = route.params;
+  const kid = useView(view => view.kids.find(({ id }) => id === kidId) ?? null);
+  const tasks = useView(view => view.tasks);
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  if (!kid) return <GoneScreen area="Kids" />;
+
+  const chores = [...tasks.values()]
+    .filter(task => task.assigneePersonId === kidId)
+    .sort(inListOrder);
+  const sections = [
+    { id: 'toDo', heading: <Eyebrow>{t('kids.toDo')}</Eyebrow>, tasks: chores.filter(isActive) },
+    {
+      id: 'finished',
+      heading: <Eyebrow>{t('kids.finished')}</Eyebrow>,
+      tasks: chores.filter(({ status }) => status === 'Done'),
+    },
+  ];
+
+  return (
+    <Screen
+      fixed
+      title={kid.name}
+      action={
+        <IconButton
+          icon={Ellipsis}
+          label={t('lists.actionsFor', { title: kid.name })}
+          onPress={() => setMenuOpen(true)}
+        />
+      }
+      footer={
+        <Button
+          main
+          icon={Plus}
+          label={t('kids.newChore')}
+          onPress={() => navigation.navigate('NewTask', { personId: kidId })}
+        />
+      }
+    >
+      <TaskList
+        sections={sections}
+        header={
+          <Column gap="m">
+            <StampCard earned={kid.onTimeStamps} />
+            <DeviceCard kid={kid} />
+            <GiveAgain kid={kid} chores={chores} />
+          </Column>
+        }
+        empty={
+          <Text centred ink="muted">
+            {t('kids.noChores', { name: kid.name })}
+          </Text>
+        }
+      />
+      {isMenuOpen && <KidSheet kid={kid} onClose={() => setMenuOpen(false)} />}
+    </Screen>
+  );
 }
