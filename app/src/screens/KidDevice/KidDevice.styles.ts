@@ -1,9 +1,8 @@
 import { makeStyles } from '../../theme/makeStyles';
-import { RADIUS, SIZE, SPACE, TYPE } from '../../theme/tokens';
+import { RADIUS, SIZE, SPACE } from '../../theme/tokens';
 
 export const useStyles = makeStyles(({ tones }) => ({
   greeting: { paddingTop: SPACE.card },
-  code: { ...TYPE.title, letterSpacing: SPACE.s, textAlign: 'center' },
   // As tall as the button that it replaces, so that no other chore moves.
   praise: {
     flexDirection: 'row',

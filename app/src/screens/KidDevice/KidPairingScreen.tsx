@@ -5,27 +5,28 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
+import { styles } from '../../components/Credentials/Credentials.styles';
 import { Screen } from '../../components/Screen/Screen';
 import { Text } from '../../components/Text/Text';
 import { TextField } from '../../components/TextField/TextField';
 import { usePairDevice } from '../../hooks/usePairDevice';
 import { useWords } from '../../hooks/useWords';
-import { useStyles } from './KidDevice.styles';
 
 export function KidPairingScreen(): ReactElement {
   const { t } = useTranslation();
   const words = useWords();
-  const styles = useStyles();
   const { mutate: pair, reset, error, isPending, isSuccess } = usePairDevice();
   const [code, setCode] = useState('');
   const [isShort, setShort] = useState(false);
   const busy = isPending || isSuccess;
 
+  function startAgain(failure: Error): void {
+    if (reasonOf(failure) !== 'offline') setCode('');
+  }
+
   function send(digits: string): void {
     if (digits.length < PAIRING_CODE_LENGTH) setShort(true);
-    // A field emptied after a miss is easier to start again in, and wastes no try on a half-edit.
-    else if (!busy)
-      pair(digits, { onError: failure => reasonOf(failure) === 'offline' || setCode('') });
+    else if (!busy) pair(digits, { onError: startAgain });
   }
 
   function type(text: string): void {
