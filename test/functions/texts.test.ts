@@ -95,8 +95,8 @@ describe('from the assigner’s own phone', () => {
     expect((await deliveriesOf(jobs[0])).map(({ kind, state }) => `${kind} ${state}`)).toEqual([
       'handOff shared',
       'checkIn shared',
-      'note unsent',
-      'cancelled shared',
+      'note offered',
+      'cancelled offered',
     ]);
   });
 

@@ -13,8 +13,11 @@ export type DeliveryError =
   | 'addressLimit'
   | 'textLimit';
 
-/** `unsent` waits for the creator's own Messages app, and `shared` was handed to it. */
-export type DeliveryState = 'queued' | 'sent' | 'failed' | 'unsent' | 'shared';
+/**
+ * With no gateway, a text is `unsent` until it is `shared` from the creator's own phone.
+ * News of a change is only `offered` to them to pass on.
+ */
+export type DeliveryState = 'queued' | 'sent' | 'failed' | 'unsent' | 'shared' | 'offered';
 
 /** One message about one task to one person. The task's `delivery` mark holds the latest's id. */
 export interface Delivery extends Address {

@@ -1,11 +1,10 @@
 import { isActive, type DeliveryMark, type Task } from '../tasks/task';
 import type { Delivery } from './delivery';
-import { isOngoing, mustBeSent } from './messageKind';
+import { isOngoing } from './messageKind';
 
 /** How a message shows on its task, or null if the creator would have nothing to do about it. */
 export function markFor({ id, kind, channel, state }: Delivery, task: Task): DeliveryMark | null {
-  if (!isOngoing(kind) || !isActive(task)) return null;
-  if (state === 'unsent' && !mustBeSent(kind)) return null;
+  if (!isOngoing(kind) || !isActive(task) || state === 'offered') return null;
   return {
     id,
     kind,

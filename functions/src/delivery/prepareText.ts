@@ -1,7 +1,6 @@
 import type { User } from '@overto/domain/accounts/user';
 import type { RequestOf, ResponseOf } from '@overto/domain/api/endpoint';
 import { Failure } from '@overto/domain/api/failure';
-import { mustBeSent } from '@overto/domain/delivery/messageKind';
 import { messageAbout, type Message } from '@overto/domain/delivery/messagesFor';
 import type { prepareText } from '@overto/domain/delivery/prepareText';
 import { LIMITS } from '@overto/domain/limits';
@@ -19,7 +18,7 @@ import { tasks } from '../tasks/store';
 import { itemize } from './itemize';
 import { gatherNews } from './news';
 import { addressKeyOf, isStopped } from './stops';
-import { deliveries, deliveriesAbout, type StoredDelivery } from './store';
+import { deliveriesAbout } from './store';
 
 /** Someone is holding their phone, waiting for Messages to open. */
 const TRANSLATOR_PATIENCE = 4 * SECOND;
@@ -30,7 +29,7 @@ async function toTell(
   user: User,
   personId: string,
   taskId: string,
-): Promise<(Message | StoredDelivery)[]> {
+): Promise<Message[]> {
   const [task, past] = await Promise.all([
     read(tasks(db).doc(taskId)),
     all(deliveriesAbout(db, taskId, user.id, personId)),
@@ -51,23 +50,6 @@ function authorize(server: Server, user: User, number: string): Promise<void> {
     if (await spend(work, { name: 'textsPrepared', subject: user.id, limit, window: DAY }))
       throw new Failure('tooManyMessages');
   });
-}
-
-/** A change has no mark on its task for the app to set, so taking its text is what shares it. */
-async function recordOffersTaken(
-  { db }: Server,
-  messages: (Message | StoredDelivery)[],
-): Promise<void> {
-  const taken = messages
-    .filter(message => 'state' in message)
-    .filter(({ state, kind }) => state === 'unsent' && !mustBeSent(kind));
-  await Promise.all(
-    taken.map(offer =>
-      deliveries(db)
-        .doc(offer.id)
-        .set({ ...offer, state: 'shared' }),
-    ),
-  );
 }
 
 export async function handlePrepareText(
@@ -100,7 +82,6 @@ export async function handlePrepareText(
       TRANSLATOR_PATIENCE,
     ),
     import('./wording/textMessage'),
-    recordOffersTaken(server, messages.flat()),
   ]);
   return {
     to: person.ownerId === user.id ? to : null,

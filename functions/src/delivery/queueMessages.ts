@@ -1,6 +1,6 @@
 import type { Delivery } from '@overto/domain/delivery/delivery';
 import { markFor } from '@overto/domain/delivery/markFor';
-import { isAnswer, isFinal } from '@overto/domain/delivery/messageKind';
+import { isAnswer, isFinal, mustBeSent } from '@overto/domain/delivery/messageKind';
 import { messagesFor, type Message, type Party } from '@overto/domain/delivery/messagesFor';
 import type { Task } from '@overto/domain/tasks/task';
 import { DAY } from '@overto/domain/time/durations';
@@ -22,7 +22,7 @@ async function dispatch(batch: Batch, party: Party, delivery: StoredDelivery): P
   if (party.standing === 'barred' || (!isAnswer(kind) && (await isStopped(work, senderId, to))))
     return { state: 'failed', error: 'stopped' };
   if (channel === 'sms' && !work.server.settings.SMS_GATEWAY)
-    return { state: 'unsent', error: null };
+    return { state: mustBeSent(kind) ? 'unsent' : 'offered', error: null };
   const error = await enclose(batch, delivery);
   return { state: error ? 'failed' : 'queued', error };
 }
