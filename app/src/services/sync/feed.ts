@@ -2,7 +2,7 @@ import { REMOVAL_LIFETIME } from '@overto/domain/sync/removal';
 import type { Task } from '@overto/domain/tasks/task';
 import { DAY, MINUTE } from '@overto/domain/time/durations';
 import type { Unsubscribe } from '../../device/ports';
-import { rowOf, type Changes } from '../../repositories/copy';
+import { rowOf, type Changes, type Copy } from '../../repositories/copy';
 import { Backoff } from './backoff';
 import type { Remote } from './remote';
 import type { Replica } from './replica';
@@ -66,49 +66,61 @@ export class Feed {
     const reached = (await this.remote.recentTime()) - OVERLAP;
     // Removal records from before then may have expired.
     const isStale = this.cursor < reached - REMOVAL_LIFETIME + DAY;
-    if (isStale && this.run === run) await this.loadAfresh();
+    if (isStale) await this.replica.disk.startAfresh();
     if (this.run !== run) return;
 
+    const known = this.replica.state.copy.tasks;
+    await this.watch(
+      run,
+      isStale ? { tasks: reached, rest: 0 } : { tasks: this.cursor, rest: this.cursor },
+    );
+    // The account comes first, so that screens open while its tasks are still arriving.
+    if (isStale) await this.loadAfresh(known);
+    if (this.run !== run) return;
+
+    this.backoff.reset();
+    this.cursor = Math.max(this.cursor, reached);
+    this.replica.setCurrent(true);
     run.renewal = setTimeout(() => {
       this.end();
       this.start();
     }, RENEW_EVERY);
-    run.stop = this.remote.watch(
-      isStale ? { tasks: reached, rest: 0 } : { tasks: this.cursor, rest: this.cursor },
-      {
-        changed: changes => this.receive(changes, this.replica.state.isComplete),
-        failed: () => this.fail(run),
-        caughtUp: () => {
-          this.backoff.reset();
-          this.cursor = Math.max(this.cursor, reached);
-          this.replica.setCurrent(true);
-          void this.replica.disk.advanceCursor(reached);
-        },
-      },
-    );
+    await this.replica.disk.advanceCursor(reached);
   }
 
-  private async loadAfresh(): Promise<void> {
-    const missing = new Map(this.replica.state.copy.tasks);
+  /** Resolves once it has caught up, and listens on. */
+  private watch(run: Run, since: Parameters<Remote['watch']>[0]): Promise<void> {
+    return new Promise(caughtUp => {
+      run.stop = this.remote.watch(since, {
+        caughtUp,
+        changed: changes => this.receive(changes),
+        failed: () => this.fail(run),
+      });
+    });
+  }
+
+  /** Loads the active and lately finished tasks, and lets go of any other that was known before. */
+  private async loadAfresh(known: Copy['tasks']): Promise<void> {
+    const missing = new Map(known);
     const take = (tasks: Task[]): void => {
       tasks.forEach(({ id }) => missing.delete(id));
       this.replica.receive({ tasks: tasks.map(rowOf) });
     };
-    await this.replica.disk.startAfresh();
     await Promise.all([
       this.remote.loadActive(take),
       this.remote.loadFinished(null).then(page => take(page.tasks)),
     ]);
-    const gone = [...missing.values()].filter(({ value }) => value !== null);
+    const present = this.replica.state.copy.tasks;
+    const gone = [...missing.values()].filter(row => row.value && present.get(row.id) === row);
     this.replica.receive({ tasks: gone.map(({ id }) => ({ id, version: null, value: null })) });
   }
 
-  private receive(changes: Changes, isNews: boolean): void {
+  private receive(changes: Changes): void {
     const known = this.replica.state.copy.tasks;
     const news = changes.tasks?.flatMap(({ id, value }) =>
       value && value.lastEvent.rev > (known.get(id)?.version ?? 0) ? value : [],
     );
     this.replica.receive(changes);
-    if (isNews && news?.length) this.events.news(news);
+    if (this.replica.state.isComplete && news?.length) this.events.news(news);
   }
 }
