@@ -1,0 +1,112 @@
+import { DAY } from '@overto/domain/time/durations';
+import { kidMakers } from '../functions/kidMakers';
+import { expect, test } from './support/fixtures';
+import { expectAccessible, photograph, untilSavedForOffline } from './support/pages';
+
+const button = (within, name) => within.getByRole('button', { name, exact: true });
+const dayIn = days => new Date(Date.now() + days * DAY).toISOString().slice(0, 10);
+const due = days => ({ day: dayIn(days), time: null });
+
+test('a kid pairs with a code and earns a stamp, and the code works only once', async ({
+  world,
+}) => {
+  const parent = await world.open(await world.account('Ana Weber'), '/kids');
+  await expect(parent.getByText('Chores, with a stamp card')).toBeVisible();
+  await photograph(parent, 'kids-empty');
+  await button(parent, 'Add kid').click();
+  await parent.getByLabel('Kid’s name').fill('Leo');
+  await button(parent, 'Add and get a code').click();
+  const code = await parent.getByTestId('pairing-code').innerText();
+  await expectAccessible(parent);
+  await photograph(parent, 'kid-code');
+
+  const kid = await world.open(null, '/');
+  await kid.getByRole('button', { name: /kid/ }).click();
+  await kid.getByLabel('Your code').fill(code);
+  await expect(kid.getByText('No chores right now')).toBeVisible();
+  await photograph(kid, 'chores-empty');
+  await photograph(parent, 'kid-paired');
+
+  await button(parent, 'See chores').click();
+  await photograph(parent, 'kid-new');
+  await button(parent, 'New chore').click();
+  await parent.getByLabel('What needs doing?').fill('Feed the cat');
+  await button(parent, 'Tomorrow').click();
+  await button(parent, 'Hand off to Leo').click();
+  await button(kid, 'Done: Feed the cat').click();
+  await expect(kid.getByText('You got a stamp!')).toBeVisible();
+  await expect(parent.getByText('1 of 10 stamps', { exact: true })).toBeVisible();
+  await expect(kid.getByText('1 of 10 stamps')).toBeVisible();
+
+  const sibling = await world.open(null, '/kid');
+  await sibling.getByLabel('Your code').fill(code);
+  await expect(sibling.getByRole('alert')).toContainText('Ask your grown-up for a new one');
+  await expectAccessible(sibling);
+  await photograph(sibling, 'kid-entry');
+
+  await button(parent, 'Give again: Feed the cat').click();
+  await expect(button(kid, 'Done: Feed the cat')).toBeVisible();
+
+  await button(parent, 'Actions for Leo').click();
+  await button(parent, 'Unpair device').click();
+  await expect(parent.getByText('It will stop showing chores')).toBeVisible();
+  await button(parent, 'Unpair device').click();
+  await expect(kid.getByText('This device is no longer paired')).toBeVisible();
+  await expect(kid.getByText('Feed the cat')).toHaveCount(0);
+
+  await button(parent, 'Actions for Leo').click();
+  await button(parent, 'Remove kid').click();
+  await expect(parent.getByText('This can’t be undone')).toBeVisible();
+  await button(parent, 'Remove kid').click();
+  await expect(parent.getByText('Chores, with a stamp card')).toBeVisible();
+});
+
+test('a paired device restarts offline, fills a card there and reaches nothing else', async ({
+  world,
+}) => {
+  const { addKid, giveChore, kidOf } = kidMakers(world);
+  const ana = await world.account('Ana Weber');
+  const { kid: leo, code } = await addKid(ana, 'Leo');
+  await addKid(ana, 'Mia');
+  await world.db.doc(`kids/${leo.id}`).update({ onTimeStamps: 19 });
+  await giveChore(ana, leo, { title: 'Water the plants', due: due(-2) });
+  await giveChore(ana, leo, {
+    title: 'Feed the cat',
+    due: due(1),
+    details: 'Half a cup, and fresh water.',
+  });
+  await giveChore(ana, leo, { title: 'Tidy your room' });
+
+  const kid = await world.open(null, '/kid', { serviceWorkers: 'allow' });
+  await kid.getByLabel('Your code').fill(code);
+  await expect(kid.getByText('You have 3 chores to do')).toBeVisible();
+  await expectAccessible(kid);
+  await photograph(kid, 'chores');
+  await untilSavedForOffline(kid);
+
+  await kid.context().setOffline(true);
+  await kid.goto('/settings');
+  await expect(kid.getByRole('button')).toHaveText(['Done', 'Done', 'Done']);
+  await button(kid, 'Done: Water the plants').dblclick();
+  await expect(kid.getByText('You have 2 chores to do')).toBeVisible();
+  await expect(kid.getByText('9 of 10 stamps')).toBeVisible();
+  await button(kid, 'Done: Feed the cat').click();
+  await expect(kid.getByText('Full card! Show your grown-up.')).toBeVisible();
+  await photograph(kid, 'chores-full');
+  expect((await kidOf(leo)).onTimeStamps).toBe(19);
+
+  await kid.context().setOffline(false);
+  const parent = await world.open(ana, '/kids');
+  await expect(parent.getByText('10 of 10 stamps · Device paired')).toBeVisible();
+  await expectAccessible(parent);
+  await photograph(parent, 'kids');
+  await parent.getByRole('button', { name: /^Leo/ }).click();
+  await expect(parent.getByText('2 full cards')).toBeVisible();
+  await expectAccessible(parent);
+  await photograph(parent, 'kid');
+
+  await button(parent, 'Actions for Feed the cat').click();
+  await button(parent, 'Reopen').click();
+  await expect(kid.getByText('9 of 10 stamps')).toBeVisible();
+  await expect(button(kid, 'Done: Feed the cat')).toBeVisible();
+});
