@@ -6,6 +6,7 @@ import { idSchema, nameSchema, requiredLine } from '../text/schemas';
 import { querySchema } from './query';
 
 export const MOST_NAMES = 2_000;
+export const MOST_ALIASES = 8;
 
 const namedSchema = z.object({ id: idSchema, name: nameSchema });
 const idsSchema = z.array(idSchema).max(MOST_NAMES);
@@ -42,7 +43,8 @@ const draftSchema = z.discriminatedUnion('type', [
     personId: idSchema.nullable(),
     due: dueDateSchema.nullable(),
   }),
-  z.object({ type: z.enum(['checkIn', 'start', 'done', 'reopen', 'cancel', 'handBack']) }),
+  z.object({ type: z.literal('checkIn') }),
+  z.object({ type: z.enum(['start', 'done', 'reopen', 'cancel', 'handBack']) }),
   z.object({ type: z.literal('move'), due: dueDateSchema }),
   z.object({ type: z.literal('reassign'), personId: idSchema }),
 ]);
@@ -74,9 +76,11 @@ export const ask = {
   request: z.object({
     turn: turnSchema,
     thread: threadSchema,
-    locale: z.string().regex(/^[a-z]{2,3}(?:-[A-Z]{2})?$/),
+    locale: z.string().regex(/^[a-z]{2,3}(?:-\w{0,8})?$/),
     // The device knows these already. They only give names to ids, and grant nothing.
-    people: z.array(namedSchema).max(MOST_NAMES),
+    people: z
+      .array(namedSchema.extend({ ids: z.array(idSchema).min(1).max(MOST_ALIASES).optional() }))
+      .max(MOST_NAMES),
     groups: z.array(namedSchema).max(MOST_NAMES),
   }),
   response: replySchema,

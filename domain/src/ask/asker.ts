@@ -5,11 +5,16 @@ import type { Named } from '../words/findPeople';
 /** Who is asking, when, and whom they could mean. */
 export interface Asker {
   me: Named;
-  people: readonly Named[];
+  /** `ids` are all that someone's tasks may carry: their account's and their contacts'. */
+  people: readonly (Named & { ids?: string[] })[];
   groups: readonly Named[];
   locale: string;
   now: number;
   today: Day;
   timeZone: string;
   calendar: Calendar;
+}
+
+export function idsOf(personId: string, { people }: Asker): string[] {
+  return people.find(({ id }) => id === personId)?.ids ?? [personId];
 }

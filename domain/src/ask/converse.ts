@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { findPeople } from '../words/findPeople';
 import type { InWords, Reply, Thread, Turn } from './ask';
 import type { Asker } from './asker';
@@ -5,6 +6,7 @@ import { clarify, decline, reply, type Exchange, type FallbackReader } from './e
 import { propose } from './propose';
 import { only, requirements, type Query } from './query';
 import { languageOfQuestion } from './read/lexicon';
+import type { Understood } from './read/readQuestion';
 import { readRequest } from './read/readRequest';
 import { openLibrary } from './run/library';
 import { isOwner, sharesOf } from './run/rank';
@@ -31,14 +33,21 @@ function threadAfter(query: Query, { tasks }: Findings, myId: string): Thread {
   return { query: { ...query, ...settled }, personId, waiting: null };
 }
 
-async function answer(query: Query, skipped: string[], exchange: Exchange): Promise<Reply> {
+async function answer(
+  { query, skipped = [], remarks = [] }: Omit<Understood, 'kind'>,
+  exchange: Exchange,
+): Promise<Reply> {
   const { asker, library, voice } = exchange;
   const findings = await runQuery(query, asker, library);
-  const words = voice.either(skipped.map(text => voice.say('quote', { text })));
-  const caveat = words && `\n${voice.say('skipped', { words })}`;
+  const quoted = (texts: string[]): string[] => texts.map(text => voice.say('quote', { text }));
+  const lines = [
+    describe(findings, query, voice),
+    skipped.length > 0 && voice.say('skipped', { words: voice.either(quoted(skipped)) }),
+    remarks.length > 0 && voice.say('remarks', { words: voice.list(quoted(remarks)) }),
+  ];
   return reply(exchange, {
     outcome: 'answer',
-    text: describe(findings, query, voice) + caveat,
+    text: compact(lines).join('\n'),
     cites: query.focus === 'idle' ? [] : findings.tasks.map(({ id }) => id),
     chips: chipsOf(query, voice),
     thread: threadAfter(query, findings, asker.me.id),
@@ -46,6 +55,7 @@ async function answer(query: Query, skipped: string[], exchange: Exchange): Prom
 }
 
 const MOST_WORDS_OF_A_CHOICE = 5;
+const ORDINALS = [/\b(?:first|former|primer[ao])\b/i, /\b(?:second|latter|segund[ao])\b/i];
 
 /** "Okoro", said after "which Daniel?", asks the waiting question again. */
 function resumed(said: InWords, { thread: { waiting }, asker }: Exchange): InWords {
@@ -54,8 +64,9 @@ function resumed(said: InWords, { thread: { waiting }, asker }: Exchange): InWor
   const among = waiting.among.flatMap(
     id => [asker.me, ...asker.people].find(person => person.id === id) ?? [],
   );
-  const [chosen] =
+  const [named] =
     findPeople(said.question, among).find(({ people }) => people.length === 1)?.people ?? [];
+  const chosen = named ?? among[ORDINALS.findIndex(ordinal => ordinal.test(said.question))];
   return chosen ? { question: waiting.question, meant: [...waiting.meant, chosen.id] } : said;
 }
 
@@ -74,7 +85,7 @@ async function respond(said: InWords, exchange: Exchange): Promise<Reply> {
 
   switch (reading.kind) {
     case 'query':
-      return answer(reading.query, reading.skipped, exchange);
+      return answer(reading, exchange);
     case 'request':
       return propose(reading, said, exchange);
     case 'namesakes':
@@ -95,7 +106,5 @@ export function converse(
   const language = languageOfQuestion('question' in turn ? turn.question : '', asker.locale);
   const voice = speakerOf(asker, language);
   const exchange = { asker, thread, voice, fallback, library: openLibrary(source, language) };
-  return 'query' in turn
-    ? answer(turn.query, [], exchange)
-    : respond(resumed(turn, exchange), exchange);
+  return 'query' in turn ? answer(turn, exchange) : respond(resumed(turn, exchange), exchange);
 }

@@ -4,7 +4,8 @@ import type { Draft, InWords, Reply } from './ask';
 import { clarify, reply, type Exchange } from './exchange';
 import { isOfKind, only, type Filter, type Query } from './query';
 import { pickAmong } from './read/pronouns';
-import type { Change, NewTask, Request } from './read/readRequest';
+import type { NewTask } from './read/readNewTask';
+import type { Change, Request } from './read/readRequest';
 import { sharesOf } from './run/rank';
 import { runQuery } from './run/runQuery';
 import { understand } from './understand';
@@ -72,11 +73,11 @@ async function proposeChange(
   if (reading.kind === 'namesakes') return clarify(exchange, said, reading.among);
   if (reading.kind !== 'query' || reading.query.filters.length === 0) return null;
   // Only a check-in, which changes nothing, may go by the closest title.
-  if (reading.skipped.length > 0 && change.action !== 'checkIn') return null;
+  if (reading.skipped?.length && change.action !== 'checkIn') return null;
   const targets = await targetsOf(change, reading.query, exchange);
   if (targets.length === 0) return null;
 
-  for (const draft of draftsFor(change, pickAmong(change.to, said.meant)[0])) {
+  for (const draft of draftsFor(change, pickAmong(change.to ?? [], said.meant)[0])) {
     const tasks = targets.filter(task => APPLIES[draft.type](task, exchange.asker.me.id));
     if (tasks.length > 0) return offer(draft, tasks, exchange);
   }

@@ -1,126 +1,50 @@
 import type { AppLanguage } from '../../text/language';
 import type { Role } from '../query';
-import type { Sense } from './senses';
-import { has, is, placeOf, PREPOSITIONS, STATES, termBefore, type Clue, type Term } from './term';
+import { roleAt, SOMEONE } from './roles';
+import { has, is, placeOf, PREPOSITIONS, termBefore, type Clue, type Term } from './term';
 
-const SOMEONE: Sense[] = ['I', 'me', 'my', 'mine', 'others', 'person'];
-const TRANSFERS: Sense[] = ['give', 'handOffs', 'await', 'need', 'owe'];
-const DOINGS: Sense[] = [...STATES, 'hold', 'handle', 'must', 'update', 'planned', 'date', 'task'];
-
-/** The verb that has a task pass from one person to another. */
-function placeOfTransfer(terms: Term[]): number {
-  return terms.findIndex((term, at) =>
-    // "What do I need today" asks nothing of anyone.
-    is(term, 'need')
-      ? !is(terms[at - 1], 'I') || has(terms.slice(at), 'person', 'others')
-      : is(term, ...TRANSFERS),
-  );
+interface Mention {
+  term: Term;
+  at: number;
+  role: Role;
 }
 
-function roleInTransfer(terms: Term[], at: number, verbAt: number, language: AppLanguage): Role {
-  const [term, verb] = [terms[at], terms[verbAt]];
-  const isLed = is(termBefore(terms, at), ...PREPOSITIONS) && (at > verbAt || language === 'es');
-  // Spanish puts a subject on either side of its verb, and marks an object with "a".
-  const isPlaced = at < verbAt || (language === 'es' && !has(terms, 'I'));
-  const isSubject = is(term, 'I') || (!is(term, 'me') && !isLed && isPlaced);
-  const hasObject = terms.some(
-    (other, place) =>
-      place !== at &&
-      (is(other, 'me') || (place > verbAt && is(other, 'person', 'others'))) &&
-      !is(termBefore(terms, place), 'by', 'from'),
-  );
-  const isPassive =
-    isSubject &&
-    !hasObject &&
-    !/ing\b|ndo$/.test(verb?.word ?? '') &&
-    (language === 'es'
-      ? has(terms.slice(0, verbAt), 'hold') && is(verb, 'give')
-      : has(terms.slice(Math.max(at - 2, 0), verbAt), 'be'));
-  const isAsking = (isSubject && !isPassive) !== is(verb, 'owe');
-  // In "did Ben send the report", sending may be the task itself.
-  if (isAsking && !hasObject && has(terms, 'word')) return 'with';
-  return isAsking ? 'creator' : 'assignee';
+/** Only one can have a task. In "what do I have for Ben", the other is the one who asked. */
+function askerAmong(mentions: Mention[], terms: Term[]): Mention | undefined {
+  const holders = mentions.filter(({ role }) => role === 'assignee');
+  const mine = holders.find(({ term }) => is(term, 'I', 'me', 'my'));
+  const theirs = holders.find(({ term }) => is(term, 'person', 'others'));
+  if (!mine || !theirs) return undefined;
+  const between = terms.slice(Math.min(mine.at, theirs.at), Math.max(mine.at, theirs.at));
+  if (has(between, 'and', 'or', 'not', 'except')) return undefined;
+  return is(termBefore(terms, theirs.at), 'for', 'of') ? theirs : mine;
 }
 
-function roleOfOwner(terms: Term[], at: number): Role | null {
-  const owned = terms.slice(at + 1).find(term => !is(term, 'last', 'newest', 'first', 'next'));
-  if (is(owned, 'say') || (is(owned, 'update') && !has(terms, 'word'))) return 'author';
-  if (is(owned, 'handOffs')) return 'creator';
-  if (!is(terms[at], 'my')) return 'assignee';
-  if (has(terms.slice(at, at + 3), 'handOffs')) return 'creator';
-  return is(owned, 'word', 'team', 'group') && !has(terms, 'list', 'task', 'thing')
-    ? null
-    : 'assignee';
-}
-
-function roleOfAsker(terms: Term[], at: number): Role | null {
-  const rest = terms.slice(at + 1);
-  if (has(rest, 'hear', 'quiet', 'chased')) return 'creator';
-  if (has(rest, 'cancelled', 'needsMe') || has(terms, 'word')) return null;
-  return has(terms, ...DOINGS, 'do', 'about') ? 'assignee' : null;
-}
-
-function roleAt(terms: Term[], at: number, language: AppLanguage): Role | null {
-  const term = terms[at];
-  const before = termBefore(terms, at);
-  if (has(terms.slice(0, at), 'between') && !has(terms, 'most', 'least'))
-    return is(term, 'person') ? 'with' : null;
-  if (is(before, 'and', 'or', 'pause') && is(terms[at - 2], ...SOMEONE) && !is(term, 'my'))
-    return roleAt(terms, at - 2, language);
-  if (is(term, 'mine')) return 'assignee';
-  if (is(term, 'my') || term?.isPossessive) return roleOfOwner(terms, at);
-
-  const isSpeaker = !is(term, 'me') && !is(before, 'to', 'for', 'on');
-  if (has(terms, 'say', 'mention')) return isSpeaker ? 'author' : null;
-  if (has(terms, 'handedBack')) return null;
-
-  const verbAt = placeOfTransfer(terms);
-  const verb = terms[verbAt];
-  if (is(before, 'from')) {
-    if (is(verb, 'await', 'need', 'owe') || has(terms, 'hear', 'update', 'quiet', 'last'))
-      return 'assignee';
-    // "Overdue from Ben" is said both of what Ben owes and of what he asked for.
-    return has(terms.slice(0, at), ...STATES) && !has(terms, 'I', 'my') ? 'with' : 'creator';
-  }
-  if (is(before, 'by')) return is(verb, 'give', 'handOffs') ? 'creator' : 'assignee';
-  if (verb) return roleInTransfer(terms, at, verbAt, language);
-  if (is(term, 'I')) return roleOfAsker(terms, at);
-  if (is(term, 'me')) {
-    const isListener =
-      is(before, 'to', 'with', 'for') && has(terms, 'show') && at === terms.length - 1;
-    const isOtherwiseScoped = has(terms, 'quiet', 'update', 'wantsTime', 'word');
-    return isOtherwiseScoped || (isListener && has(terms, 'person', 'list')) ? null : 'assignee';
-  }
-  return is(before, 'with') && has(terms, 'I') && has(terms, 'hold') ? 'with' : 'assignee';
-}
-
-/** Who has the tasks, who asked for them and who wrote on them. Shared names are settled already. */
+/** Who has the tasks, who asked for them and who wrote on them. */
 export function readPeople(terms: Term[], myId: string, language: AppLanguage): Clue[] {
-  const mentions = terms.flatMap((term, at) => {
+  const mentions = terms.flatMap((term, at): Mention[] => {
     const role = is(term, ...SOMEONE) && roleAt(terms, at, language);
-    return role ? [{ term, at, role, id: term.named?.[0]?.id ?? myId }] : [];
+    return role ? [{ term, at, role }] : [];
   });
-  const mine = mentions.find(({ term, role }) => role === 'assignee' && is(term, 'I', 'my'));
-  const isEitherWay = mentions.some(({ role }) => role === 'with');
+  const asker = askerAmong(mentions, terms);
+  const isEitherWay = mentions.some(({ term, role }) => role === 'with' && is(term, 'person'));
 
-  const clues = mentions.flatMap(({ term, at, role, id }): Clue[] => {
-    if (isEitherWay && is(term, 'I')) return [];
-    const before = termBefore(terms, at);
-    // What I have "for Ben" is what Ben asked of me.
-    const isFor =
-      mine && role === 'assignee' && is(term, 'person', 'others') && is(before, 'for', 'of');
-    const kind = isFor && !has(terms.slice(mine.at, at), 'and', 'or') ? 'creator' : role;
-    const isSubject = !term.isPossessive && !is(term, 'mine', 'my') && !is(before, ...PREPOSITIONS);
-    return [{ at, any: [{ kind, id }], not: is(term, 'others'), isSubject }];
+  const clues = mentions.flatMap((mention): Clue[] => {
+    const { term, at, role } = mention;
+    if (is(term, 'I') && (isEitherWay || role === 'with')) return [];
+    const condition = {
+      kind: mention === asker ? 'creator' : role,
+      id: term.named?.[0]?.id ?? myId,
+    };
+    const isSubject =
+      !term.isPossessive && !is(term, 'mine', 'my') && !is(termBefore(terms, at), ...PREPOSITIONS);
+    return [{ at, any: [condition], not: is(term, 'others'), isSubject }];
   });
 
   const isUnowned = !mentions.some(({ role }) => role !== 'author');
   if (isUnowned && has(terms, 'handOffs', 'await') && !has(terms, 'word', 'say', 'mention'))
     return [...clues, { at: placeOf(terms, 'handOffs', 'await'), any: [{ kind: 'handedOff' }] }];
-  if (isUnowned && has(terms, 'list') && !has(terms, 'group', 'anyone', 'who', 'kids', 'quiet')) {
-    const at = placeOf(terms, 'list');
-    const isVerb = /^lista?$/.test(terms[at]?.word ?? '') && (at === 0 || is(terms[at + 1], 'of'));
-    if (!isVerb) return [...clues, { at, any: [{ kind: 'assignee', id: myId }] }];
-  }
+  if (isUnowned && has(terms, 'list') && !has(terms, 'group', 'anyone', 'who', 'kids', 'quiet'))
+    return [...clues, { at: placeOf(terms, 'list'), any: [{ kind: 'assignee', id: myId }] }];
   return clues;
 }

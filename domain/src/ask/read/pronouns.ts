@@ -14,7 +14,7 @@ export function withPeople(
   last: Named | undefined,
   meant: string[],
 ): Term[] {
-  const spokenOf = remarks.findLast(term => is(term, 'person'))?.named ?? (last && [last]);
+  const spokenOf = remarks.flat().findLast(term => is(term, 'person'))?.named ?? (last && [last]);
   return terms.flatMap((term, at): Term[] => {
     if (is(term, 'person')) return [{ ...term, named: pickAmong(term.named ?? [], meant) }];
     if (!is(term, 'them')) return [term];

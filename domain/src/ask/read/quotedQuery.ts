@@ -15,8 +15,9 @@ import { withRecency } from '../run/reach';
 import { simplify } from './combine';
 import { varied } from './followUp';
 import { pickAmong } from './pronouns';
+import { fromLine } from './readNewTask';
 import { OFF_TOPIC, type Reading, type Setting } from './readQuestion';
-import { fromLine, type Request } from './readRequest';
+import type { Request } from './readRequest';
 
 const momentSchema = z.enum(MOMENTS).exclude(['recent']);
 
@@ -80,7 +81,7 @@ export function readQuoted(
   const { asker, thread } = known;
   if (quoted.intent === 'other') return OFF_TOPIC;
   if (quoted.intent === 'request')
-    return { kind: 'request', change: null, newTask: fromLine(quoted.request, asker, []) };
+    return { kind: 'request', change: null, newTask: fromLine(quoted.request, asker) };
 
   for (const quote of quoted.filters.flatMap(({ any }) => any)) {
     const among = peopleIn(quote, known);
@@ -99,5 +100,5 @@ export function readQuoted(
     filters: withRecency(filters, asker.today),
     claims: [],
   }).data;
-  return query ? { kind: 'query', query, skipped: [] } : OFF_TOPIC;
+  return query ? { kind: 'query', query } : OFF_TOPIC;
 }

@@ -18,7 +18,7 @@ import { readTerms } from './readTerms';
 import { settleWords } from './settleWords';
 import { readStates } from './states';
 import { isAboutTasks } from './subject';
-import { DEGREES, has, is, type Term } from './term';
+import { DEGREES, has, is, placeOf, type Term } from './term';
 import { tidyQuestion } from './tidy';
 import { readTopic } from './topic';
 
@@ -31,8 +31,17 @@ export interface Setting {
   topics: Topics;
 }
 
+export interface Understood {
+  kind: 'query';
+  query: Query;
+  /** Words that the closest task doesn't have. */
+  skipped?: string[];
+  /** Clauses that were taken as no part of the question. */
+  remarks?: string[];
+}
+
 export type Reading =
-  | { kind: 'query'; query: Query; skipped: string[] }
+  | Understood
   | { kind: 'namesakes'; among: Named[] }
   /** `rest` is what the question asks without the words that weren't understood. */
   | { kind: 'puzzle'; words: string | null; rest: Query | null };
@@ -67,6 +76,13 @@ function splitClaims(filters: Filter[], terms: Term[]): [Filter[], Filter[]] {
   );
 }
 
+/** Known words that no query can express: "the most important", "before the offsite". */
+function strayTerms(terms: Term[], { rank }: Query): Term[] {
+  const timing = placeOf(terms, 'timing');
+  if (timing >= 0 && has(terms.slice(timing), 'word', 'group')) return terms.slice(timing);
+  return terms.filter(term => is(term, 'untracked') || (is(term, 'most', 'least') && !rank));
+}
+
 /** Reads a question into a query, or says what stands in the way. Every word has to count. */
 export function readQuestion(question: string, setting: Setting): Reading {
   const { asker, language, thread, meant, topics } = setting;
@@ -75,7 +91,8 @@ export function readQuestion(question: string, setting: Setting): Reading {
   const text = tidyQuestion(question, asker, lexicon, topics);
   const read = settleWords(readTerms(text, asker, lexicon, topics), asker, topics);
   const spokenOf = asker.people.find(({ id }) => id === thread.personId);
-  const sentence = withPeople(withoutRemarks(read), spokenOf, meant);
+  const clauses = withoutRemarks(read);
+  const sentence = withPeople(clauses, spokenOf, meant);
   const lackAt = placeOfLack(sentence);
   const terms = sentence.filter((_, at) => at !== lackAt);
 
@@ -102,13 +119,11 @@ export function readQuestion(question: string, setting: Setting): Reading {
     focus: focus === 'list' && lean === 'varies' ? (last?.focus ?? focus) : focus,
   };
 
-  const stray = terms.find(
-    term => is(term, 'untracked') || (is(term, 'most', 'least') && !query.rank),
-  );
-  const words = topic.unknown ?? stray?.text;
+  const quote = (part: Term[]): string => text.slice(part[0]?.start ?? 0, part.at(-1)?.end ?? 0);
+  const words = quote(strayTerms(terms, query)) || topic.unknown;
   if (!querySchema.safeParse(query).success) return OFF_TOPIC;
   const shared = terms.find(term => is(term, 'person') && term.named?.length !== 1);
   if (words) return { kind: 'puzzle', words, rest: filters.length > 0 && !shared ? query : null };
   if (shared) return { kind: 'namesakes', among: shared.named ?? [] };
-  return { kind: 'query', query, skipped: topic.skipped };
+  return { kind: 'query', query, skipped: topic.skipped, remarks: clauses.remarks.map(quote) };
 }

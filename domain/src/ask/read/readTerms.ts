@@ -88,7 +88,9 @@ export function readTerms(text: string, asker: Asker, lexicon: Lexicon, topics: 
     const opening = date ? tokenFrom(date.start) : tokens.length;
     const isLed = /^(?:on|for|de|del)$/.test(tokens[opening]?.word ?? '');
     const phrase = phraseAt(tokens, at, opening + Number(isLed), lexicon);
-    if (phrase) return phrase;
+    // "Give me" asks to be shown, except in "what did Ben give me".
+    const hasSubject = word === 'give' && is(terms.at(-1), 'person', 'them', 'others', 'anyone');
+    if (phrase) return hasSubject ? { senses: ['give'], next: at + 1 } : phrase;
     if (/[\p{L}\p{N}]/u.test(word)) return { senses: ['word'], next: at + 1 };
     return { senses: [/[,;:.?!¿—–-]/.test(word) ? 'pause' : 'filler'], next: at + 1 };
   }

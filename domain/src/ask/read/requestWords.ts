@@ -4,19 +4,24 @@ const LIST =
   anyOf(`(?<!play |contacts? )lists?, reminders?, to-?dos?, to dos?, tasks?, checklist, plate,
   listas?, recordatorios?, tareas?, pendientes`);
 
-/** Anywhere in a request: it is about the asker's tasks. */
-export const NAMES_LIST = new RegExp(`(?:^| )${LIST}(?: |$)`);
-
 /** "To my to-do list", "off the list of chores", "de mi lista". */
 export const ON_A_LIST = phrase(
-  `(?:off of|off on|off|from|on ?to|to|on|in|into|a|en|de) (?:(?:my|the|our|mi|mis|la|las) (?:\\S+ ){0,3}?)?` +
-    `(?:to-?do |to do )?${LIST}(?: list)?(?: (?:of|de) \\S+)?(?: (?:to|por) (?:do|complete|accomplish|remember|hacer))?`,
+  `(?:(?:off of|off on|off|from|on ?to|to|on|in|into)(?: (?:my|the|our)(?: \\S+){0,3}?)?|(?:a|en|de) (?:mis?|las?)) ` +
+    `(?:to-?do |to do )?${LIST}(?: list)?(?: (?:of|de) (?:pending )?\\S+)?(?: (?:to|por) (?:do|complete|accomplish|remember|hacer))?`,
+);
+
+export const AN_ENTRY = phrase('reminder|task|to-?do|recordatorio|tarea');
+
+/** What is left of a request in a title, when it doesn't open the sentence. */
+export const ENTRY_REMAINS = phrase(
+  anyOf(`(?:so |and )?(?:add|put) it, needs to (?:be|go)(?= $), (?:added|put|for me|please)(?= $), make sure(?: that)?,
+    (?:an? )?(?:new )?reminder(?= $), (?:be|get) (?:reminded|notified)(?: to)?`),
 );
 
 /** What people say before a request, beyond a line's own preamble. */
 export const WISH = phrase(
   anyOf(`i (?:need|want|would like|wanna)(?: to)?, i'd like(?: to)?, id like(?: you)? to, (?:can|could) (?:i|we), let 's, lets,
-    go ahead and, be sure to, (?:don't|dont) forget to, help me, help, olly, pda, now, then, actually,
+    go ahead and, hurry up and, you can, be sure to, (?:don't|dont) forget to, help me, help, olly, pda, now, then, actually,
     quiero, necesito, hay que`),
 );
 
@@ -27,18 +32,18 @@ export const ADDS = phrase(
 );
 
 /** Anywhere in a sentence that isn't a question, these ask for something to be noted. */
-export const WANTS_NOTED = new RegExp(
-  `\\b${anyOf(`remind me, (?:be|get) (?:reminded|notified), let me forget, note to self,
-    (?:set|make|create|need|like|give me|want) (?:up )?an? (?:new )?reminder, recuerdame, recordarme,
-    no se me olvide, ^(?:apunta|anota)(?:me)?`)}\\b`,
+export const WANTS_NOTED = phrase(
+  anyOf(`remind me, tell me to, (?:be|get) (?:reminded|notified), let me forget, note to self,
+    (?:set|make|create|need|like|give me|want|have|about|open) (?:up )?an? (?:new )?reminder, recuerdame, recordarme,
+    no se me olvide, apunta(?:me)?, anota(?:me)?`),
 );
 
-export const WANTS_LISTED = /\b(?:add|added|put|needs to (?:be|go) on|make sure)\b/;
+export const WANTS_LISTED = phrase('add|added|put|needs to (?:be|go) on|make sure');
 
 /** A question, however it goes on. "Remind me what's due" is one too. */
 export const ASKS = phrase(
   anyOf(`what, whats, which, who, when, where, why, how(?! about a), is, are, was, were, do, does, did, has, have (?:i|we|any),
-    anything, any, (?:tell|show|read) me(?! to), read, show, know, see, hear, let me know, check (?:if|whether|my|to),
+    anything, any, (?:tell|show|read) me(?! to (?!do)), read, show, know, see, hear, let me know, check (?:if|whether|my|to),
     remind me(?: again| of| about| ,)* (?:what|whats|who|whos|which|when|where|how|if|whether|everything|all),
     remind me(?: of| about)? (?:the|my) (?:\\S+ )?(?:${LIST}|things|items|deadlines),
     (?:que|cuales?|quien|cuando|cuant[ao]s|tengo|hay|esta|he)(?! que| no se me),
@@ -47,8 +52,15 @@ export const ASKS = phrase(
 
 /** Verbs that take a person and something for them to do. */
 export const HANDS_OFF = phrase(
-  anyOf(`ask, tell, have, get, remind, assign, give, hand, delegate, send, task, make, let, put, pass,
-    (?:pide|pedir|di|decir|recuerda|recordar|encarga|encargar|asigna|asignar|manda|mandar|da|pasa|pon)(?:le)?, delega`),
+  anyOf(
+    'ask, tell, have, get, remind, task, make, let, (?:pide|pedir|di|decir|recuerda|recordar|encarga|encargar)(?:le)?',
+  ),
+);
+
+/** Verbs that take a person and a task, in either order. */
+export const GIVES = phrase(
+  anyOf(`assign, give(?! me ), hand(?: off| over)?, delegate, pass, (?:put|add)(?= .* 's ),
+    (?:encarga|encargar|asigna|asignar|delega|delegar)(?:le)?`),
 );
 
 /** These hand off even to someone who isn't known yet. */
@@ -81,7 +93,7 @@ export const ACTIONS = {
   ),
   reopen: phrase(`re-?open|reabre${IT}|reabrir`),
   cancel: phrase(
-    anyOf(`cancel, delete, remove, erase, clear(?: out)?, drop, scrap, nix, wipe, nuke, empty, get rid off?, call off,
+    anyOf(`cancel, delete, remove, erase, clear(?: out)?, drop, scrap, nix, wipe, blank out, nuke, empty, get rid off?, call off,
       take(?= .*\\boff\\b| off\\b), (?:cancela|borra|elimina|quita|anula|vacia)r?${IT}`),
   ),
   move: phrase(

@@ -5,8 +5,8 @@ type Asking =
 /** `them` points back at someone, and `others` is everyone but the asker. */
 type Someone = 'I' | 'me' | 'my' | 'mine' | 'them' | 'others' | 'anyone' | 'person';
 
-/** A `task` is surely one, and a `thing` may be. A `list` is the asker's unless another's. */
-type Noun = 'task' | 'thing' | 'list' | 'team' | 'group' | 'kids' | 'handOffs';
+/** A `task` is surely one, and a `thing` may be. A `holder` is a `list` if it is someone's. */
+type Noun = 'task' | 'thing' | 'list' | 'holder' | 'team' | 'group' | 'kids' | 'handOffs';
 
 /** The subject of `give`, `await` and `need` asked for the task. That of `owe` and `hold` has it. */
 type Verb =
@@ -50,9 +50,20 @@ type Degree = 'most' | 'least' | 'first' | 'next' | 'last' | 'oldest' | 'newest'
 
 /** `those` narrows the last answer, `instead` varies it, and `aside` opens a remark. */
 type Joint =
-  'not' | 'except' | 'and' | 'or' | 'those' | 'it' | 'instead' | 'only' | 'aside' | 'pause';
+  | 'not'
+  | 'except'
+  | 'and'
+  | 'or'
+  | 'those'
+  | 'it'
+  | 'instead'
+  | 'only'
+  | 'aside'
+  | 'timing'
+  | 'pause';
 
-type Preposition = 'from' | 'to' | 'for' | 'by' | 'with' | 'between' | 'on' | 'of' | 'the';
+type Preposition =
+  'from' | 'to' | 'for' | 'by' | 'with' | 'between' | 'on' | 'regarding' | 'of' | 'the';
 
 /**
  * A `filler` means nothing, and a `soft` word means nothing unless a title has it. `untracked` is

@@ -23,11 +23,28 @@ function settleUnknown(term: Term, at: number, terms: Term[], asker: Asker): Ter
   return future && past ? { ...term, sense: 'date', dates: { future, past } } : term;
 }
 
+/** "My schedule" and "the list" hold tasks. "Schedule a taxi" and "the list of capitals" don't. */
+function settleHolder(term: Term, at: number, terms: Term[]): Term {
+  const lead = terms.slice(Math.max(at - 3, 0), at);
+  const isOwned = lead.some(
+    near => near.isPossessive || is(near, 'my', 'them', 'anyone', 'others', 'who', 'date'),
+  );
+  const isPlain =
+    lead.some(near => is(near, 'the', 'on', 'what', 'group')) && !is(terms[at + 1], 'of', 'word');
+  if (isOwned || isPlain) return { ...term, sense: 'list' };
+  return { ...term, sense: /^lista?$/.test(term.word) ? 'show' : 'word' };
+}
+
 /** "The late fee", "call Maya" and "the status report" are titles, if a task is called that. */
 function belongsToTitle(term: Term, at: number, terms: Term[], topics: Topics): boolean {
-  if (is(term, ...NEVER_A_TOPIC) || topics.find(term.text, 'title').length === 0) return false;
+  if (is(term, ...NEVER_A_TOPIC)) return false;
   const before = terms.slice(0, at).findLast(near => !is(near, ...GLUE) && near.end <= term.start);
   const after = terms.slice(at).find(near => !is(near, ...GLUE) && near.start >= term.end);
+  // All of "cleaning the outside windows" is what may be on the list.
+  if (is(before, 'word') && is(after, 'word') && has(terms, 'list') && !is(term, 'list'))
+    return true;
+  if (topics.find(term.text, 'title').length === 0) return false;
+
   const sharesTitle = (near: Term | undefined): near is Term =>
     near !== undefined &&
     keywordsOf(near.text).length > 0 &&
@@ -36,6 +53,7 @@ function belongsToTitle(term: Term, at: number, terms: Term[], topics: Topics): 
 
   if (is(term, 'person', 'group', 'date', 'task', 'thing', 'team')) return false;
   if (!is(terms[at - 1], 'the')) return false;
+  if (keywordsOf(term.text).length > 1 && !is(term, 'list', 'due')) return true;
   if (after && after === terms[at + 1] && !is(after, ...NEVER_A_TOPIC) && sharesTitle(after))
     return true;
   const asksAfterOne = has(terms, 'about', 'when', 'who', 'finish') && !has(terms, 'word');
@@ -48,9 +66,10 @@ export function settleWords(read: Term[], asker: Asker, topics: Topics): Term[] 
     terms.map((term, at) =>
       belongsToTitle(term, at, terms, topics) ? { ...term, sense: 'word' } : term,
     );
-  const known = read.map((term, at) =>
-    is(term, 'word') ? settleUnknown(term, at, read, asker) : term,
-  );
+  const known = read.map((term, at) => {
+    if (is(term, 'holder')) return settleHolder(term, at, read);
+    return is(term, 'word') ? settleUnknown(term, at, read, asker) : term;
+  });
   // Twice, as a word that a title has claimed can bring its own neighbour along.
   return claim(claim(known)).filter(
     (term, at, terms) =>

@@ -9,7 +9,7 @@ function isSwapOf(typed: string, meant: string): boolean {
 
 /** From the likeliest slip down. The shorter the word, the likelier that a slip is another word. */
 const SLIPS: ((typed: string, meant: string) => boolean)[] = [
-  (typed, meant) => meant.length >= 3 && isSwapOf(typed, meant),
+  (typed, meant) => meant.length >= 4 && isSwapOf(typed, meant),
   (typed, meant) => meant.length >= 4 && singled(typed) === singled(meant),
   (typed, meant) =>
     meant.length >= 5 && typed.length < meant.length && distance(typed, meant) === 1,

@@ -51,7 +51,10 @@ function stateAt(terms: Term[], at: number, myId: string): Omit<Clue, 'at'> | nu
       return { any: inStatus(...STATUSES) };
     case 'overdue':
     case 'onTime':
-      return { any: [{ kind: isAboutDone ? 'doneLate' : 'overdue' }], not: sense === 'onTime' };
+      return {
+        any: [{ kind: isAboutDone ? 'doneLate' : 'overdue' }],
+        not: sense === 'onTime' && (isAboutDone || !has(terms, 'finish')),
+      };
     case 'needsMe':
       return { any: [{ kind: 'assignee', id: myId }, { kind: 'quiet' }] };
     case 'due': {

@@ -40,7 +40,17 @@ export function termBefore(terms: readonly Term[], at: number): Term | undefined
   return terms.slice(0, Math.max(at, 0)).findLast(term => !is(term, 'the', 'only'));
 }
 
-export const PREPOSITIONS: Sense[] = ['from', 'to', 'for', 'by', 'with', 'between', 'on', 'of'];
+export const PREPOSITIONS: Sense[] = [
+  'from',
+  'to',
+  'for',
+  'by',
+  'with',
+  'between',
+  'on',
+  'regarding',
+  'of',
+];
 
 export const QUESTION_WORDS: Sense[] = ['what', 'who', 'when', 'how', 'why', 'howMany', 'show'];
 

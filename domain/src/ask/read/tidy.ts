@@ -1,43 +1,81 @@
+import { fold } from '../../text/fold';
 import { findDates } from '../../words/dates/findDates';
+import { findPeople } from '../../words/findPeople';
 import { nameWords } from '../../words/nameIndex';
 import { overlaps, tokenize, type Token } from '../../words/tokens';
 import { isTaskVerb } from '../../words/verbs';
 import type { Asker } from '../asker';
 import type { Topics } from '../topics';
 import { plain, type Lexicon } from './lexicon';
+import type { Sense } from './senses';
 import { respell } from './spelling';
+import { STATES } from './term';
 
+/** The date reader mends the others itself. */
 const DATE_WORDS = `yesterday week month weekend manana semana pasada proxima viene lunes martes
   miercoles jueves viernes sabado domingo`.split(/\s+/);
 
+const OWNED: Sense[] = [...STATES, 'task', 'thing', 'list', 'holder', 'group', 'say', 'next'];
+
+/** "Road map" for a title's "roadmap". */
+function withCompounds(text: string, topics: Topics): string {
+  return text.replace(
+    /(\p{L}+) (?=(\p{L}+))/gu,
+    (spaced: string, first: string, second: string) => {
+      const isCompound = topics.titleWords().includes(fold(first + second));
+      return isCompound && first.length > 1 && topics.find(spaced + second, 'title').length === 0
+        ? first
+        : spaced;
+    },
+  );
+}
+
 /** The question with its typos mended and its stammers gone. */
-export function tidyQuestion(text: string, asker: Asker, lexicon: Lexicon, topics: Topics): string {
+export function tidyQuestion(
+  typed: string,
+  asker: Asker,
+  lexicon: Lexicon,
+  topics: Topics,
+): string {
+  const text = withCompounds(typed, topics);
   const dates = findDates(text, asker);
   const names = [...asker.people, ...asker.groups].flatMap(({ name }) => nameWords(name));
   const isInTasks = (word: string): boolean => topics.find(word, 'anywhere').length > 0;
+  const senseOf = (token: Token | undefined): Sense =>
+    lexicon.senses.get(token?.word ?? '')?.[0] ?? 'word';
 
-  function mend(token: Token, before: Token | undefined): string {
+  /** "Priyas list", but not "pay the bills". */
+  function lacksApostrophe(word: string, after: Token | undefined): boolean {
+    const [name] = word.endsWith('s') ? findPeople(word.slice(0, -1), asker.people) : [];
+    return name !== undefined && (!name.everyday || OWNED.includes(senseOf(after)));
+  }
+
+  function mend(token: Token, before: Token | undefined, after: Token | undefined): string {
     const word = plain(token.word);
     if (!/\p{L}/u.test(word) || dates.some(date => overlaps(date, token))) return token.text;
     if (word === before?.word && word !== 'do') return '';
     if (lexicon.words.has(word) || names.includes(token.word) || DATE_WORDS.includes(word))
       return token.text;
-    if (names.includes(word.replace(/s$/, '')) && !topics.titleWords().includes(word))
-      return `${word.slice(0, -1)}'s`;
+    if (lacksApostrophe(word, after)) return `${word.slice(0, -1)}'s`;
     if (isInTasks(word) || isTaskVerb(word)) return token.text;
 
     const joined = word.replaceAll(' ', '');
     if (joined !== word) return isInTasks(joined) ? joined : token.text;
     // After an article stands a noun, which may well be one that nothing here knows.
-    const isNoun = lexicon.senses.get(before?.word ?? '')?.[0] === 'the' && word.length < 5;
-    const known = [...names, ...(isNoun ? [] : lexicon.words), ...DATE_WORDS];
-    return respell(word, [...known, ...topics.titleWords()]) ?? token.text;
+    const isNoun = senseOf(before) === 'the' && word.length < 6;
+    const meant = respell(word, [
+      ...names,
+      ...(isNoun ? [] : lexicon.words),
+      ...DATE_WORDS,
+      ...topics.titleWords(),
+    ]);
+    return meant && word !== `${meant}s` && word !== `${meant}g` ? meant : token.text;
   }
 
   return tokenize(text)
     .map((token, at, tokens) => {
       const before = tokens[at - 1];
-      return text.slice(before?.end ?? 0, token.start) + mend(token, before);
+      return text.slice(before?.end ?? 0, token.start) + mend(token, before, tokens[at + 1]);
     })
     .join('');
 }

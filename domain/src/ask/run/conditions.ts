@@ -2,7 +2,7 @@ import type { TaskEvent } from '../../tasks/event';
 import { hasGoneQuiet, isOverdue, isSilent } from '../../tasks/quiet';
 import { isActive, isHandedOff, type Task } from '../../tasks/task';
 import type { Day } from '../../time/days';
-import type { Asker } from '../asker';
+import { idsOf, type Asker } from '../asker';
 import type { Condition, Filter, Kind, Moment, Role, Trait } from '../query';
 
 export type Field = keyof Task;
@@ -37,18 +37,18 @@ export function notesOf(task: Task): TaskEvent[] {
   );
 }
 
-const isWith = (task: Task, id: string): boolean =>
-  task.assigneeUserId === id || task.assigneePersonId === id;
+const isWith = (task: Task, ids: string[]): boolean =>
+  ids.some(id => id === task.assigneeUserId || id === task.assigneePersonId);
 
-const BY_ID: Record<Role | 'group', Rule<string>> = {
+const BY_ID: Record<Role | 'group', Rule<string[]>> = {
   assignee: { reads: [], holds: isWith },
-  creator: { reads: [], holds: (task, id) => task.creatorId === id },
-  with: { reads: [], holds: (task, id) => task.creatorId === id || isWith(task, id) },
+  creator: { reads: [], holds: (task, ids) => ids.includes(task.creatorId) },
+  with: { reads: [], holds: (task, ids) => ids.includes(task.creatorId) || isWith(task, ids) },
   author: {
     reads: ['recentNotes'],
-    holds: (task, id) => task.recentNotes.some(({ actorId }) => actorId === id),
+    holds: (task, ids) => task.recentNotes.some(({ actorId }) => ids.includes(actorId)),
   },
-  group: { reads: ['groupId'], holds: (task, id) => task.groupId === id },
+  group: { reads: ['groupId'], holds: (task, [id]) => task.groupId === id },
 };
 
 const BY_INSTANT: Record<Exclude<Moment, 'due'>, Rule<(at: number | null) => boolean>> = {
@@ -108,7 +108,10 @@ export type Test = (task: Task) => boolean;
 export type Hits = ReadonlyMap<Condition, ReadonlySet<string>>;
 
 function testOf(condition: Condition, asker: Asker, hits: Hits): Test {
-  if ('id' in condition) return task => BY_ID[condition.kind].holds(task, condition.id);
+  if ('id' in condition) {
+    const ids = idsOf(condition.id, asker);
+    return task => BY_ID[condition.kind].holds(task, ids);
+  }
   if ('status' in condition) return task => task.status === condition.status;
   if ('words' in condition) return task => hits.get(condition)?.has(task.id) ?? false;
   if (!('from' in condition)) return task => BY_TRAIT[condition.kind].holds(task, asker);

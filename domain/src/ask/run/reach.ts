@@ -1,7 +1,7 @@
 import { isActive, type Task } from '../../tasks/task';
 import { addDays, type Day } from '../../time/days';
 import { DAY } from '../../time/durations';
-import type { Asker } from '../asker';
+import { idsOf, type Asker } from '../asker';
 import {
   isOfKind,
   only,
@@ -17,7 +17,7 @@ const RECENT_DAYS = 90;
 
 /** Bounds that every active task of an answer lies within. A source may use any of them. */
 export interface Narrowing {
-  assigneeId?: string | null;
+  assigneeIds?: string[] | null;
   creatorId?: string | null;
   groupId?: string | null;
   dueAt?: Interval | null;
@@ -82,8 +82,9 @@ function dueWithin(filters: Filter[], asker: Asker): Interval | null {
 }
 
 export function narrowingOf(filters: Filter[], asker: Asker): Narrowing {
+  const assigneeId = requiredId(filters, 'assignee');
   return {
-    assigneeId: requiredId(filters, 'assignee'),
+    assigneeIds: assigneeId === null ? null : idsOf(assigneeId, asker),
     creatorId: requiredId(filters, 'creator'),
     groupId: requiredId(filters, 'group'),
     dueAt: dueWithin(filters, asker),

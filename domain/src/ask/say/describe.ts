@@ -29,7 +29,7 @@ function describeNone({ filters }: Query, voice: Speaker): string {
 function describeIdle(tasks: Task[], voice: Speaker): string {
   const busy = new Set(tasks.flatMap(task => [task.assigneeUserId, task.assigneePersonId]));
   const names = voice.asker.people
-    .filter(({ id }) => !busy.has(id))
+    .filter(({ id, ids = [id] }) => !ids.some(alias => busy.has(alias)))
     .map(({ name }) => voice.short(name));
   return names.length === 0
     ? voice.say('idle.none')

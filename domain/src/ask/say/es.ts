@@ -22,7 +22,7 @@ export const es: typeof en = {
   'chip.closed': 'Terminadas: {{period}}',
   'chip.recent': 'Últimos {{count}} días',
   'chip.recent.too': 'Lo terminado: últimos {{count}} días',
-  'chip.handedOff': 'Encargadas',
+  'chip.handedOff': 'Encargos',
   'chip.overdue': 'Atrasadas',
   'chip.quiet': 'Sin noticias',
   'chip.silent': 'Sin actividad reciente',
@@ -36,7 +36,7 @@ export const es: typeof en = {
   'chip.undelivered': 'Sin entregar',
   'chip.doneLate': 'Hechas con retraso',
   'chip.grouped': 'En un grupo',
-  'chip.chore': 'De los niños',
+  'chip.chore': 'De los peques',
   'chip.active': 'Activas',
   'chip.Open': 'Sin empezar',
   'chip.Working': 'En curso',
@@ -161,6 +161,7 @@ export const es: typeof en = {
   moreNotes_other: 'Otras {{number}} tareas tienen notas.',
 
   skipped: 'Es lo más parecido que encontré: no menciona {{words}}.',
+  remarks: 'He tomado {{words}} como contexto.',
   which: '¿A quién te refieres: {{names}}?',
   cannot:
     'No puedo responder a eso. Sé de tus tareas: quién tiene qué, qué va con retraso y qué se terminó.',

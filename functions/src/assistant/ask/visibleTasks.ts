@@ -17,14 +17,20 @@ import {
 function narrowest(
   db: Firestore,
   userId: string,
-  { assigneeId, creatorId, groupId, dueAt }: Narrowing,
-): Query<Task> {
-  if (assigneeId?.startsWith(CONTACT_ID_PREFIX))
-    return activeTasksWithContact(db, userId, assigneeId);
-  if (assigneeId) return activeTasksWithAccount(db, userId, assigneeId);
-  if (creatorId) return activeTasksFrom(db, userId, creatorId);
-  if (groupId) return activeTasksInGroup(db, userId, groupId);
-  return dueAt ? activeTasksDue(db, userId, dueAt.from, dueAt.to) : activeTasksSeenBy(db, userId);
+  { assigneeIds, creatorId, groupId, dueAt }: Narrowing,
+): Query<Task>[] {
+  if (assigneeIds) {
+    return assigneeIds.map(id =>
+      (id.startsWith(CONTACT_ID_PREFIX) ? activeTasksWithContact : activeTasksWithAccount)(
+        db,
+        userId,
+        id,
+      ),
+    );
+  }
+  if (creatorId) return [activeTasksFrom(db, userId, creatorId)];
+  if (groupId) return [activeTasksInGroup(db, userId, groupId)];
+  return [dueAt ? activeTasksDue(db, userId, dueAt.from, dueAt.to) : activeTasksSeenBy(db, userId)];
 }
 
 function scan(query: Query<Task>, fields: readonly string[]): Promise<Task[]> {
@@ -35,7 +41,10 @@ function scan(query: Query<Task>, fields: readonly string[]): Promise<Task[]> {
 /** Ask's only way to tasks. Whatever a query says, it gets just those that the user is on. */
 export function visibleTasks(db: Firestore, userId: string): TaskSource {
   return {
-    scanActive: (narrowing, fields) => scan(narrowest(db, userId, narrowing), fields),
+    async scanActive(narrowing, fields) {
+      const scans = narrowest(db, userId, narrowing).map(query => scan(query, fields));
+      return (await Promise.all(scans)).flat();
+    },
     scanClosed: ({ from, to }, fields) => scan(closedTasksSeenBy(db, userId, from, to), fields),
     async get(ids) {
       if (ids.length === 0) return [];

@@ -36,7 +36,8 @@ export const GRAMMAR: WordTable = {
   it: 'eso, esa, ese, esto, esa tarea',
   instead: 'y que (hay|pasa) (de|con), lo mismo (para|con|pero)',
   only: 'solo, solamente, unicamente, nada mas',
-  aside: 'antes (de|del), porque, ya que, mientras, despues de',
+  aside: 'porque, ya que',
+  timing: 'antes (de|del), mientras, despues (de|del), desde, hasta',
   pause: 'asi que',
 
   from: '(de|por) parte de, (viene|vienen) de',
@@ -45,7 +46,8 @@ export const GRAMMAR: WordTable = {
   by: 'por',
   with: 'con',
   between: 'entre',
-  on: 'en, sobre, acerca (de|del), respecto (a|al|de), relacionad@ con, dentro de, que ver con',
+  on: 'en, dentro de',
+  regarding: 'sobre, acerca (de|del), respecto (a|al|de), relacionad@ con, que ver con',
   of: 'de, del',
   the: 'el, la, los, las, lo, un, una, unos, unas, algun, algun@, ningun, ningun@, nuestr@, cada',
 
