@@ -13,7 +13,6 @@ const requestSchema = z.discriminatedUnion('kind', [
     kind: z.literal('oneOnOne'),
     groupId: idSchema,
     personId: idSchema,
-    // Sent along, because a change to them may still be on its way to the profile.
     companyValues: optionalText(LIMITS.companyValues),
   }),
   z.object({ kind: z.literal('week') }),

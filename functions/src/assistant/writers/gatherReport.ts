@@ -1,5 +1,6 @@
 import type { User } from '@overto/domain/accounts/user';
 import { Failure } from '@overto/domain/api/failure';
+import type { Narrowing } from '@overto/domain/ask/run/reach';
 import { isLeader, type Group } from '@overto/domain/groups/group';
 import { assigneeIdOf, type Task } from '@overto/domain/tasks/task';
 import { startOfWeek } from '@overto/domain/time/days';
@@ -12,22 +13,42 @@ import { writeWeek } from '@overto/domain/writers/reports/week';
 import type { Reader } from '@overto/domain/writers/voice';
 import type { ReportRequest } from '@overto/domain/writers/writeReport';
 import { uniqBy } from 'es-toolkit';
-import type { Firestore, Query } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import { groups } from '../../groups/store';
-import { all } from '../../platform/collection';
-import { activeTasksSeenBy, closedTasksSeenBy } from '../store';
-import { activeTasksInGroup, closedTasksInGroup } from './store';
+import { visibleTasks } from '../ask/visibleTasks';
+
+/** Decoding documents is most of a report's time, so it reads only what the writers look at. */
+const FIELDS: (keyof Task)[] = [
+  'id',
+  'title',
+  'status',
+  'isChore',
+  'groupId',
+  'groupName',
+  'creatorId',
+  'creatorName',
+  'assigneePersonId',
+  'assigneeUserId',
+  'assigneeName',
+  'due',
+  'dueAt',
+  'closedAt',
+  'lastEventAt',
+];
+
+const FIELDS_FOR_A_TALK: (keyof Task)[] = [
+  ...FIELDS,
+  'assignedAt',
+  'startedAt',
+  'request',
+  'recentNotes',
+];
 
 async function groupLedBy(db: Firestore, user: User, groupId: string): Promise<Group> {
   const group = (await groups(db).doc(groupId).get()).data();
   if (!group?.participantIds.includes(user.id)) throw new Failure('notFound');
   if (!isLeader(group, user.id)) throw new Failure('notAllowed');
   return group;
-}
-
-/** A task that is finished between two reads comes from both, and counts once. */
-async function together(...queries: Query<Task>[]): Promise<Task[]> {
-  return uniqBy((await Promise.all(queries.map(all))).flat(), task => task.id);
 }
 
 /** Reads the tasks that a report rests on, among those that the user can see, and writes it. */
@@ -39,13 +60,25 @@ export async function gatherReport(
 ): Promise<Report> {
   const { now, calendar, timeZone } = reader;
   const startOf = (day: string): number => calendar.instantOf(day, '00:00', timeZone);
-  const seenSince = (from: number): Promise<Task[]> =>
-    together(closedTasksSeenBy(db, user.id, from, now), activeTasksSeenBy(db, user.id));
+  const source = visibleTasks(db, user.id);
+
+  async function seenSince(
+    from: number,
+    narrowing: Narrowing = {},
+    fields = FIELDS,
+  ): Promise<Task[]> {
+    const found = await Promise.all([
+      source.scanClosed({ from, to: now }, fields),
+      source.scanActive(narrowing, fields),
+    ]);
+    // A task that is finished between the two reads comes from both.
+    return uniqBy(found.flat(), task => task.id);
+  }
 
   switch (request.kind) {
     case 'review': {
       const end = calendar.instantOf(request.to, null, timeZone);
-      const tasks = await all(closedTasksSeenBy(db, user.id, startOf(request.from), end));
+      const tasks = await source.scanClosed({ from: startOf(request.from), to: end }, FIELDS);
       return writeReview(tasks, user.id, request, reader);
     }
     case 'week': {
@@ -54,19 +87,17 @@ export async function gatherReport(
     }
     case 'summary': {
       const { id, name } = await groupLedBy(db, user, request.groupId);
-      const closed = closedTasksInGroup(db, user.id, id, now - SUMMARY_DAYS * DAY, now);
-      return writeSummary(
-        await together(closed, activeTasksInGroup(db, user.id, id)),
-        name,
-        reader,
-      );
+      const seen = await seenSince(now - SUMMARY_DAYS * DAY, { groupId: id });
+      const inGroup = seen.filter(task => task.groupId === id);
+      return writeSummary(inGroup, name, reader);
     }
     case 'oneOnOne': {
       const { groupId, personId, companyValues } = request;
       const { members } = await groupLedBy(db, user, groupId);
       const member = members.find(one => one.personId === personId);
       if (!member) throw new Failure('notFound');
-      const seen = await seenSince(now - ONE_ON_ONE_DAYS * DAY);
+      const from = now - ONE_ON_ONE_DAYS * DAY;
+      const seen = await seenSince(from, { assigneeId: personId }, FIELDS_FOR_A_TALK);
       const theirs = seen.filter(task => assigneeIdOf(task) === personId);
       return writeOneOnOne(
         theirs,
