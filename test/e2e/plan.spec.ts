@@ -38,6 +38,7 @@ test('a plan is edited, outlasts a reload, and becomes a group with its tasks', 
   await page.getByRole('button', { name: 'Create group and 12 tasks' }).click();
   await expect(page).toHaveURL(/\/groups\/\w+/);
   await inbox.waitFor(sam.email, 'Choose and book the place');
+  await photograph(page, 'plan-created');
   const [group] = await saved('groups');
   expect(group).toMatchObject({
     name: 'Leo’s birthday in the park',

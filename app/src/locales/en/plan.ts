@@ -29,7 +29,7 @@ export const plan = {
   needsName: 'Check the group’s name first.',
   onlyYou: 'Just you so far. Anyone you hand a task to joins the group.',
   members: 'With you: {{names}}',
-  checklist: 'Checklist',
+  checklist: 'Checklist for {{day}}',
   create_one: 'Create group and 1 task',
   create_other: 'Create group and {{count}} tasks',
 };

@@ -31,7 +31,7 @@ export const plan = {
   needsName: 'Revisa primero el nombre del grupo.',
   onlyYou: 'Por ahora, solo tú. Quien reciba una tarea se une al grupo.',
   members: 'Contigo: {{names}}',
-  checklist: 'Lista de tareas',
+  checklist: 'Lista para {{day}}',
   create_one: 'Crear el grupo y 1 tarea',
   create_other: 'Crear el grupo y {{count}} tareas',
 };

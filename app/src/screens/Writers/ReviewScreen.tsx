@@ -30,36 +30,34 @@ function NewReview({ onWritten }: { onWritten(text: string): void }): ReactEleme
       onWritten(reportAsText(report, count => t('writers.andMore', { count })));
   }
 
+  const footer = (
+    <>
+      <ErrorMessage
+        text={isBackwards ? t('writers.review.backwards') : words.failure(review.error)}
+      />
+      {review.data && (
+        <Message
+          role="status"
+          icon={Info}
+          text={`${review.data.overview} ${t('writers.review.widen')}`}
+        />
+      )}
+      <Button
+        main
+        icon={Sparkles}
+        label={t('writers.review.write')}
+        busy={review.isPending}
+        disabled={isBackwards}
+        onPress={() => review.mutate({ kind: 'review', ...period }, { onSuccess })}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      title={t('writers.review.title')}
-      footer={
-        hasPro && (
-          <Button
-            main
-            icon={Sparkles}
-            label={t('writers.review.write')}
-            busy={review.isPending}
-            disabled={isBackwards}
-            onPress={() => review.mutate({ kind: 'review', ...period }, { onSuccess })}
-          />
-        )
-      }
-    >
+    <Screen title={t('writers.review.title')} footer={hasPro && footer}>
       <ProGate>
         <Text ink="muted">{t('writers.review.intro')}</Text>
-        <PeriodCard period={period} onChange={setPeriod}>
-          <ErrorMessage
-            text={isBackwards ? t('writers.review.backwards') : words.failure(review.error)}
-          />
-          {review.data && (
-            <Message
-              role="status"
-              icon={Info}
-              text={`${review.data.overview} ${t('writers.review.widen')}`}
-            />
-          )}
-        </PeriodCard>
+        <PeriodCard period={period} onChange={setPeriod} />
       </ProGate>
     </Screen>
   );

@@ -9,7 +9,7 @@ export const es: typeof en = {
   'detail.Working': 'En curso',
   'detail.due': 'para {{day}}',
   'detail.late': 'era para {{day}}',
-  'detail.silent': 'sin novedades desde {{day}}',
+  'detail.silent': 'sin noticias desde {{day}}',
 
   'review.empty': 'No se terminó nada entre el {{from}} y el {{to}}.',
   'review.period': 'Esta evaluación abarca del {{from}} al {{to}}.',
@@ -32,7 +32,7 @@ export const es: typeof en = {
   'heading.done': 'Hecho',
   'heading.working': 'En curso',
   'heading.late': 'Con retraso',
-  'heading.quiet': 'Sin novedades',
+  'heading.quiet': 'Sin noticias',
   'heading.waiting': 'Sin empezar',
   'heading.due': 'Para esta semana',
   'by.done_one': '{{name}} terminó una tarea.',
@@ -49,11 +49,11 @@ export const es: typeof en = {
   'tally.done_other': '{{count, number}} hechas',
   'tally.working': '{{count, number}} en curso',
   'tally.late': '{{count, number}} con retraso',
-  'tally.quiet': '{{count, number}} sin novedades',
+  'tally.quiet': '{{count, number}} sin noticias',
   'tally.waiting': '{{count, number}} sin empezar',
   'tally.due': '{{count, number}} por vencer',
 
-  'week.empty': 'No hay nada para esta semana, ni nada sin novedades.',
+  'week.empty': 'No hay nada para esta semana, ni nada sin noticias.',
   'week.overview': 'Del {{from}} al {{to}}: {{tally}}.',
   'week.late_one': 'Una de tus tareas tiene la fecha vencida.',
   'week.late_other': '{{count, number}} de tus tareas tienen la fecha vencida.',
@@ -88,9 +88,9 @@ export const es: typeof en = {
   'talk.late_other':
     '{{count, number}} tareas tienen la fecha vencida. Pregunta qué las frena y qué se podría descartar.',
   'talk.quiet_one':
-    'Una tarea lleva un tiempo sin novedades. Pregunta si está clara y si aún vale la pena.',
+    'Una tarea lleva un tiempo sin noticias. Pregunta si está clara y si aún vale la pena.',
   'talk.quiet_other':
-    '{{count, number}} tareas llevan un tiempo sin novedades. Pregunta si están claras y si aún valen la pena.',
+    '{{count, number}} tareas llevan un tiempo sin noticias. Pregunta si están claras y si aún valen la pena.',
   'talk.working_one': 'Hay una tarea en curso. Pregunta qué ayudaría.',
   'talk.working_other': 'Hay {{count, number}} tareas en curso. Pregunta si la carga es llevadera.',
   'talk.waiting_one': 'Hay una tarea sin empezar. Pregunta qué necesita {{name}} para comenzar.',

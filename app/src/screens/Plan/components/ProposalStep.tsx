@@ -2,7 +2,6 @@ import { changeGroup } from '@overto/domain/groups/changeGroup';
 import { LIMITS } from '@overto/domain/limits';
 import type { PlannedEvent } from '@overto/domain/plan/planEvent';
 import { nameSchema } from '@overto/domain/text/schemas';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import Info from 'lucide-react-native/icons/info';
 import Users from 'lucide-react-native/icons/users';
@@ -30,7 +29,7 @@ interface Props {
   proposal: Proposal;
   /** Null throws the proposal away. */
   onChange(proposal: Proposal | null): void;
-  onCreated(): void;
+  onCreated(groupId: string): void;
 }
 
 export function ProposalStep({ event, proposal, onChange, onCreated }: Props): ReactElement {
@@ -38,7 +37,6 @@ export function ProposalStep({ event, proposal, onChange, onCreated }: Props): R
   const words = useWords();
   const me = useMe();
   const submit = useSubmit();
-  const navigation = useNavigation();
   const saveGroup = useCall(changeGroup);
   const { groupId, groupName, drafts, surroundings } = proposal;
   const members = membersOf(proposal, me.id);
@@ -47,17 +45,13 @@ export function ProposalStep({ event, proposal, onChange, onCreated }: Props): R
 
   function saveTasks(): void {
     submit(...creationsOf(drafts, { sourceLang: me.language, groupId }));
-    onCreated();
+    onCreated(groupId);
   }
 
   // The tasks follow the group even if the user has left the screen by then.
   function create(): void {
-    const onSuccess = (): void => navigation.dispatch(StackActions.replace('Group', { groupId }));
     saveGroup
-      .mutateAsync(
-        { type: 'create', kind: 'event', groupId, name: groupName, members },
-        { onSuccess },
-      )
+      .mutateAsync({ type: 'create', kind: 'event', groupId, name: groupName, members })
       .then(saveTasks, noop);
   }
 
@@ -77,7 +71,7 @@ export function ProposalStep({ event, proposal, onChange, onCreated }: Props): R
         />
         <Message icon={Users} text={names ? t('plan.members', { names }) : t('plan.onlyYou')} />
       </Card>
-      <Eyebrow>{t('plan.checklist')}</Eyebrow>
+      <Eyebrow>{t('plan.checklist', { day: words.day(event.day) })}</Eyebrow>
     </Column>
   );
 

@@ -1,10 +1,10 @@
 import { addDays, type Day } from '@overto/domain/time/days';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card/Card';
 import { Choices } from '../../../components/Chip/Choices';
 import { DayField } from '../../../components/DateFields/DateFields';
-import { Column, Row } from '../../../components/Layout/Layout';
+import { Column } from '../../../components/Layout/Layout';
 import { Text } from '../../../components/Text/Text';
 import { useToday } from '../../../hooks/useSurroundings';
 
@@ -23,12 +23,12 @@ export function lastPeriod(today: Day, span: keyof typeof DAYS_BACK = 'quarter')
   return { from: addDays(today, -DAYS_BACK[span]), to: today };
 }
 
-interface Props extends PropsWithChildren {
+interface Props {
   period: Period;
   onChange(period: Period): void;
 }
 
-export function PeriodCard({ period, onChange, children }: Props): ReactElement {
+export function PeriodCard({ period, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [span, setSpan] = useState<Span>('quarter');
@@ -48,7 +48,7 @@ export function PeriodCard({ period, onChange, children }: Props): ReactElement 
         onChange={choose}
       />
       {span === 'custom' && (
-        <Row wrap>
+        <Column>
           {(['from', 'to'] as const).map(end => (
             <Column key={end} gap="snug">
               <Text aria-hidden variant="label">
@@ -61,9 +61,8 @@ export function PeriodCard({ period, onChange, children }: Props): ReactElement 
               />
             </Column>
           ))}
-        </Row>
+        </Column>
       )}
-      {children}
     </Card>
   );
 }
