@@ -6,7 +6,7 @@ import type { NoteDraft, NotesContext } from './draft';
 
 /** Reads words that are known to be a due date, such as a cell in that column. */
 export function dueOf(words: string, context: NotesContext): DueDate | null {
-  return findDates(`due ${words}`, context)[0]?.due ?? null;
+  return words ? (findDates(`due ${words}`, context)[0]?.due ?? null) : null;
 }
 
 /** A task's words as a title and a due date. */

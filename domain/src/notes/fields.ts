@@ -33,6 +33,8 @@ const BETWEEN_FIELDS = new RegExp(
 const NO_DATE =
   /^(?:tb[acd]|asap|ongoing|none|no (?:due )?(?:date|deadline)(?: yet| set)?|sin fecha|por definir|\d\d?:\d\d(?::\d\d)?)$/i;
 
+const LONGEST_FIELD = 48;
+
 export interface Fields {
   /** The text without them. */
   rest: string;
@@ -72,7 +74,9 @@ function segmentsOf(text: string): Segment[] {
 
 /** Takes out what stands apart from a task's words: "(Ann, Friday)", "– Owner: Ann", "[done]". */
 export function readFields(text: string, owners: Owners, context: NotesContext): Fields {
-  const segments = segmentsOf(text).filter(({ value, standsApart }) => value && standsApart);
+  const segments = segmentsOf(text).filter(
+    ({ value, standsApart }) => standsApart && value !== '' && value.length <= LONGEST_FIELD,
+  );
   const names = segments.flatMap(segment => {
     const named = segment.label && segment.label !== 'owner' ? null : owners.named(segment.value);
     const isVouchedFor = segment.label && named?.evidence === 'capitals';

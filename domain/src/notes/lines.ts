@@ -15,10 +15,13 @@ export interface NoteLine {
 
 // Word's bullets are private-use characters, and a letter "o" one level down.
 const BULLET =
-  /^(?:[•◦▪▫■●○‣⁃·➢➤►▶→\uf000-\uf0ff]\s*|(?:[-*+–—o§]|--?>|\(?(?:\d{1,3}(?:[./]\d{1,3})*|[a-z]|[ivx]{2,4})[.)]-?|\d{1,2}\.\d{1,2})\s+|-(?=\p{L}))/u;
+  /^(?:[•◦▪▫■●○‣⁃·➢➤►▶→\uf000-\uf0ff]\s*|(?:[-*+–—o§]|--?>|\(?(?:\d{1,3}(?:[./]\d{1,3})*|[a-zA-Z]|[ivxIVX]{2,4})[.)]-?|\d{1,2}\.\d{1,2})\s+|-(?=\p{L}))/u;
 const SUB_BULLET = /^(?:[o§◦▪○\uf0a7]|[a-z][.)])\s/;
 const OPEN_BOX = /^(?:\[ ?\]|\( \)|[☐□▢◻⬜❏🔲]\ufe0f?)\s*/u;
 const TICKED_BOX = /^(?:\[[xX✓✔]\]|\([xX]\)|[☑☒✅✔✓]\ufe0f?)\s*/u;
+
+/** A spreadsheet quotes a cell that holds a line break. */
+const QUOTED_CELL = /(?<=^|[\t,;])"(?:[^"]|""){1,1000}"(?=$|[\t,;])/gm;
 
 const WRAPPED_LENGTH = 55;
 const LEFT_HANGING = / (?:the|an?|to|of|by|for|with|and|will|el|la|de|del|para|y|que) ?$/;
@@ -73,7 +76,9 @@ function runsOn(line: string, next: string): boolean {
 }
 
 export function toLines(notes: string): NoteLine[] {
-  const typed = notes.split(/\r\n|[\r\n\v\f\u0085\u2028\u2029]/);
+  const typed = notes
+    .replace(QUOTED_CELL, cell => cell.replace(/\s+/g, ' '))
+    .split(/\r\n|[\r\n\v\f\u0085\u2028\u2029]/);
   const unwrapped = typed.map(
     (line, index) => line + (runsOn(line, typed[index + 1] ?? '') ? ' ' : '\n'),
   );

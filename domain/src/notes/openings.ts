@@ -18,10 +18,10 @@ export interface Setting {
 }
 
 const I_WILL = phrase(
-  "i'll|ill|(?:i'm|im) (?:going to|gonna|happy to)|i've got to|let me(?! know)|voy a|tengo que|me (?:encargo|ocupo) de|me toca",
+  "ill|(?:i'm|im) (?:going to|gonna|happy to)|i've got to|let me(?! know)|voy a|tengo que|me (?:encargo|ocupo) de|me toca",
 );
 const SAME_PERSON = phrase('s?he|who|ella|quien|and|but|y');
-const SAME_PERSON_WILL = phrase("s?he'll");
+
 const ASIDE = phrase('[(](?: [^ ()]+){1,4} [)]|from [a-z]+');
 const AGREED_THAT = phrase(
   '(?:agreed|decided|resolved) that|(?:acuerda|acordo|acordamos|decide|pide) que',
@@ -44,9 +44,6 @@ function fixedOpeningAt(tokens: Token[], at: number, setting: Setting): OwnerMat
   const mine = promises ? at : matchAt(tokens, at, I_WILL)?.next;
   if (mine !== undefined) return { owner: setting.speaker, evidence: 'pronoun', next: mine };
 
-  const theirs = matchAt(tokens, at, SAME_PERSON_WILL);
-  if (theirs) return { owner: setting.lastNamed, evidence: 'pronoun', next: theirs.next };
-
   const anyone = OPENS_CLAUSE.test(tokens[at - 1]?.word ?? '') && matchAt(tokens, at, SOMEBODY);
   return anyone ? { owner: null, evidence: 'group', next: anyone.next } : null;
 }
@@ -62,7 +59,9 @@ function subjectAt(
   }
   const named = owners.at(tokens, at);
   if (named?.evidence === 'pronoun') return { ...named, owner: speaker };
-  return BEFORE_NOUN.has(tokens[at - 1]?.word ?? '') ? null : named;
+  const isObject = BEFORE_NOUN.has(tokens[at - 1]?.word ?? '');
+  // "A Beto le toca" has its subject after a preposition.
+  return isObject && tokens[named?.next ?? at]?.word !== 'le' ? null : named;
 }
 
 /** Where the task starts, if what follows a person gives them one. */

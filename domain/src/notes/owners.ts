@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit';
+import { LIMITS } from '../limits';
 import { findPeople } from '../words/findPeople';
 import { nameWords } from '../words/nameIndex';
 import { matchAt, phrase } from '../words/phrases';
@@ -29,7 +30,7 @@ const AND = phrase('and|y|e|[&+/]');
 const NEXT_IN_LIST = phrase('(?:, )?(?:and|y|e|[&+/])|[,;]');
 const BEFORE_TASK = phrase('to|will|--?>');
 
-/** Minutes call people by their initials, or by a role given beside a name: "Ann Lee (Clerk)". */
+/** Minutes call people by their initials, or by a role or handle beside a name: "Ann Lee (Clerk)". */
 function aliasesIn(notes: string, context: NotesContext): Map<string, Owner | undefined> {
   const ownerNamed = (name = ''): Owner | undefined => knownAt(tokenize(name), 0, context)?.owner;
   const byInitials = groupBy([context.myName, ...context.people.map(({ name }) => name)], name =>
@@ -40,7 +41,9 @@ function aliasesIn(notes: string, context: NotesContext): Map<string, Owner | un
   const initials = Object.entries(byInitials).filter(
     ([letters, names]) => letters.length > 1 && names.length === 1,
   );
-  const roles = notes.matchAll(/((?:\p{Lu}[\p{L}'’-]{1,30} ){1,2})\((\p{Lu}\p{L}{1,20})\)/gu);
+  const roles = notes.matchAll(
+    /((?:\p{Lu}[\p{L}'’-]{1,30} ){1,2})\((?:@|(?=\p{Lu}))([\p{L}\d_-]{2,30})\)/gu,
+  );
   return new Map([
     ...initials.map(([letters, [name]]) => [letters, ownerNamed(name)] as const),
     ...Array.from(roles, ([, name, role = '']) => [role, ownerNamed(name)] as const),
@@ -76,7 +79,7 @@ export function ownersIn(notes: string, context: NotesContext): Owners {
       knownAt(tokens, index, context) ?? (nameAt > index && knownAt(tokens, nameAt, context));
     if (known) return { ...known, evidence: 'known' };
 
-    const roleAt = tokens[index]?.word === 'the' ? index + 1 : index;
+    const roleAt = /^(?:the|@)$/.test(tokens[index]?.word ?? '') ? index + 1 : index;
     const owner = aliases.get(tokens[roleAt]?.text ?? '');
     return owner
       ? { owner, evidence: 'known', next: roleAt + 1 }
@@ -96,6 +99,7 @@ export function ownersIn(notes: string, context: NotesContext): Owners {
   }
 
   function named(text: string): OwnerMatch | null {
+    if (text.length > LIMITS.name) return null;
     const tokens = tokenize(text.replace(/ \([^()]*\)$|\.$/, ''));
     const match = listAt(tokens, 0, NEXT_IN_LIST, 6);
     return match?.next === tokens.length ? match : null;

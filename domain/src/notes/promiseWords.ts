@@ -6,7 +6,7 @@ const ADVERB = anyOf(`also, then, now, just, still, kindly, please, pls, both, d
 
 /** Between a person and what they have taken on. */
 export const COMMITS = phrase(
-  `(?:(?:said|says|confirmed|noted|mentioned) (?:that )?(?:s?he|they)(?:'ll|'d| would| will| can)|(?:${ADVERB} )?` +
+  `(?:(?:said|says|confirmed|noted|mentioned) (?:that )?(?:s?he|they)(?: 'll|'d| would| will| can)|(?:${ADVERB} )?` +
     anyOf(`(?:has |have )?(?:kindly )?(?:agreed|volunteered|offered|promised|committed|undertook|signed up) to,
       (?:agrees|volunteers|offers|plans|intends|was asked|has been asked|was assigned|was requested) to,
       (?:has|took|takes|accepted) (?:the|an) action(?: item)? to, (?:is|was) tasked with, (?:'s|are) going to,
@@ -20,7 +20,7 @@ export const COMMITS = phrase(
 
 export const ASKS = phrase(
   anyOf(`(?:[,:-] )?(?:can|could|would|will) you(?: mind)?, (?:[,:-] )?(?:please|pls|por favor),
-    [,] (?:i need you|you need|you're going) to, [,] you'll, [,] (?:it would|it'd) be [a-z]+ if you (?:could|can), (?:[,] )?(?:¿ )?(?:puedes|podrias|te encargas de)`),
+    [,] (?:i need you|you need|you're going) to, [,] you 'll, [,] (?:it would|it'd) be [a-z]+ if you (?:could|can), (?:[,] )?(?:¿ )?(?:puedes|podrias|te encargas de)`),
 );
 
 /** Words between the commitment and the task: I'll "go ahead and". */

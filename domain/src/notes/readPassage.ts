@@ -1,8 +1,8 @@
 import { fold } from '../text/fold';
 import { tokenize } from '../words/tokens';
 import type { NotesContext, Owner } from './draft';
-import { dueOf } from './dueWords';
-import { readFields } from './fields';
+import { dueOf, withDue } from './dueWords';
+import { readFields, SAYS_DONE } from './fields';
 import type { NoteLine } from './lines';
 import type { OwnerMatch, Owners } from './owners';
 import { readSentence, type SentenceTask } from './readSentence';
@@ -45,10 +45,17 @@ export function readPassage(
   const speaker: Owner | null = speech ? speech.speaker : { kind: 'me' };
   let lastNamed: Owner | null = null;
 
-  for (const [index, { text, isMarked }] of sentencesOf(speech?.words ?? line.text).entries()) {
+  const sentences = sentencesOf(speech?.words ?? line.text);
+  for (const [index, { text, isMarked }] of sentences.entries()) {
     const fields = readFields(text, owners, context);
-    if (fields.isDone) return [];
+    if (SAYS_DONE.test(text)) findings.pop();
+    if (fields.isDone) continue;
     if (!/\p{L}/u.test(fields.rest)) {
+      // In minutes, "Action: Ann" makes a task of the sentence before it.
+      const minute =
+        isMarked && findings.length === 0 && withDue(sentences[index - 1]?.text ?? '', context);
+      if (minute && minute.title)
+        findings.push({ ...minute, owner: null, isListed: true, source: line.text });
       complete(findings.at(-1) ?? previous, { owner: ifKnown(fields.named), due: fields.due });
       continue;
     }

@@ -50,7 +50,8 @@ function commitmentsIn(
   const hasDate = Boolean(fields.due ?? findDue(words, context));
 
   const isGiven = isOrder(words) && (owner !== null || !owners.at(tokenize(words), 0));
-  if (isGiven && (isListed || hasDate || counts(whole, setting))) return [whole];
+  if (isGiven && (isListed || (hasDate && !words.includes(': ')) || counts(whole, setting)))
+    return [whole];
 
   const found = findCommitments(fields.rest, { ...setting, speaker: owner ?? setting.speaker });
   if (found.length > 0) return found.map(each => ({ ...each, owner: each.owner ?? owner }));
@@ -67,7 +68,7 @@ function partsOf(words: string, context: NotesContext): string[] {
     clauses.length > 1 &&
     clauses.every(isTask) &&
     clauses.every(clause => findDue(clause, context));
-  return areDated ? clauses : words.split('; ').filter(isTask);
+  return areDated ? clauses : words.split(/; | also (?=the |i |we )/).filter(isTask);
 }
 
 /** The date in "By Monday, Ann will…". */

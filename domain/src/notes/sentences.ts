@@ -1,6 +1,6 @@
-const ABBREVIATION = String.raw`\b(?:\p{Lu}|mrs?|ms|dra?|sra?|lic|ing|cllr|prof|rev|st|vs|no|approx|dept|e\.g|i\.e|jan|feb|mar|apr|aug|sept?|oct|nov|dec)`;
+const ABBREVIATION = String.raw`\b(?:\p{Lu}|mrs?|ms|dra?|sra?|lic|ing|cllr|prof|rev|st|vs|no|approx|dept|e\.g|i\.e|jan|feb|mar|apr|aug|sept?|oct|nov|dec|mon|tues?|wed|thur?s?|fri)`;
 
-const SENTENCE_END = new RegExp(String.raw`(?<=[!?]|(?<!${ABBREVIATION})\.) (?![\d(])`, 'iu');
+const SENTENCE_END = new RegExp(String.raw`(?<=[!?]|(?<!${ABBREVIATION})\.) (?!\()`, 'iu');
 
 /** "ACTION:", "TODO(ann):" and the like. It captures the name in brackets. */
 const MARKER =

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { fold } from '../text/fold';
 import { anyOf } from '../words/phrases';
 import { titleWithout } from '../words/title';
@@ -42,6 +43,10 @@ const HEADERS: Record<Column, string[]> = {
   status: ['status, state, done, completed?, progress, estado, estatus, hecho'],
 };
 
+const HEADER_PATTERNS = mapValues(HEADERS, lists =>
+  lists.map(list => new RegExp(`^${anyOf(list)}\\b(?!: .)`)),
+);
+
 function cellsOf({ raw }: NoteLine, separator: RegExp): string[] {
   return raw
     .slice(0, MAX_ROW_LENGTH)
@@ -54,12 +59,13 @@ function cellsOf({ raw }: NoteLine, separator: RegExp): string[] {
 }
 
 function tableUnder(line: NoteLine, separator: RegExp): Table | null {
+  if (!separator.test(line.raw.slice(0, MAX_ROW_LENGTH))) return null;
   const cells = cellsOf(line, separator);
-  if (cells.length < 2 || cells.some(cell => cell.split(' ').length > 4)) return null;
+  if (cells.some(cell => cell.split(' ').length > 4)) return null;
   const names = cells.map(cell => fold(cell).replace('¿', ''));
   const find = (column: Column): number =>
-    HEADERS[column]
-      .map(list => names.findIndex(name => new RegExp(`^${anyOf(list)}\\b(?!: .)`).test(name)))
+    HEADER_PATTERNS[column]
+      .map(pattern => names.findIndex(name => pattern.test(name)))
       .find(index => index >= 0) ?? -1;
 
   const columns = {

@@ -3,9 +3,10 @@ import { isPlainVerb, isTaskVerb } from '../words/verbs';
 
 const TAKES_OBJECT =
   /^\S+ (?:the|an?|our|my|your|his|her|it|them|all|some|up|out|with|new|\d+|el|l[ao]s?|una?) /;
-const HAS_SUBJECT = /^(?:\S+ ){0,4}?(?:is|are|was|were|will|has|had|went|looks|es|son|fue|sera)\b/;
+const HAS_SUBJECT =
+  /^(?:\S+ ){0,4}?(?:is|are|was|were|will|should|has|had|went|looks|es|son|fue|sera)\b/;
 const REPORTS =
-  /^(?:none|nothing|n\/a|no |ninguna?|nada|next (?:meeting|sync|call)|proxima reunion|thanks|gracias|\w+[^e]ed )/;
+  /^(?:none|nothing|n\/a|no |ninguna?|nada|next (?:meeting|sync|call)|proxima reunion|call (?:to order|with|w\/)|thanks|gracias|\w+[^e]ed )/;
 
 export function firstWord(text: string): string {
   return /^[\w-]+(?= )/.exec(fold(text))?.[0] ?? '';

@@ -28,6 +28,9 @@ const EVERYDAY_WORDS = wordSet(`
   mercedes dolores flores campos torres calle mesa casa
 `);
 
+/** In "get Maya a card", the article is no initial, unless it tells two Mayas apart. */
+const LOOKS_LIKE_INITIAL = /^[aeoyI]$/;
+
 /** The longest known name that starts at a token. */
 export function nameAt<P extends Named>(
   tokens: readonly Token[],
@@ -37,27 +40,23 @@ export function nameAt<P extends Named>(
   const index = nameIndex(people);
   const mentioned = tokens[at]?.word === '@';
   const first = mentioned ? at + 1 : at;
-  const words = tokens.slice(first, first + LONGEST_NAME).map(({ word }) => word);
+  let key = tokens[first]?.word ?? '';
+  let found = index.get(key) ?? (mentioned ? index.get(`@${key}`) : undefined);
+  if (!found) return null;
 
-  for (; words.length > 0; words.pop()) {
-    const key = words.join(' ');
-    const found = index.get(key) ?? (mentioned ? index.get(`@${key}`) : undefined);
-    const end = first + words.length;
-    // In "get Maya a card", the article is no initial.
-    if (
-      !found ||
-      (words.length > 1 &&
-        /^[aeoy]$|^I$/.test(tokens[end - 1]?.text ?? '') &&
-        index.get(words[0] ?? '')?.length === 1)
-    )
-      continue;
-
-    const possessive = tokens[end]?.word === "'s";
-    const next = possessive ? end + 1 : end;
-    const everyday = !mentioned && EVERYDAY_WORDS.has(key);
-    return { ...spanOf(tokens, at, next), people: found, possessive, mentioned, everyday, next };
+  let end = first + 1;
+  for (const [offset, { word, text }] of tokens.slice(end, first + LONGEST_NAME).entries()) {
+    key += ` ${word}`;
+    const longer = index.get(key);
+    if (longer?.length && !(found.length === 1 && LOOKS_LIKE_INITIAL.test(text)))
+      [found, end] = [longer, first + offset + 2];
   }
-  return null;
+  if (found.length === 0) return null;
+
+  const possessive = tokens[end]?.word === "'s";
+  const next = possessive ? end + 1 : end;
+  const everyday = end === at + 1 && EVERYDAY_WORDS.has(tokens[at]?.word ?? '');
+  return { people: found, possessive, mentioned, everyday, next, ...spanOf(tokens, at, next) };
 }
 
 /** Every known name in a text, whatever its case and accents. */

@@ -14,21 +14,27 @@ export interface Token extends Span {
 }
 
 const LETTERS = String.raw`[\p{L}\p{M}\p{N}]`;
-const POSSESSIVE = `['’][sS](?!${LETTERS})`;
+const ENDING = `['’](?:[sS]|ll)(?!${LETTERS})`;
 
 // "don't", "follow-up", "friday.pdf", "3/22" and an address each stay whole.
-const JOINER = String.raw`(?!${POSSESSIVE})['’._@-]|(?<=\d)[/:](?=\d)`;
+const JOINER = String.raw`(?!${ENDING})['’._@-]|(?<=\d)[/:](?=\d)`;
 
 const TOKEN = new RegExp(
-  String.raw`https?://\S+|${LETTERS}+(?:(?:${JOINER})${LETTERS}+)*|${POSSESSIVE}|--?>|=>|\S`,
+  String.raw`https?://\S+|${LETTERS}+(?:(?:${JOINER})${LETTERS}+)*|${ENDING}|--?>|=>|\S`,
   'gu',
 );
 
-/** Words, possessive endings and single marks. */
+function wordOf(typed: string): string {
+  if (/^[!-~]+$/.test(typed)) return typed.toLowerCase();
+  // Folding can turn one sign into several words, and a token must stay one.
+  return fold(typed).replace(/’/g, "'").replace(/[‐-―]/g, '-').replace(/\s/g, '_');
+}
+
+/** Words, single marks, and the endings of "Ben's" and "Ben'll". */
 export function tokenize(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN), ({ 0: typed, index }) => ({
     text: typed,
-    word: fold(typed).replace(/’/g, "'").replace(/[‐-―]/g, '-').replace(/\s/g, '_'),
+    word: wordOf(typed),
     start: index,
     end: index + typed.length,
   }));

@@ -23,7 +23,7 @@ const PLAIN = wordSet(`
 const ALSO_NOUNS = wordSet(`
   address align answer archive audit back backfill benchmark block book brief brush build bump call
   capture change charge check clear close contact cook copy correct count cover cut demo design dig
-  document double-check download draft draw drive drop dust e-mail edit email empty enter estimate
+  document double double-check download draft draw drive drop dust e-mail edit email empty enter estimate
   export file flag follow-up format forward grab hand handle help hire hold host import interview
   invoice iron issue label land launch lead line link list load lock log loop mail map mark measure
   merge message mock model monitor open order outline own pack paint patch phone photograph pitch

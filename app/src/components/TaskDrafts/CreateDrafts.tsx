@@ -1,3 +1,4 @@
+import { clip } from '@overto/domain/text/length';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button/Button';
@@ -19,7 +20,7 @@ export function CreateDrafts({ drafts, label, busy, onCreate }: Props): ReactEle
   const unassigned = chosen.find(({ assignee }) => !assignee);
   const titleProblem = chosen.some(titleProblemOf) ? t('notes.drafts.needsTitle') : undefined;
   const problem = unassigned
-    ? t('notes.drafts.needsPerson', { title: unassigned.title })
+    ? t('notes.drafts.needsPerson', { title: clip(unassigned.title, 40) })
     : titleProblem;
   return (
     <>

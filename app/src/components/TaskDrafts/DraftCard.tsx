@@ -71,7 +71,7 @@ export function DraftCard({
           </Touchable>
           <Column>
             <ErrorMessage text={words.problem(titleProblemOf(draft), LIMITS.title)} />
-            {source !== undefined && (
+            {source !== undefined && source !== title && (
               <Text variant="meta" ink="muted" numberOfLines={3} style={styles.source}>
                 {source}
               </Text>

@@ -1,7 +1,7 @@
 export const notes = {
   title: 'Paste notes',
   label: 'Meeting notes',
-  example: 'Maya to send the deck by Friday.\nBen will book the venue by March 20.',
+  example: 'Maya to send the deck by Friday.\nBen will book the venue.',
   hint: 'Lists, tables, minutes and transcripts all work. You check every task before anything is sent.',
   find: 'Find tasks',
   reading: 'Reading your notes…',

@@ -1,5 +1,5 @@
-import { casual as monthFirst, GB as dayFirst } from 'chrono-node/en';
 import { addDays, type Day } from '../../time/days';
+import { dayFirst, monthFirst } from './chrono';
 import type { DateContext } from './context';
 
 /** A date this recent means the one just gone, not the one most of a year away. */

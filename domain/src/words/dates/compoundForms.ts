@@ -75,6 +75,6 @@ export const PREFIXES: CompoundForm[] = [
 export const SUFFIXES: CompoundForm[] = [
   [phrase(`(?:, )?(?:on |by |the )?${WEEKDAY}`), weekdayIn],
   [phrase(`[(] ${WEEKDAY} [)]`), weekdayIn],
-  [phrase('week'), (_, day) => moved(['1', 'week'], day)],
+
   [phrase(`(?:on |by )?the ${DAY_NUMBER}`), dayIn],
 ];

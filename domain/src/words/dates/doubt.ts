@@ -42,7 +42,7 @@ interface Candidate {
 const LEADS_TO_DAY = wordSet('by before until due on since after');
 const LEADS_TO_MONTH = wordSet('in during since until before after between');
 const NUMBERED = wordSet(
-  '# room floor gate unit flat page chapter version sprint phase level number',
+  '# room floor gate unit flat page chapter version sprint phase level number above below score size',
 );
 const SUBJECTS = wordSet('i we he she they who you it of some and get got');
 
@@ -97,7 +97,7 @@ export function isMeantAsDate(
   const article = terms[first]?.word === 'the' ? terms[first].text.toLowerCase() : '';
   const at = article ? first + 1 : first;
   const typed = terms[at];
-  if (NUMBERED.has(terms[at - 1]?.word ?? '') && /^\d+$/.test(typed?.word ?? '')) return false;
+  if (NUMBERED.has(terms[at - 1]?.word ?? '') && /^[\d/]+$/.test(typed?.word ?? '')) return false;
   if (!typed || next > at + 1) return true;
 
   const standsAlone = hasTime || endsThought(terms, next);

@@ -9,6 +9,8 @@ export interface DateWords {
   /** The numbers from one to thirty-one. */
   cardinals: string[];
   ordinals: string[];
+  /** The ways to say the 20 of 2027. */
+  centuries: string[];
   /** Each of the grammar's own words, with the other ways to write it. */
   spellings: Record<string, string>;
 }
@@ -30,6 +32,7 @@ export const ENGLISH: DateWords = {
     fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`,
     'thirtieth',
   ),
+  centuries: ['twenty', 'two thousand', 'two thousand and'],
   spellings: {
     monday: 'mon',
     tuesday: 'tue, tues',
@@ -51,7 +54,8 @@ export const ENGLISH: DateWords = {
     december: 'dec',
     today: 'tdy, 2day, later today, later on today',
     'today night': 'tonight, tonite, later tonight',
-    tomorrow: 'tmrw, tmr, tmw, tmrow, tomo, tomoro, tomorro, tomm, 2moro, 2morrow',
+    tomorrow:
+      'tmrw, tmr, tmw, tmrow, tomo, tomoro, tomorro, tomm, 2moro, 2morrow, this time tomorrow',
     'yesterday night': 'last night',
     day: 'days',
     workday: 'workdays, business day, business days, working day, working days, work days',
@@ -61,12 +65,17 @@ export const ENGLISH: DateWords = {
     '2 week': 'a fortnight, fortnight',
     '2': 'a couple of, a couple, couple of',
     '45': 'forty five',
+    '8th': 'eigth',
+    '9th': 'nineth',
+    '12th': 'twelth, twelveth',
+    '29th': 'twenty nineth',
     '3 day': 'few days',
     '3 week': 'few weeks',
     '1 day': '24 hours, 24h',
     '2 day': '48 hours, 48h',
     'in the past': 'in the last, over the last, within the last, during the last',
     'in the next 1 week': 'in the next week, over the next week',
+    'in 1 week': 'this time next week',
     'within 1 week': 'within the next week',
     'rest of this week': 'later this week',
     'rest of this month': 'later this month',
@@ -98,9 +107,9 @@ export const ENGLISH: DateWords = {
     oclock: "o'clock, o clock",
     '12 pm': 'noon, midday, 12 noon, twelve noon',
     '11:59 pm': 'midnight',
-    morning: 'first thing in the morning, first thing',
+    morning: 'morn, first thing in the morning, first thing',
     afternoon: 'lunchtime',
-    night: 'evening',
+    night: 'evening, nite, eve',
     every: 'each, every other',
     always: '24/7',
     // Not the Spanish for eleven.

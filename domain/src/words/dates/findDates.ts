@@ -4,6 +4,7 @@ import { addDays, type Day } from '../../time/days';
 import { matchAt, phrase } from '../phrases';
 import { spanOf, tokenize, type Span, type Token } from '../tokens';
 import type { DateContext } from './context';
+import { WEEKDAY } from './patterns';
 import { oneDay, type Period } from './periods';
 import { readMoment } from './readMoment';
 import { clockTimeOf } from './readTime';
@@ -25,6 +26,10 @@ export interface DatePhrase extends Span {
 const PREPOSITION = phrase(
   '(by|before|until|through|on|for|in|within|during|over|since|after|from|between)',
 );
+
+/** In "turn it on tomorrow" and "hand it in Friday", the small word belongs to the verb. */
+const ENDS_VERB = phrase(`(?:on|in|over) (?:today|tomorrow)|(?:in|over) ${WEEKDAY}`);
+
 const OR_BEYOND = phrase('or (earlier|sooner|later)');
 
 /** The word that introduces a date: its preposition, or "due" in "due on" and "deadline:". */
@@ -48,7 +53,10 @@ export function findDates(text: string, context: DateContext): DatePhrase[] {
   const terms = toTerms(tokenize(text), appLanguageOf(context.locale));
   const found: DatePhrase[] = [];
   for (let first = 0; first < terms.length; first++) {
-    const [preposition = ''] = matchAt(terms, first - 1, PREPOSITION)?.groups ?? [];
+    const isParticle = matchAt(terms, first - 1, ENDS_VERB);
+    const [preposition = ''] = isParticle
+      ? []
+      : (matchAt(terms, first - 1, PREPOSITION)?.groups ?? []);
     const opening = preposition ? first - 1 : first;
     const lead = terms[first]?.word === 'within' ? 'within' : leadOf(terms, opening, preposition);
     const moment = readMoment(
@@ -68,7 +76,7 @@ export function findDates(text: string, context: DateContext): DatePhrase[] {
       ...spanOf(terms, opening, next),
       ...bounds,
       due: isExact ? { day: period.to, time: clockTimeOf(moment.times) } : null,
-      role: roleOf(terms, { first, next }, lead),
+      role: roleOf(terms, { first, next, lead }),
       namesDay: moment.period !== null,
     });
     first = next - 1;

@@ -12,7 +12,7 @@ export interface FoundDue {
 }
 
 const LABEL =
-  /\b(?:(?:(?:it['’]?s|is|which is|that['’]s) )?due(?: date)?|deadline(?: is)?|some ?time|(?:que )?vence|plazo|(?:con )?fecha (?:l[ií]mite|de entrega))[: ]*$/i;
+  /\b(?:(?:(?:it['’]?s|(?<!that .*)(?:is|are)|which is|that['’]s) |(?<!\b(?:is|are) ))due(?: date)?|deadline(?: is)?|some ?time|(?:que )?vence|plazo|(?:con )?fecha (?:l[ií]mite|de entrega))[: ]*$/i;
 const EMPHASIS =
   /^,? (?:at the (?:very )?latest|latest|a m[aá]s tardar|como (?:muy )?tarde|sin falta)\b/i;
 const REMINDER = /(?:remind me|reminder|recu[eé]rdame|recordatorio) $/i;

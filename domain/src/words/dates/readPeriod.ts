@@ -4,6 +4,7 @@ import { matchAt } from '../phrases';
 import type { Token } from '../tokens';
 import { PREFIXES, SUFFIXES } from './compoundForms';
 import type { DateContext } from './context';
+import { endsThought } from './doubt';
 import { oneDay, type Period } from './periods';
 import { SIMPLE_FORMS } from './simpleForms';
 
@@ -34,7 +35,13 @@ export function readPeriod(
   const at = terms[first]?.word === 'the' ? first + 1 : first;
   const simple = SIMPLE_FORMS.flatMap(([pattern, read]) => {
     const match = matchAt(terms, at, pattern);
-    return match ? matchOf(read(match.groups, context), match.next) : [];
+    if (!match) return [];
+    // In "Friday 12 chairs", the number counts something.
+    const counts =
+      prefixesLeft < MAX_PREFIXES && match.next === at + 1 && /^\d+$/.test(terms[at]?.word ?? '');
+    return counts && !endsThought(terms, match.next)
+      ? []
+      : matchOf(read(match.groups, context), match.next);
   });
   const prefixed = PREFIXES.flatMap(([pattern, read]) => {
     const match = prefixesLeft > 0 && matchAt(terms, at, pattern);

@@ -1,7 +1,7 @@
-import { casual } from 'chrono-node/en';
 import type { ClockTime } from '../../time/days';
 import { matchAt, phrase } from '../phrases';
 import type { Token } from '../tokens';
+import { monthFirst } from './chrono';
 import { endsThought } from './doubt';
 import { MONTH } from './patterns';
 
@@ -14,7 +14,7 @@ const CLOCK = phrase(
     '(?: sharp| [ecmp][sd]?t| utc| gmt| cet)?',
 );
 
-const PART_OF_DAY = phrase(`(?:in the |at |at the |the |early |late )?${PART}`);
+const PART_OF_DAY = phrase(`(?:in the |at |at the |the |early |late )?${PART}|[ap]m(?= $| [,.] )`);
 
 export interface TimeMatch {
   /** "5:30 pm", or empty for "in the morning". */
@@ -48,7 +48,7 @@ export function readTime(terms: readonly Token[], at: number): TimeMatch | null 
 /** Joins what was said of the time: "tomorrow night" and "at 8" make 20:00. */
 export function clockTimeOf(times: readonly TimeMatch[]): ClockTime | null {
   const time = times.find(({ clock }) => clock);
-  const start = time && casual.parse(`at ${time.clock}`)[0]?.start;
+  const start = time && monthFirst.parse(`at ${time.clock}`)[0]?.start;
   if (!time || !start?.isCertain('hour')) return null;
 
   const hour = Number(start.get('hour'));

@@ -62,6 +62,14 @@ export const SIMPLE_FORMS: SimpleForm[] = [
     ([word = ''], { today }) => addDays(today, STEPS[word] ?? 0),
   ],
   [which(WEEKDAY), readWeekday],
+  [
+    phrase(`${WEEKDAY} week(?! after| of)`),
+    ([name = ''], context) => addDays(readWeekday(['coming', name], context), 7),
+  ],
+  [
+    phrase(`${WEEKDAY} after next`),
+    ([name = ''], context) => addDays(readWeekday(['next', name], context), 7),
+  ],
   [which(MONTH), readMonth],
   [phrase(String.raw`${MONTH} (?:of )?(20\d\d)`), ([name = '', year = '']) => monthIn(year, name)],
   [which(UNIT), readUnit],
@@ -107,7 +115,9 @@ export const SIMPLE_FORMS: SimpleForm[] = [
       calendarDay(written.replace(/ (?:the|of|day|[.,])(?= )/g, ''), context),
   ],
   [
-    phrase(`${DAY_NUMBER}(?! (?:of )?${MONTH})(?: of the month(?! coming| past| of))?`),
+    phrase(
+      `${DAY_NUMBER}(?! (?:of )?${MONTH}| [ap]m | oclock )(?: of the month(?! coming| past| of))?`,
+    ),
     ([nth], context) => dayOfMonth(Number(nth), context),
   ],
 ];

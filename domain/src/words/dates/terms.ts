@@ -11,12 +11,17 @@ interface Vocabulary {
   openings: Set<string>;
 }
 
-function entriesOf({ cardinals, ordinals, spellings }: DateWords): [string, string][] {
+type Entry = [spelling: string, term: string];
+
+function entriesOf({ cardinals, ordinals, centuries, spellings }: DateWords): Entry[] {
   return [
-    ...cardinals.map((spelling, index): [string, string] => [spelling, `${index + 1}`]),
-    ...ordinals.map((spelling, index): [string, string] => [spelling, `${index + 1}th`]),
+    ...cardinals.map((spelling, index): Entry => [spelling, `${index + 1}`]),
+    ...ordinals.map((spelling, index): Entry => [spelling, `${index + 1}th`]),
+    ...centuries.flatMap(century =>
+      cardinals.slice(19).map((year, index): Entry => [`${century} ${year}`, `${2020 + index}`]),
+    ),
     ...Object.entries(spellings).flatMap(([term, list]) =>
-      list.split(/,\s+/).map((spelling): [string, string] => [spelling, term]),
+      list.split(/,\s+/).map((spelling): Entry => [spelling, term]),
     ),
   ];
 }
@@ -31,7 +36,12 @@ const vocabularyOf = memoize((language: AppLanguage): Vocabulary => {
   return { terms, openings: new Set(openings) };
 });
 
-const OFTEN_MISTYPED = ['today', 'tomorrow', ...WEEKDAYS, ...MONTHS.filter(m => m.length > 6)];
+const OFTEN_MISTYPED = [
+  'today',
+  'tomorrow',
+  ...WEEKDAYS,
+  ...MONTHS.filter(month => month.length > 4),
+];
 
 function lettersOf(word: string): string {
   return uniq([...word])
@@ -56,6 +66,8 @@ function respell(word: string, terms: Vocabulary['terms']): string {
       .replace(/\w+/g, part => terms.get(part) ?? part)
       .replace(/-/g, ' ');
   }
+  const [, month = '', day] = /^([a-z]{3,9})(\d\d?)$/.exec(word) ?? [];
+  if (MONTHS.includes(terms.get(month) ?? month)) return `${terms.get(month) ?? month} ${day}`;
   if (/^\d/.test(word)) {
     return word
       .replace(/(\d)([ap])\.?m$/, '$1 $2m')
@@ -77,11 +89,12 @@ export function toTerms(tokens: readonly Token[], language: AppLanguage): Token[
     let term = respell(token.word, terms);
     next = first + 1;
     for (let words = token.word, last = next; openings.has(words); last++) {
-      words += ` ${tokens[last]?.word}`;
+      words += ` ${tokens[last]?.word.replace(/\b-/g, ' ')}`;
       const longer = terms.get(words);
       if (longer) [term, next] = [longer, last + 1];
     }
-    const span = spanOf(tokens, first, next);
-    return term.split(' ').map(word => ({ ...span, text: token.text, word }));
+    if (term === token.word && next === first + 1) return token;
+    const { start, end } = spanOf(tokens, first, next);
+    return term.split(' ').map(word => ({ text: token.text, word, start, end }));
   });
 }

@@ -14,15 +14,19 @@ const ASSIGNED_TO = phrase(
   '(?:and )?(?:assign|assigned|delegate)(?: it| this)? to|(?:asignar|asignad[ao]|asignal[ao]) a',
 );
 
-/** The one "@Maya" or "assign to Maya", wherever it stands. */
+const TO_WHOM = phrase('to|a');
+
+/** The one "@Maya" or "assign … to Maya", wherever it stands. */
 function findMention<P extends Named>(tokens: Token[], cast: Cast<P>): Assignment<P> | null {
+  const verb = tokens.slice(0, 1).find(({ word }) => word === 'assign' || word === 'asigna');
   const [first, ...others] = tokens.flatMap((token, at) => {
-    const nameAt = token.word === '@' ? at : matchAt(tokens, at, ASSIGNED_TO)?.next;
+    const nameAt =
+      token.word === '@' ? at : matchAt(tokens, at, verb ? TO_WHOM : ASSIGNED_TO)?.next;
     const name = nameAt === undefined ? null : whoAt(tokens, nameAt, cast);
     return name && !name.possessive ? [{ ...name, ...spanOf(tokens, at, name.next) }] : [];
   });
   return first && others.every(other => overlaps(other, first))
-    ? { who: first.who, spans: [first] }
+    ? { who: first.who, spans: verb ? [verb, first] : [first] }
     : null;
 }
 

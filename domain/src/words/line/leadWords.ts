@@ -1,15 +1,17 @@
 import { anyOf, phrase } from '../phrases';
 
 const PLEASE = anyOf('please, pls, plz, kindly, por favor, porfa');
+const HESITATION = anyOf('u+[mh]+, e+[rh]m?, hm+');
 const CAN_YOU = anyOf(
   '(?:can|could|would|will) (?:you|u), (?:me )?(?:puedes|podrias|puede|podria)',
 );
 
 /** What people say before they get to the point. */
 export const PREAMBLE = phrase(
-  anyOf(`${PLEASE}, ${CAN_YOU}, u+[mh]+, e+[rh]m?, hm+, oh, ok, okay, so, and, also, yeah, hey, hi,
+  anyOf(`${PLEASE}, ${CAN_YOU}, ${HESITATION}, oh, ok, okay, so, and, also, yeah, hey, hi,
     hello, yo(?= [,]), overto, siri, alexa, google(?= [,]| remind| set), just,
-    i (?:want|need|would like) you to, i'd like you to, oye, hola, bueno, pues, vale, a ver,
+    i (?:want|need|would like) you to, i'd like you to, (?:can|could) we, let 's, lets,
+    (?:don't forget|dont forget|remember|be sure|make sure) to, oye, hola, bueno, pues, vale, a ver,
     [,.:;!¿¡*•-]`),
 );
 
@@ -17,26 +19,26 @@ const ENTRY = anyOf(
   'reminder, task, to-do, todo, alert, notification, alarm, recordatorio, tarea, aviso, alarma',
 );
 const MAKE =
-  anyOf(`set up, set, create, add, make, put in, put, schedule, (?:give|send)(?= me), i (?:need|want),
-  ponme, pon, poner, ponerme, crea, creame, crear, anade, agrega, programa, establece, configura, haz`);
+  anyOf(`set up, set, create, add, make, put in, put, schedule, (?:give|send)(?= me), i (?:need|want|would like), i'd like,
+  (?:can|could) i (?:get|have), ponme, pon, poner, ponerme, crea, creame, crear, anade, agrega, programa, establece, configura, haz`);
 const WISH = anyOf("i (?:need|want|would like) to, i'd like to, quiero, necesito");
 
 /** "Set a reminder", "new task". It captures the kind of entry. */
 export const NEW_ENTRY = phrase(
   `(?:${WISH} )?(?:${MAKE} (?:me )?)?(?:an? |una? )?(?:new |nuev[ao] )?(${ENTRY})(?: ${ENTRY})?` +
-    '(?= (?:to|for|about|that|of|as|so|para|de|que|sobre|[.:,-]) | $)',
+    '(?= (?:to|for|about|that|of|as|so|para|de|que|sobre|[.:,-]) | $)|set (?:a )?reminder',
 );
 
 /** Words that say a person has something to do: Maya "needs to". */
 export const OBLIGED =
   anyOf(`(?:needs?|has|have|is|am|ought|got|is going|am going) to, will need to,
-  will, should, must, can, could, gotta, tiene que, tengo que, debe, debo, deberia, va a, voy a,
+  will, 'll, should, must, can, could, gotta, tiene que, tengo que, debe, debo, deberia, le toca, va a, voy a,
   (?:se|me) (?:encarga|encargo|ocupa|ocupo)(?:ra|re)? de`);
 
 export const FOR_MYSELF = phrase(
   anyOf(`(?:remind|remid|remine|rmind|remnd|reminde|alert|notify) (?:me|myself), note to self,
     (?:don't|dont|do not) let me forget, help me (?:to )?remember,
-    ${WISH} (?:be reminded|remember), i ${OBLIGED}(?! not)(?: remember)?, i'll, i've got to,
+    ${WISH} (?:be reminded|remember), i ${OBLIGED}(?! not)(?: remember)?, i've got to,
     (?:i'm|im) (?:going to|gonna), @ me, (?:for )?(?:me|myself)(?= to | [:,-] ), (?:yo|para mi)(?= [:-] ),
     recuerdame, recordarme, recordame, acuerdame, avisame, hazme acordar, (?:quiero|necesito) que me recuerdes,
     que no se me olvide, (?:yo )?(?:tengo que|debo|voy a|me toca)`),
@@ -47,14 +49,14 @@ export const REMIND_ME = phrase(`(?:(?:${PLEASE}|${CAN_YOU}|so) )*(?:remind me|r
 
 export const TO = phrase(
   anyOf(`(?:that )?i (?:need|have) to, (?:de )?que (?:tengo que|debo|hay que), to remind me, for me, to,
-    about, of, that, for, as, de que, que, de, para, sobre, ${PLEASE}, [:,-]`),
+    about, of, that, for, as, de que, que, de, para, sobre, ${PLEASE}, ${HESITATION}, [:,-]`),
 );
 
 /** What ties a name to its task: "Maya:", "Maya to", "Maya, can you". */
 export const HANDS_OVER = phrase(
-  anyOf(`[:,>→¿=-], --?>, =>, to, ${PLEASE}, ${CAN_YOU}, ${OBLIGED}(?! not | be (?!able)), que,
+  anyOf(`[:,>→¿=-], --?>, =>, to, also, probably, ${HESITATION}, ${PLEASE}, ${CAN_YOU}, ${OBLIGED}(?! not | be (?!able)), que,
     (?:i need you|you need|you have|remember|don't forget|dont forget|be sure|make sure) to,
-    tienes que, acuerdate de, no olvides, necesito que`),
+    's (?:going to|gonna|to), tienes que, acuerdate de, no olvides, necesito que`),
 );
 
 interface Request {
@@ -69,12 +71,12 @@ const NOTHING_MORE = /^/;
 export const REQUESTS: Request[] = [
   {
     before: phrase(
-      `(?:(?:${WISH}|need to|let 's|lets) )?` +
+      `(?:(?:${WISH}|need to) )?` +
         anyOf(`ask, aks, tell, remind, get, nudge, ping, task, (?:i |we )?(?:need|want), i'd like,
           i would like`),
     ),
     after: phrase(
-      'to|2|:|(?:if|whether) (?:s?he|they) (?:can|could|will|would)|(?:that )?(?:s?he|they) (?:needs?|has|have) to',
+      'to|2|:|not to forget|(?:if|whether) (?:s?he|they) (?:can|could|will|would)|(?:that )?(?:s?he|they) (?:needs?|has|have) to',
     ),
   },
   { before: phrase('see if|check if'), after: phrase('can|could') },

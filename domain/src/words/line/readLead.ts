@@ -1,5 +1,5 @@
 import type { Named } from '../findPeople';
-import { matchAt, phrase, skip } from '../phrases';
+import { anyOf, matchAt, phrase, skip } from '../phrases';
 import { isCapitalised, type Token } from '../tokens';
 import { isTaskVerb } from '../verbs';
 import { whoAt, type Cast, type Who, type WhoMatch } from '../who';
@@ -13,8 +13,14 @@ export interface Lead<P extends Named> {
 
 const FULL_STOP = phrase('[.]');
 
+/** A verb that no list holds shows itself by its object, which "mark down the" and "bill for the" don't. */
+const NOT_A_VERB =
+  anyOf(`all, and, or, about, at, down, for, from, in, off, on, out, over, round, to, up, with, is, was,
+  be, has, have, need, know, of, if, whether, that, what, when, where, why, how, who, que, si, para, de, sobre`);
+const VERB_WITH_OBJECT = phrase(`(?!${NOT_A_VERB} )[a-z]+ (?:the|an?|our|el|l[ao]s?|una?|al)`);
+
 function startsTask(tokens: readonly Token[], at: number): boolean {
-  return isTaskVerb(tokens[at]?.word ?? '');
+  return isTaskVerb(tokens[at]?.word ?? '') || matchAt(tokens, at, VERB_WITH_OBJECT) !== null;
 }
 
 function assigneeAt<P extends Named>(
@@ -23,7 +29,10 @@ function assigneeAt<P extends Named>(
   cast: Cast<P>,
 ): WhoMatch<P> | null {
   const name = whoAt(tokens, at, cast);
-  if (!name || name.possessive) return null;
+  if (!name) return null;
+  // "Ben's going to" owns nothing.
+  if (name.possessive)
+    return matchAt(tokens, name.next - 1, HANDS_OVER) && { ...name, next: name.next - 1 };
   const endsInInitial = tokens[name.next - 1]?.word.length === 1;
   return endsInInitial ? { ...name, next: skip(tokens, name.next, FULL_STOP) } : name;
 }

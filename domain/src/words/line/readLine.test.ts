@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+import { readLine } from './readLine';
+
+const people = ['Marta Quiroga', 'Sam Whitlow', 'Sam Iwasaki', 'Ana Ruiz'].map(name => ({
+  id: name,
+  name,
+}));
+const [marta, samW, samI, anaRuiz] = people;
+
+const read = (text, leave) =>
+  readLine(text, { today: '2027-01-11', locale: 'en-US', people, myName: 'Ana Weber', leave });
+
+test('it gives the title, the person and the date, with the words that it took', () => {
+  expect(read('ask marta to send the deck by fri 5pm')).toEqual({
+    title: 'Send the deck',
+    who: { kind: 'person', person: marta, words: 'ask marta to' },
+    due: { day: '2027-01-15', time: '17:00', words: 'by fri 5pm' },
+  });
+});
+
+test('a floor is not a date', () => {
+  expect(read('Ask Marta to decorate the 3rd floor')).toMatchObject({
+    title: 'Decorate the 3rd floor',
+    who: { person: marta },
+    due: null,
+  });
+});
+
+test('either part can be left in the title', () => {
+  const line = 'Marta send the deck fri';
+  expect(read(line, { who: true })).toMatchObject({ title: 'Marta send the deck', who: null });
+  expect(read(line, { due: true })).toMatchObject({ title: 'Send the deck fri', due: null });
+});
+
+test('a shared name offers everyone who has it, and picks nobody', () => {
+  expect(read('Sam: fix the gate').who).toMatchObject({
+    kind: 'several',
+    candidates: [samW, samI],
+  });
+  expect(read('Ana: fix the gate').who).toMatchObject({ kind: 'several', candidates: [anaRuiz] });
+  expect(read('Ana Weber: fix the gate').who).toMatchObject({ kind: 'me' });
+});
+
+test('a day and its time may stand apart', () => {
+  expect(read('remind me tomorrow to call the bank at 9:30')).toMatchObject({
+    title: 'Call the bank',
+    due: { day: '2027-01-12', time: '09:30' },
+  });
+});
+
+test('pasted spacing and invisible marks change nothing', () => {
+  expect(read('\ufeff Marta\u00a0 send the\r\ndeck \u200bfri ')).toEqual(
+    read('Marta send the deck fri'),
+  );
+});
+
+test.each(['iPhone repair', 'https://example.com/2027/03/12/friday', 'Fix the <b> tag (again)?'])(
+  '"%s" stays as typed',
+  title => {
+    expect(read(title)).toEqual({ title, who: null, due: null });
+  },
+);
