@@ -1,9 +1,8 @@
 import { newAddress } from '../support/makers';
+import { field } from './support/account';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, photograph } from './support/pages';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByLabel(name, { exact: true });
+import { button } from './support/tasks';
 
 test('a newcomer signs up with a code from the inbox, and finds the task that was waiting', async ({
   world,
@@ -83,7 +82,7 @@ test('someone who switches to Spanish gets their code in Spanish, and can ask fo
   inbox,
 }) => {
   const luis = await world.account('Luis Ramos', { language: 'es' });
-  const page = await world.open(null, '/');
+  const page = await world.open(null, '/settings');
   await button(page, 'Español').click();
   await field(page, 'Correo electrónico').fill(luis.email);
   await photograph(page, 'sign-in-es');
@@ -93,5 +92,6 @@ test('someone who switches to Spanish gets their code in Spanish, and can ask fo
 
   const { subject } = await inbox.waitFor(luis.email, 'es tu código');
   await field(page, 'Código de seis dígitos').fill(subject);
-  await expect(page.getByText('Ajustes')).toBeVisible();
+  await expect(page.getByText('Pro · quedan 60 días')).toBeVisible();
+  await photograph(page, 'settings-es');
 });

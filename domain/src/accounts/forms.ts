@@ -17,10 +17,8 @@ export const passwordFormSchema = z.object({ password: z.string().min(1, 'requir
 
 export const codeFormSchema = z.object({ code: codeSchema });
 
-export const nameFormSchema = z.object({ displayName: nameSchema });
-
 /** With an empty password, the account signs in by code alone. */
-export const signUpFormSchema = nameFormSchema.extend({ password: newPasswordSchema });
+export const signUpFormSchema = z.object({ displayName: nameSchema, password: newPasswordSchema });
 
 export const newPasswordFormSchema = z.object({ password: newPasswordSchema.min(1, 'password') });
 

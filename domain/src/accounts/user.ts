@@ -1,5 +1,5 @@
 import type { Language } from '../text/language';
-import { DAY } from '../time/durations';
+import { DAY, HOUR } from '../time/durations';
 
 export const DEFAULT_NOTICES = {
   /** Email when I am handed a task, or one of mine changes. */
@@ -35,4 +35,11 @@ export const PRO_TRIAL = 60 * DAY;
 
 export function hasPro({ proUntil }: Pick<User, 'proUntil'>, now: number): boolean {
   return proUntil !== null && proUntil > now;
+}
+
+/** A part of a day counts as one, so it is zero only once Pro has ended. */
+export function proDaysLeft({ proUntil }: Pick<User, 'proUntil'>, now: number): number {
+  if (proUntil === null || proUntil <= now) return 0;
+  // A device's clock can be a little behind, which would show a new trial as a day longer.
+  return Math.max(1, Math.ceil((proUntil - now - HOUR) / DAY));
 }

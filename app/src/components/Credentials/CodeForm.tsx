@@ -7,6 +7,7 @@ import { useCodeSignIn, useSendCode } from '../../hooks/useCredentials';
 import { useWords } from '../../hooks/useWords';
 import { toast } from '../../services/toast';
 import { Button } from '../Button/Button';
+import { Column } from '../Layout/Layout';
 import { FormField } from '../TextField/FormField';
 import { styles } from './Credentials.styles';
 
@@ -61,8 +62,15 @@ export function CodeForm({ email, onProven }: Props): ReactElement {
         onSubmitEditing={() => submit()}
         style={styles.code}
       />
-      <Button main label={t('signIn.code.submit')} busy={signIn.isPending} onPress={submit} />
-      <Button kind="quiet" label={t('signIn.code.resend')} busy={send.isPending} onPress={resend} />
+      <Column gap="xs">
+        <Button main label={t('signIn.code.submit')} busy={signIn.isPending} onPress={submit} />
+        <Button
+          kind="quiet"
+          label={t('signIn.code.resend')}
+          busy={send.isPending}
+          onPress={resend}
+        />
+      </Column>
     </>
   );
 }

@@ -10,7 +10,7 @@ export const signIn = {
   picture: { coworker: 'A coworker', partner: 'Your partner', kid: 'Your kid' },
   address: {
     title: 'Over to you.',
-    body: 'Hand a task to anyone, and see what became of it.',
+    body: 'Hand a task to anyone.\nSee what became of it.',
     hint: 'New here? A code also starts your free account.',
     forgot: 'Forgot it? Sign in with a code, then set a new one.',
   },

@@ -10,8 +10,8 @@ export const signIn = {
   picture: { coworker: 'Tu colega', partner: 'Tu pareja', kid: 'Tu peque' },
   address: {
     title: 'Te toca a ti.',
-    body: 'Encarga una tarea a quien quieras y mira en qué quedó.',
-    hint: '¿Primera vez? El código también crea tu cuenta gratis.',
+    body: 'Encarga una tarea a quien quieras.\nMira en qué quedó.',
+    hint: '¿Primera vez? El código crea tu cuenta gratis.',
     forgot: '¿La olvidaste? Entra con un código y elige otra.',
   },
   code: {

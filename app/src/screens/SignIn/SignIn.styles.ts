@@ -14,6 +14,8 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
     paddingVertical: SPACE.card,
   },
   header: { minHeight: SIZE.touch, justifyContent: 'space-between' },
+  // A quiet button at the foot of a card brings its own space.
+  tightFoot: { paddingBottom: SPACE.xs },
   centred: { flexGrow: 1, justifyContent: 'center' },
 
   picture: {

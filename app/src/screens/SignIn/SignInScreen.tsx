@@ -5,12 +5,14 @@ import { CodeForm } from '../../components/Credentials/CodeForm';
 import { AddressStep } from './components/AddressStep';
 import { Frame } from './components/Frame';
 import { SignUpStep } from './components/SignUpStep';
+import { useStyles } from './SignIn.styles';
 
 type Step = { name: 'address' | 'code' } | { name: 'signUp'; ticket: string };
 
 /** All the steps share one screen, so the address that was asked for opens once they are done. */
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [step, setStep] = useState<Step>({ name: 'address' });
   const [email, setEmail] = useState('');
 
@@ -27,7 +29,7 @@ export function SignInScreen(): ReactElement {
     >
       {step.name === 'address' && <AddressStep email={email} onCodeSent={awaitCode} />}
       {step.name === 'code' && (
-        <Card gap="m">
+        <Card gap="m" style={styles.tightFoot}>
           <CodeForm
             email={email}
             onProven={ticket => ticket && setStep({ name: 'signUp', ticket })}

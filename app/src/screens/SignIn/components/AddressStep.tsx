@@ -14,6 +14,7 @@ import { ErrorMessage } from '../../../components/Message/Message';
 import { FormField } from '../../../components/TextField/FormField';
 import { usePasswordSignIn, useSendCode } from '../../../hooks/useCredentials';
 import { useWords } from '../../../hooks/useWords';
+import { useStyles } from '../SignIn.styles';
 
 interface Props {
   email: string;
@@ -22,6 +23,7 @@ interface Props {
 
 export function AddressStep({ email: earlier, onCodeSent }: Props): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const words = useWords();
   const navigation = useNavigation();
   const [byPassword, setByPassword] = useState(false);
@@ -53,7 +55,7 @@ export function AddressStep({ email: earlier, onCodeSent }: Props): ReactElement
 
   return (
     <Column gap="s">
-      <Card gap="m">
+      <Card gap="m" style={styles.tightFoot}>
         <FormField
           control={address.control}
           name="email"
