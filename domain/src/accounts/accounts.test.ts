@@ -48,10 +48,11 @@ test('an export is one JSON value with every record, however they were paged', a
         tasks.map(task => JSON.stringify(task)),
         pageSize,
       );
-      const text = await assembleExport(async ({ section, after }) => {
+      function pageFor({ section, after }) {
         const page = section === 'tasks' ? pages[Number(after)] : undefined;
-        return { records: page ?? [], next: page ? String(Number(after) + 1) : null };
-      }, 0);
+        return { section, records: page ?? [], next: page ? String(Number(after) + 1) : null };
+      }
+      const text = await assembleExport(async ({ wanted }) => ({ pages: wanted.map(pageFor) }), 0);
       expect(JSON.parse(text)).toMatchObject({ format: 1, tasks, kids: [] });
     }),
     SEEDED,

@@ -2,9 +2,9 @@ import * as z from 'zod';
 import type { Endpoint, InputOf, ResponseOf } from '../api/endpoint';
 
 /** Raise it when a field of docs/export.md is removed or changes its meaning. */
-export const EXPORT_FORMAT = 1;
+const EXPORT_FORMAT = 1;
 
-export const EXPORT_SECTIONS = [
+const sectionSchema = z.enum([
   'users',
   'persons',
   'tasks',
@@ -17,46 +17,52 @@ export const EXPORT_SECTIONS = [
   'deliveries',
   'stoppedSenders',
   'aiRuns',
-] as const;
+]);
 
-export type ExportSection = (typeof EXPORT_SECTIONS)[number];
+export type ExportSection = z.infer<typeof sectionSchema>;
 
-/** One page of one section, because a whole account can outgrow a single response. */
+/** The path of the last document that was sent. */
+const cursorSchema = z
+  .string()
+  .max(500)
+  .regex(/^[\w-]+\/[\w-]+(\/[\w-]+\/[\w-]+)?$/);
+
+// Records come as JSON text, so a phone only joins them and never holds them all as objects.
+const pageSchema = z.object({ records: z.array(z.string()), next: cursorSchema.nullable() });
+
+export type ExportPage = z.infer<typeof pageSchema>;
+
+/** The next page of each unfinished section, because an account can outgrow a single response. */
 export const exportData = {
   name: 'exportData',
   request: z.object({
-    section: z.enum(EXPORT_SECTIONS),
-    after: z
-      .string()
-      .regex(/^[\w-]{1,200}\/[\w-]{1,200}(\/[\w-]{1,200}\/[\w-]{1,200})?$/)
-      .nullable(),
+    wanted: z
+      .array(z.object({ section: sectionSchema, after: cursorSchema.nullable() }))
+      .max(sectionSchema.options.length),
   }),
-  // Records come as JSON text, so a phone only joins them and never holds them all as objects.
-  response: z.object({ records: z.array(z.string()), next: z.string().nullable() }),
+  response: z.object({ pages: z.array(pageSchema.extend({ section: sectionSchema })) }),
   timeoutSeconds: 120,
 } as const satisfies Endpoint;
 
-export type ExportPage = ResponseOf<typeof exportData>;
-
-type FetchPage = (request: InputOf<typeof exportData>) => Promise<ExportPage>;
-
-async function sectionText(section: ExportSection, fetchPage: FetchPage): Promise<string> {
-  const lines: string[] = [];
-  let after: string | null = null;
-  do {
-    const page: ExportPage = await fetchPage({ section, after });
-    lines.push(...page.records.map(record => `\n    ${record}`));
-    after = page.next;
-  } while (after !== null);
-  return `"${section}": [${lines.join(',')}${lines.length > 0 ? '\n  ' : ''}]`;
-}
+type Request = InputOf<typeof exportData>;
 
 /** The text of the export file, with one record on each line. */
-export async function assembleExport(fetchPage: FetchPage, now: number): Promise<string> {
-  const members = [
-    `"format": ${EXPORT_FORMAT}`,
-    `"exportedAt": ${JSON.stringify(new Date(now))}`,
-    ...(await Promise.all(EXPORT_SECTIONS.map(section => sectionText(section, fetchPage)))),
-  ];
-  return `{\n  ${members.join(',\n  ')}\n}\n`;
+export async function assembleExport(
+  fetchPages: (request: Request) => Promise<ResponseOf<typeof exportData>>,
+  now: number,
+): Promise<string> {
+  const received: ResponseOf<typeof exportData>['pages'] = [];
+  let wanted: Request['wanted'] = sectionSchema.options.map(section => ({ section, after: null }));
+  while (wanted.length > 0) {
+    const { pages } = await fetchPages({ wanted });
+    received.push(...pages);
+    wanted = pages.flatMap(({ section, next }) => (next ? { section, after: next } : []));
+  }
+
+  const sections = sectionSchema.options.map(name => {
+    const lines = received.flatMap(({ section, records }) => (section === name ? records : []));
+    return lines.length > 0 ? `"${name}": [\n    ${lines.join(',\n    ')}\n  ]` : `"${name}": []`;
+  });
+  const heading = [`"format": ${EXPORT_FORMAT}`, `"exportedAt": ${JSON.stringify(new Date(now))}`];
+  return `{\n  ${[...heading, ...sections].join(',\n  ')}\n}\n`;
 }

@@ -1,6 +1,6 @@
 import type { exportData, ExportPage, ExportSection } from '@overto/domain/accounts/exportData';
 import type { User } from '@overto/domain/accounts/user';
-import type { RequestOf } from '@overto/domain/api/endpoint';
+import type { RequestOf, ResponseOf } from '@overto/domain/api/endpoint';
 import type { Task } from '@overto/domain/tasks/task';
 import { chunk, groupBy, range, sortBy, uniq } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
@@ -75,30 +75,34 @@ async function pageOfWordsElsewhere<T extends { taskId: string; text?: string }>
   );
 }
 
-export function handleExportData(
+export async function handleExportData(
   server: Server,
   user: User,
-  { section, after }: RequestOf<typeof exportData>,
-): Promise<ExportPage> {
+  { wanted }: RequestOf<typeof exportData>,
+): Promise<ResponseOf<typeof exportData>> {
   const { db } = server;
   const { id } = user;
-  const sections: Record<ExportSection, () => Promise<ExportPage>> = {
+  const sections: Record<ExportSection, (after: string | null) => Promise<ExportPage>> = {
     users: async () => wholePage([exported.user(user)]),
-    persons: async () => pageOf(await readSlice(contactsOf(db, id), after), exported.person),
-    tasks: async () =>
+    persons: async after => pageOf(await readSlice(contactsOf(db, id), after), exported.person),
+    tasks: async after =>
       pageOfTasks(db, await readSlice(tasksSeenBy(db, id), after, task => task.lastEvent.rev)),
-    notesElsewhere: async () =>
+    notesElsewhere: async after =>
       pageOfWordsElsewhere(db, id, await readSlice(eventsBy(db, id), after), exported.event),
-    messagesElsewhere: async () =>
+    messagesElsewhere: async after =>
       pageOfWordsElsewhere(db, id, await readSlice(messagesBy(db, id), after), exported.message),
-    marks: async () => pageOf(await readSlice(marks(db, id), after), exported.mark),
-    groups: async () => pageOf(await readSlice(groupsOf(db, id), after), exported.group),
-    kids: async () => pageOf(await readSlice(kidsOf(db, id), after), exported.kid),
-    stamps: async () => pageOf(await readSlice(stampsOfParent(db, id), after), exported.stamp),
-    deliveries: async () =>
+    marks: async after => pageOf(await readSlice(marks(db, id), after), exported.mark),
+    groups: async after => pageOf(await readSlice(groupsOf(db, id), after), exported.group),
+    kids: async after => pageOf(await readSlice(kidsOf(db, id), after), exported.kid),
+    stamps: async after => pageOf(await readSlice(stampsOfParent(db, id), after), exported.stamp),
+    deliveries: async after =>
       pageOf(await readSlice(deliveriesOwnedBy(db, id), after), exported.delivery),
     stoppedSenders: async () => wholePage(await stoppedSenders(server, user.email)),
-    aiRuns: async () => pageOf(await readSlice(aiRunsOf(db, id), after), exported.aiRun),
+    aiRuns: async after => pageOf(await readSlice(aiRunsOf(db, id), after), exported.aiRun),
   };
-  return sections[section]();
+  const pages = wanted.map(async ({ section, after }) => ({
+    section,
+    ...(await sections[section](after)),
+  }));
+  return { pages: await Promise.all(pages) };
 }

@@ -17,7 +17,12 @@ export const settings = {
     hint: 'At least {{min}} characters. Your other devices will ask you to sign in again.',
     saved: 'Your new password is saved.',
   },
-  identity: { title: 'Confirm that it’s you', password: 'Current password', submit: 'Confirm' },
+  identity: {
+    title: 'Confirm that it’s you',
+    password: 'Current password',
+    hint: 'No password, or forgot it? Use a code.',
+    submit: 'Confirm',
+  },
   language: {
     title: 'Language',
     label: 'I read in',

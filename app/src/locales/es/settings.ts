@@ -17,7 +17,12 @@ export const settings = {
     hint: 'Al menos {{min}} caracteres. Tus otros dispositivos te pedirán iniciar sesión de nuevo.',
     saved: 'Tu contraseña nueva está guardada.',
   },
-  identity: { title: 'Confirma que eres tú', password: 'Contraseña actual', submit: 'Confirmar' },
+  identity: {
+    title: 'Confirma que eres tú',
+    password: 'Contraseña actual',
+    hint: '¿No tienes o la olvidaste? Usa un código.',
+    submit: 'Confirmar',
+  },
   language: {
     title: 'Idioma',
     label: 'Leo en',

@@ -43,6 +43,7 @@ export function ConfirmIdentity({ onConfirmed }: { onConfirmed(): void }): React
             control={control}
             name="password"
             label={t('settings.identity.password')}
+            hint={t('settings.identity.hint')}
             error={words.failure(signIn.error)}
             autoComplete="current-password"
             onSubmitEditing={() => submit()}
