@@ -33,6 +33,11 @@ service cloud.firestore {
       return data.format == 1 && data.updatedAt == request.time;
     }
 
+    // `size` counts an emoji as two, and the app's limits count it as one.
+    function lengthOf(text) {
+      return text.replace('(?s).', '_').size();
+    }
+
     match /users/{userId} {
       function areNotices(notices) {
         return notices.keys().toSet() == [
@@ -47,8 +52,7 @@ service cloud.firestore {
           && user.displayName.trim() != ''
           && user.language in ['en', 'es', 'fr', 'de', 'pt', 'zh', 'hi', 'ar']
           && user.timeZone.matches('[A-Za-z0-9_+:/-]{1,64}')
-          && user.companyValues is string
-          && user.companyValues.size() <= 5000
+          && lengthOf(user.companyValues) <= 5000
           && areNotices(user.notices);
       }
 
