@@ -2,12 +2,14 @@ import { deleteAccount, previewDeletion } from '@overto/domain/accounts/deletion
 import { createAccount, requestCode, verifyCode } from '@overto/domain/accounts/signIn';
 import { MINUTE } from '@overto/domain/time/durations';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { fieldOverrides } from '../../firestore.indexes.json';
 import { userWithEmail } from '../../functions/src/accounts/store';
 import { groups } from '../../functions/src/groups/store';
 import { all } from '../../functions/src/platform/collection';
 import { events, messages, removals } from '../../functions/src/tasks/store';
+import { creation } from '../support/creation';
 import { livedInAccount } from '../support/livedInAccount';
-import { creation, postOffice } from '../support/postOffice';
+import { postOffice } from '../support/postOffice';
 import { createWorld } from '../support/world';
 
 const world = await createWorld();
@@ -41,6 +43,13 @@ beforeAll(async () => {
 });
 
 describe('before an account is deleted', () => {
+  test('each kind of record that expires has a policy that removes it', async () => {
+    const expiring = (await everyDocument(db)).filter(document => document.get('expiresAt'));
+    const policies = fieldOverrides.filter(({ ttl }) => ttl).map(each => each.collectionGroup);
+    expect(expiring.length).toBeGreaterThan(0);
+    expect(policies).toEqual(expect.arrayContaining(expiring.map(({ ref }) => ref.parent.id)));
+  });
+
   test('its owner is told what will go', async () => {
     expect(await call(previewDeletion, life.zelda, {})).toEqual({
       tasks: 4,

@@ -10,7 +10,7 @@ import { usePorts } from './usePorts';
 type Attempt<Input, Result = void> = UseMutationResult<Result, Error, Input>;
 
 /** Firebase is loaded only now, so that the sign-in screen never waits for it. */
-function useAttempt<Input, Result>(
+export function useAttempt<Input, Result>(
   job: (credentials: typeof Credentials, auth: Auth, input: Input) => Promise<Result>,
 ): Attempt<Input, Result> {
   const ports = usePorts();
