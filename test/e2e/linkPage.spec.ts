@@ -1,9 +1,8 @@
-import { addDays, localDay } from '@overto/domain/time/days';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, photograph } from './support/pages';
+import { button, inDays } from './support/tasks';
 
 const SINK = { title: 'Fix the sink', details: 'It drips underneath. The key is at reception.' };
-const inDays = (count: number) => ({ day: addDays(localDay(Date.now()), count), time: null });
 
 /** Hands a task to someone with no account, and takes the link from their email. */
 async function sendLink({ world, inbox }, fields = {}, person = {}) {
@@ -13,8 +12,6 @@ async function sendLink({ world, inbox }, fields = {}, person = {}) {
   const [link] = (await inbox.waitFor(luis.email)).links;
   return { ana, luis, task, link };
 }
-
-const button = (page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('scanners and previews leave a task unopened, and a touch opens it', async ({
   world,
