@@ -1,4 +1,5 @@
 import type { DeliveryError } from '@overto/domain/delivery/delivery';
+import { isActive } from '@overto/domain/tasks/task';
 import type { Server } from '../platform/server';
 import { transact, type Work } from '../platform/work';
 import { amendTask } from '../tasks/saveTask';
@@ -11,8 +12,9 @@ async function markNotDelivered(work: Work, envelope: Envelope, told: News[]): P
   await work.load(told.map(({ taskId }) => collection.doc(taskId)));
   for (const { taskId, kind } of told) {
     const task = await work.get(collection.doc(taskId));
-    const mark = task?.delivery;
-    if (task && mark?.state === 'dispatched' && envelope.deliveryIds.includes(mark.id))
+    if (!task || !isActive(task)) continue;
+    const mark = task.delivery;
+    if (mark?.state === 'dispatched' && envelope.deliveryIds.includes(mark.id))
       amendTask(work, task, { delivery: { ...mark, kind, state: 'failed' } });
   }
 }

@@ -32,7 +32,7 @@ export const DIGEST_PHRASES: Record<AppLanguage, DigestPhrases> = {
     footer: 'You get this only on mornings when something has newly gone quiet.',
   },
   es: {
-    heading: count => (count === 1 ? 'Una tarea sin novedades' : `${count} tareas sin novedades`),
+    heading: count => (count === 1 ? 'Una tarea sin noticias' : `${count} tareas sin noticias`),
     progress: {
       undelivered: name => `No le ha llegado a ${name}`,
       unopened: name => `${name} aún no la ha abierto`,
@@ -42,9 +42,9 @@ export const DIGEST_PHRASES: Record<AppLanguage, DigestPhrases> = {
     },
     formerMember: 'La tenía un antiguo miembro',
     late: days => ['Atrasada', '1 día de retraso'][days] ?? `${days} días de retraso`,
-    quiet: days => `${days} días sin novedades`,
+    quiet: days => `${days} días sin noticias`,
     more: count => `Y ${count} más.`,
     open: 'Ver lo que te necesita',
-    footer: 'Solo lo recibes las mañanas en que algo acaba de quedarse sin novedades.',
+    footer: 'Solo lo recibes las mañanas en que algo acaba de quedarse sin noticias.',
   },
 };

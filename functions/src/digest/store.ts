@@ -1,6 +1,6 @@
 import type { User } from '@overto/domain/accounts/user';
 import type { Mark } from '@overto/domain/tasks/mark';
-import { ACTIVE_STATUSES, type Task } from '@overto/domain/tasks/task';
+import type { Task } from '@overto/domain/tasks/task';
 import {
   FieldPath,
   type CollectionReference,
@@ -9,7 +9,7 @@ import {
 } from 'firebase-admin/firestore';
 import { marks, users } from '../accounts/store';
 import { collectionOf } from '../platform/collection';
-import { tasks } from '../tasks/store';
+import { activeTasksMadeBy } from '../tasks/store';
 
 /** How far one user's digests have got. */
 export interface DigestProgress {
@@ -39,9 +39,7 @@ export function tasksDueBetween(
   from: number,
   to: number,
 ): Query<Task> {
-  return tasks(db)
-    .where('creatorId', '==', creatorId)
-    .where('status', 'in', ACTIVE_STATUSES)
+  return activeTasksMadeBy(db, creatorId)
     .where('dueAt', '>=', new Date(from))
     .where('dueAt', '<', new Date(to));
 }
@@ -52,9 +50,7 @@ export function tasksLastHeardBetween(
   from: number,
   to: number,
 ): Query<Task> {
-  return tasks(db)
-    .where('creatorId', '==', creatorId)
-    .where('status', 'in', ACTIVE_STATUSES)
+  return activeTasksMadeBy(db, creatorId)
     .where('lastEventAt', '>=', new Date(from))
     .where('lastEventAt', '<', new Date(to));
 }
