@@ -26,12 +26,19 @@ const weighted = (weight: number, type: string, value = fc.nat(9)) => ({
 
 const anyStep = fc.oneof(
   weighted(5, 'send'),
-  weighted(4, 'wait', fc.integer({ min: 1, max: 18 })),
+  weighted(6, 'wait', fc.integer({ min: 5, max: 25 })),
   weighted(4, 'moveDue', fc.option(fc.integer({ min: -30, max: 20 }))),
   weighted(2, 'reassign'),
   ...['note', 'done'].map(type => weighted(3, type)),
   ...['handBack', 'reopen', 'renumber', 'cancel', 'delete'].map(type => weighted(1, type)),
 );
+
+const EXPIRED_THEN_REVIVED = [
+  { type: 'moveDue', value: 1 },
+  { type: 'wait', value: 15 },
+  { type: 'done', value: 0 },
+  { type: 'moveDue', value: 1 },
+];
 
 /** Plays steps against the server, beside a plain account of which links should work. */
 async function play(steps, tally) {
@@ -115,7 +122,7 @@ test(
     const steps = fc.array(anyStep, { minLength: 8, maxLength: 12 });
     await fc.assert(
       fc.asyncProperty(steps, sequence => play(sequence, tally)),
-      { seed: 43, numRuns: 8, unbiased: true },
+      { seed: 43, numRuns: 8, unbiased: true, examples: [[EXPIRED_THEN_REVIVED]] },
     );
     expect(tally.size, 'met live, expired and revoked links').toBe(3);
   },
