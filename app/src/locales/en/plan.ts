@@ -13,7 +13,7 @@ export const plan = {
   notHere: 'Where I am now. Type a place instead',
   make: 'Make a plan',
   unknownPlace:
-    'We couldn’t find that place, so there’s no weather. The nearest large town may work.',
+    'We couldn’t find that place, so there’s no weather. Try just the town, or the nearest large one.',
   weather: {
     label: 'Typical for {{month}} in {{city}}',
     text_zero: 'Highs of {{high}}, lows of {{low}} and hardly any rain. Not a forecast.',

@@ -13,7 +13,7 @@ export const plan = {
   notHere: 'Donde estoy ahora. Escribir otro lugar',
   make: 'Hacer un plan',
   unknownPlace:
-    'No encontramos ese lugar, así que falta el tiempo. Prueba con la ciudad más cercana.',
+    'No encontramos ese lugar, así que falta el tiempo. Prueba solo con la ciudad, o con la más cercana.',
   weather: {
     label: 'Lo habitual en {{month}} en {{city}}',
     text_zero:

@@ -33,9 +33,10 @@ test.each([
   ['Paris', 'Paris, France'],
   ['Paris, TX', 'Paris, Texas, United States'],
   ['London, Ontario', 'London, Ontario, Canada'],
+  ['New York', 'New York City, New York, United States'],
   ['Londres', 'London, England, United Kingdom'],
   ['12 Elm St, Austin TX 78701, USA', 'Austin, Texas, United States'],
-  ['Central Park, New York', 'New York City, New York, United States'],
+  ['Central Park, New York, NY', 'New York City, New York, United States'],
   ['Washington, D.C.', 'Washington, District of Columbia, United States'],
   ['Saint Louis, MO', 'St. Louis, Missouri, United States'],
   ['en casa, en cordoba (España)', 'Córdoba, Spain'],
@@ -52,6 +53,9 @@ test.each([
   'at home',
   'somewhere nice',
   'Paris, Narnia',
+  'Forks, Washington',
+  'Key Largo, Florida, USA',
+  'Florida',
   { latitude: 0, longitude: -30 },
 ])('knows nothing of %j', async location => {
   expect(await look(location)).toBeNull();
