@@ -12,9 +12,10 @@ export function runCommand(command: (onStop: OnStop) => Promise<void>): void {
     for (const cleanUp of cleanUps.toReversed()) {
       await Promise.resolve().then(cleanUp).catch(console.error);
     }
-    process.exit(failure ? 1 : 0);
+    process.exit(failure ? 1 : process.exitCode);
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop());
+  process.on('uncaughtException', stop);
   command(cleanUp => cleanUps.push(cleanUp)).then(() => stop(), stop);
 }
 

@@ -53,6 +53,12 @@ export async function createBrowserWorld(browser: Browser) {
     return context;
   }
 
+  async function closePages() {
+    const open = contexts.splice(0);
+    await Promise.all(open.map(context => context.unrouteAll({ behavior: 'ignoreErrors' })));
+    await Promise.all(open.map(closeSession));
+  }
+
   return {
     ...driver,
     ...createMakers(server, driver),
@@ -65,6 +71,7 @@ export async function createBrowserWorld(browser: Browser) {
     callAuth,
     configure,
     newContext,
+    closePages,
     allowErrors: watchdog.allow,
     complaints: watchdog.complaints,
 
@@ -89,8 +96,7 @@ export async function createBrowserWorld(browser: Browser) {
     },
 
     async close() {
-      await Promise.all(contexts.map(context => context.unrouteAll({ behavior: 'ignoreErrors' })));
-      await Promise.all(contexts.map(closeSession));
+      await closePages();
       await Promise.all(modelServers.map(model => model.close()));
     },
   };
