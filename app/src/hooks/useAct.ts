@@ -22,9 +22,13 @@ function addresseeOf(intent: TaskIntent, task: Task | undefined): AssigneeRef | 
     : undefined;
 }
 
-function isNewsToAssignee(intent: TaskIntent): boolean {
-  if (intent.type === 'edit') return 'due' in intent.fields;
-  return ['answer', 'note', 'reassign', 'reopen', 'cancel', 'delete'].includes(intent.type);
+function isNewsToAssignee(intent: TaskIntent, task: Task): boolean {
+  const reopens = intent.type === 'reopen' || (intent.type === 'answer' && intent.accept);
+  if (reopens || intent.type === 'note') return true;
+  const redates = intent.type === 'edit' && 'due' in intent.fields;
+  return (
+    isActive(task) && (redates || ['answer', 'reassign', 'cancel', 'delete'].includes(intent.type))
+  );
 }
 
 /**
@@ -50,7 +54,7 @@ export function useAct(): (taskIds: string[], intent: TaskIntent) => void {
       name: firstName(name),
       taskIds,
     });
-    if (before?.delivery?.state === 'shared' && isNewsToAssignee(intent)) {
+    if (before?.delivery?.state === 'shared' && isNewsToAssignee(intent, before)) {
       const text = textTo(assigneeRefOf(before));
       toast(t('task.text.offer', { name: text.name }), {
         label: t('task.text.title', { name: text.name }),

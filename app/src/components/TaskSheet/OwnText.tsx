@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnswer } from '../../hooks/useCall';
 import { usePorts } from '../../hooks/usePorts';
-import { useSubmit } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useSession';
 import { useWords } from '../../hooks/useWords';
 import { toast } from '../../services/toast';
 import type { OwnText as OwnTextSheet } from '../../store/sheet';
@@ -27,14 +27,16 @@ export function OwnText({
 }): ReactElement {
   const { t } = useTranslation();
   const words = useWords();
-  const submit = useSubmit();
+  const { sync } = useSession();
   const { composeText, copy } = usePorts().sharing;
   const taskIds = sheet.taskIds.slice(0, LIMITS.commandsPerCall);
   const { data, error, isFetching, refetch } = useAnswer(prepareText, { personId, taskIds });
   const share = useMutation({
     mutationFn: (handOver: () => Promise<void>) => handOver(),
     onSuccess() {
-      submit(...taskIds.map(taskId => ({ type: 'markShared', taskId }) as const));
+      // A task taken off this person has no message of theirs to mark.
+      const theirs = taskIds.filter(id => sync.view.tasks.get(id)?.assigneePersonId === personId);
+      sync.submit(...theirs.map(taskId => ({ type: 'markShared', taskId }) as const));
       close();
     },
   });
