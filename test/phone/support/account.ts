@@ -27,15 +27,43 @@ export const tasks = [
   story('Renew the lease', { to: 'maya' }, [1, 'maya', 'start']),
 ];
 
+const launchTeam = {
+  id: 'launch',
+  name: 'Launch',
+  kind: 'team',
+  leaderIds: ['ana'],
+  members: [
+    { personId: 'ana', userId: 'ana', name: 'Ana Weber' },
+    { personId: 'maya', userId: 'maya', name: 'Maya Chen' },
+  ],
+  memberPersonIds: ['ana', 'maya'],
+  participantIds: ['ana', 'maya'],
+};
+
+const leo = {
+  id: 'leo',
+  parentId: 'ana',
+  name: 'Leo',
+  language: 'en',
+  timeZone: 'UTC',
+  deviceId: null,
+  pairedAt: null,
+  codeExpiresAt: null,
+  onTimeStamps: 3,
+  createdAt: 0,
+};
+
 const issued = Math.floor(Date.now() / 1_000);
 
 export const ID_TOKEN = `e30.${btoa(JSON.stringify({ sub: ana.id, iat: issued, exp: issued + 3_600, auth_time: issued }))}.`;
 
 /** Leaves the phone with Ana's offline copy and nothing else. */
-export async function storeCopy(profile = {}) {
+export async function storeCopy() {
   await storage.clear();
   await new CopyRepository(storage, instances, ana.id).save({
-    user: [{ id: WHOLE, version: 1, value: { ...ana, ...profile } }],
+    user: [{ id: WHOLE, version: 1, value: ana }],
+    groups: [{ id: WHOLE, version: null, value: [launchTeam] }],
+    kids: [{ id: WHOLE, version: null, value: [leo] }],
     tasks: tasks.map(rowOf),
   });
 }
