@@ -91,7 +91,9 @@ async function respond(said: InWords, exchange: Exchange): Promise<Reply> {
     case 'namesakes':
       return clarify(exchange, said, reading.among);
     case 'puzzle':
-      return decline(exchange, reading.words, reading.rest);
+      return reading.isSlight && reading.rest && reading.words
+        ? answer({ query: reading.rest, remarks: [reading.words] }, exchange)
+        : decline(exchange, reading.words, reading.rest);
   }
 }
 

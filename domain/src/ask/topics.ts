@@ -1,6 +1,6 @@
 import { stemmer as english } from '@orama/stemmers/english';
 import { stemmer as spanish } from '@orama/stemmers/spanish';
-import { memoize, once } from 'es-toolkit';
+import { memoize, once, range } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 import type { Task } from '../tasks/task';
 import { fold } from '../text/fold';
@@ -26,8 +26,11 @@ const STOP_WORDS = wordSet(`
   el la los las un una unos unas mi mis su sus de del al en con para por sobre y o
 `);
 
+const LONGEST_COMPOUND = 20;
+
 const STEMMERS: Record<AppLanguage, (word: string) => string> = {
-  en: english,
+  // British and American spellings meet.
+  en: word => english(word.replace(/(?<=...[iy])s(?=e[ds]?$|ing$|ation)/, 'z')),
   // The stemmer knows this ending only by its accent.
   es: word => spanish(word.replace(/cion$/, 'ción')),
 };
@@ -49,12 +52,24 @@ export function indexTopics(tasks: TaskText[], language: AppLanguage): Topics {
   });
   index.addAll(tasks.map(task => ({ id: task.id, title: task.title, body: bodyOf(task) })));
 
+  const allTitles = once(() => fold([...titles.values()].join('\n')));
+
+  /** "Backup" for a title's "back up". */
+  const spell = memoize((word: string): string => {
+    if (word.length > LONGEST_COMPOUND || index.search(word).length > 0) return word;
+    const splits = range(2, word.length - 1).map(at => `${word.slice(0, at)}[ -]${word.slice(at)}`);
+    return new RegExp(`\\b(?:${[word, ...splits].join('|')})\\b`).exec(allTitles())?.[0] ?? word;
+  });
+
   return {
     find: (text, place) =>
       index
-        .search(text, { combineWith: 'AND', ...(place !== 'anywhere' && { fields: [place] }) })
+        .search(keywordsOf(text).map(spell).join(' '), {
+          combineWith: 'AND',
+          ...(place !== 'anywhere' && { fields: [place] }),
+        })
         .map(({ id }) => String(id)),
     titleOf: id => titles.get(id) ?? '',
-    titleWords: once(() => [...new Set(keywordsOf([...titles.values()].join(' ')))]),
+    titleWords: once(() => [...new Set(keywordsOf(allTitles()))]),
   };
 }

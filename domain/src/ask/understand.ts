@@ -7,6 +7,8 @@ import { recentPeriod } from './run/reach';
 import { runQuery } from './run/runQuery';
 import { indexTopics } from './topics';
 
+const MOST_GUESSES = 5;
+
 /** Reads a question with the built-in reader. The tasks' words are loaded only if it may need them. */
 export async function understand(
   { question, meant }: InWords,
@@ -19,7 +21,7 @@ export async function understand(
     ? { ...bare, topics: await library.topics(intervalOf(recentPeriod(asker.today), asker)) }
     : bare;
   const reading = readQuestion(question, setting);
-  if (reading.kind !== 'namesakes') return reading;
+  if (reading.kind !== 'namesakes' || reading.among.length > MOST_GUESSES) return reading;
 
   // "Daniel's note on the contract" needs no asking if only one Daniel has to do with it.
   const fitting: Reading[] = [];

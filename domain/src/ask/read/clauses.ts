@@ -27,6 +27,8 @@ function isQuestion(clause: Term[]): boolean {
 /** Says why the question is asked, and is no part of it: "before our sync", "I'm out next week". */
 function isRemark(clause: Term[]): boolean {
   const [first, second] = clause;
+  // "Got a call with Ben" has dropped its "I".
+  if (is(first, 'hold') && /^an?$/.test(second?.word ?? '')) return true;
   if (isQuestion(clause) || has(clause, 'list', 'except', 'only', 'mention', 'say')) return false;
   if (is(first, 'aside', 'timing')) return true;
   if (is(first, 'I')) return !has(clause, 'give', 'handOffs', 'await');

@@ -7,11 +7,16 @@ export function placeInTitle({ word }: Term, title: string): number {
   return keywordsOf(title).findLastIndex(known => known.slice(0, 4).startsWith(word.slice(0, 3)));
 }
 
-/** "Cert" for "certificate". */
+const NOUN_ENDING = /(?<=...)(?:s?sion|ment|ance|sis|(?<=er)y|miento)s?$/;
+
+/** "Cert" for "certificate", and "submission" for "submit", which no stemmer joins. */
 export function completed(word: Term, topics: Topics): Term {
   if (word.word.length < 4 || topics.find(word.text, 'anywhere').length > 0) return word;
-  const whole = topics.titleWords().find(known => known.startsWith(word.word));
-  return whole && whole.length > word.word.length + 2 ? { ...word, text: whole } : word;
+  const root = word.word.replace(NOUN_ENDING, '');
+  const fits = (known: string): boolean =>
+    root === word.word ? known.length > root.length + 2 : known.length <= root.length + 3;
+  const whole = topics.titleWords().find(known => known.startsWith(root) && fits(known));
+  return whole ? { ...word, text: whole } : word;
 }
 
 /** The most of a question's unknown words that one title has, if they tell which task is meant. */

@@ -9,7 +9,11 @@ function negatedClues(clues: Clue[], terms: Term[]): Set<Clue> | null {
   for (const [at, term] of terms.entries()) {
     if (!is(term, 'not', 'except')) continue;
     const later = clues.filter(clue => clue.at > at);
-    const target = (is(term, 'not') && later.find(clue => !clue.isSubject)) || later[0];
+    const subject = is(terms[at + 1], 'handle', 'hold')
+      ? clues.findLast(clue => clue.isSubject)
+      : undefined;
+    const target =
+      (is(term, 'not') && later.find(clue => !clue.isSubject)) || (later[0] ?? subject);
     // Spanish says no twice: "no ha empezado nadie".
     if (!target && negated.size === 0) return null;
     if (target) negated.add(target);

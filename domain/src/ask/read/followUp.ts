@@ -1,15 +1,18 @@
+import dayjs from 'dayjs';
 import { isEqual } from 'es-toolkit';
+import { addDays, daysBetween, type Day } from '../../time/days';
 import {
   isOfKind,
   namesTopic,
   requirements,
+  type Condition,
   type Filter,
   type Kind,
   type Moment,
   type Query,
 } from '../query';
 import { coversActive } from '../run/reach';
-import { has, is, QUESTION_WORDS, type Term } from './term';
+import { has, is, placeOf, QUESTION_WORDS, type Clue, type Term } from './term';
 
 /** `narrows` picks among the last answer's tasks. `varies` asks it again with one part changed. */
 export type Lean = 'narrows' | 'varies' | null;
@@ -47,13 +50,31 @@ export function leanOf(terms: Term[]): Lean {
     : null;
 }
 
-/** What "and last week?" is the date of. */
-export function momentOf({ filters }: Query): Moment {
-  const period = filters
+function periodOf({ filters }: Query): Extract<Condition, { kind: Moment }> | undefined {
+  return filters
     .flatMap(({ any }) => any)
-    .find(condition => 'from' in condition && condition.kind !== 'recent');
-  if (period && 'from' in period) return period.kind;
-  return coversActive(filters) ? 'due' : 'closed';
+    .filter(condition => 'from' in condition)
+    .find(({ kind }) => kind !== 'recent');
+}
+
+/** What "and last week?" is the date of. */
+export function momentOf(last: Query): Moment {
+  return periodOf(last)?.kind ?? (coversActive(last.filters) ? 'due' : 'closed');
+}
+
+/** "And the week after?" moves the last question's period by its own length. */
+export function readShift(terms: Term[], last: Query | null): Clue[] {
+  const at = placeOf(terms, 'later', 'earlier');
+  const period = last && periodOf(last);
+  if (at < 0 || !period?.from || !period.to) return [];
+  const { kind, from, to } = period;
+  const days = daysBetween(from, to) + 1;
+  const sign = is(terms[at], 'later') ? 1 : -1;
+  const moved = (day: Day): Day =>
+    from.endsWith('-01') && days > 27
+      ? dayjs.utc(day).add(sign, 'month').format('YYYY-MM-DD')
+      : addDays(day, sign * days);
+  return [{ at, any: [{ kind, from: moved(from), to: addDays(moved(addDays(to, 1)), -1) }] }];
 }
 
 const STANDINGS: Kind[] = ['status', 'overdue', 'quiet', 'silent', 'doneLate'];

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import type { AppLanguage } from '../../text/language';
 import type { Role } from '../query';
 import { roleAt, SOMEONE } from './roles';
@@ -9,7 +10,7 @@ interface Mention {
   role: Role;
 }
 
-/** Only one can have a task. In "what do I have for Ben", the other is the one who asked. */
+/** Only one can have a task. In "what do I have for Ben", and "what has Ben got me doing", Ben asked. */
 function askerAmong(mentions: Mention[], terms: Term[]): Mention | undefined {
   const holders = mentions.filter(({ role }) => role === 'assignee');
   const mine = holders.find(({ term }) => is(term, 'I', 'me', 'my'));
@@ -17,7 +18,8 @@ function askerAmong(mentions: Mention[], terms: Term[]): Mention | undefined {
   if (!mine || !theirs) return undefined;
   const between = terms.slice(Math.min(mine.at, theirs.at), Math.max(mine.at, theirs.at));
   if (has(between, 'and', 'or', 'not', 'except')) return undefined;
-  return is(termBefore(terms, theirs.at), 'for', 'of') ? theirs : mine;
+  const both = sortBy([mine, theirs], ['at']);
+  return both.find(({ at }) => is(termBefore(terms, at), 'for', 'of', 'with')) ?? both[0];
 }
 
 /** Who has the tasks, who asked for them and who wrote on them. */

@@ -36,11 +36,14 @@ function clueOf(at: number, anchor: Anchor, from: Day | null, to: Day | null): C
 
 function readDate(terms: Term[], at: number, today: Day, usual: Moment): Clue[] {
   const { dates, word = '' } = terms[at] ?? {};
-  if (!dates) return [];
+  if (!dates || !is(terms[at], 'date')) return [];
   const { future, past } = dates;
   const anchor = anchorFor(terms, at) ?? usual;
   if (anchor === 'due') {
-    const { from, to } = has(terms, 'past', 'overdue') && !has(terms, 'give', 'or') ? past : future;
+    const { from, to } =
+      (has(terms, 'past') || is(terms[at - 1], 'overdue')) && !has(terms, 'give', 'or')
+        ? past
+        : future;
     // "What's overdue today" asks how things stand now.
     const isAsOf = is(terms[at - 1], 'overdue') && from === today && to === today;
     return isAsOf ? [] : [clueOf(at, 'due', from, to)];

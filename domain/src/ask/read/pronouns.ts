@@ -23,6 +23,9 @@ export function withPeople(
     const pointsWithin =
       has(terms, 'person', 'who', 'anyone', 'others') ||
       (isPlural && has(terms.slice(0, at), 'task', 'thing', 'list'));
+    const isObject =
+      isPlural && at === terms.length - 1 && !has(terms, 'task', 'thing', 'list', 'person');
+    if (isObject) return [{ ...term, sense: 'those' }];
     if (pointsWithin) return [];
     if (!spokenOf) return [{ ...term, sense: isPlural ? 'those' : 'untracked' }];
     const isPossessive = /^(?:his|hers|their|su)/.test(term.word);

@@ -24,7 +24,10 @@ function orderOf(terms: Term[], filters: Filter[]): Order | null {
   if (has(terms, 'oldest')) {
     if (isQuiet) return { by: 'updated', end: 'lowest' };
     if (isClosed) return { by: 'closed', end: 'lowest' };
-    return { by: has(terms, 'overdue', 'due') ? 'due' : 'assigned', end: 'lowest' };
+    return {
+      by: has(terms, 'due') || kinds.includes('overdue') ? 'due' : 'assigned',
+      end: 'lowest',
+    };
   }
   if (has(terms, 'last', 'newest')) {
     if (isClosed) return { by: 'closed', end: 'highest' };

@@ -47,7 +47,7 @@ function readEntry(text: string, asker: Asker): NewTask | null {
 }
 
 export function readNewTask(text: string, asker: Asker): NewTask | null {
-  const asLine = fromLine(text, asker);
+  const asLine = fromLine(text.replace(/^let (\S+) know/i, 'tell $1'), asker);
   const isForAnother = asLine.to.some(({ id }) => id !== asker.me.id);
   const handed = after(text, words.HANDS_OFF);
   if ((isForAnother && handed !== null) || after(text, words.ASKS_SOMEONE) !== null) return asLine;
@@ -59,6 +59,9 @@ export function readNewTask(text: string, asker: Asker): NewTask | null {
   // "Kofi to book the room" hands off, and "Kofi open tasks" asks.
   const [verb = '', ...object] = tokenize(asLine.title).map(({ word }) => word);
   const isErrand =
-    isTaskVerb(verb) && object.length > 0 && !/^(?:open|update|work|list)$/.test(verb);
+    isTaskVerb(verb) &&
+    object.length > 0 &&
+    (object.length > 2 || !/^(?:open|update|work|list)$/.test(verb)) &&
+    !contains(text, words.ABOUT_TASKS);
   return isForAnother && isErrand ? asLine : null;
 }

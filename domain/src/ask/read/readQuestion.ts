@@ -8,7 +8,7 @@ import { withRecency } from '../run/reach';
 import type { Topics } from '../topics';
 import { withoutRemarks } from './clauses';
 import { combine, simplify } from './combine';
-import { carryOver, leanOf, momentOf } from './followUp';
+import { carryOver, leanOf, momentOf, readShift } from './followUp';
 import { lexiconOf } from './lexicon';
 import { readPeople } from './people';
 import { readPeriods } from './periods';
@@ -17,8 +17,8 @@ import { placeOfLack, readFocus, readRank } from './ranking';
 import { readTerms } from './readTerms';
 import { settleWords } from './settleWords';
 import { readStates } from './states';
-import { isAboutTasks } from './subject';
-import { DEGREES, has, is, placeOf, type Term } from './term';
+import { isAboutTasks, isTurnOfPhrase } from './subject';
+import { DEGREES, has, is, placeOf, type Clue, type Term } from './term';
 import { tidyQuestion } from './tidy';
 import { readTopic } from './topic';
 
@@ -36,15 +36,15 @@ export interface Understood {
   query: Query;
   /** Words that the closest task doesn't have. */
   skipped?: string[];
-  /** Clauses that were taken as no part of the question. */
+  /** Words that were taken as no part of the question. */
   remarks?: string[];
 }
 
 export type Reading =
   | Understood
   | { kind: 'namesakes'; among: Named[] }
-  /** `rest` is what the question asks without the words that weren't understood. */
-  | { kind: 'puzzle'; words: string | null; rest: Query | null };
+  /** `rest` is what the question asks without the words, which matter little if `isSlight`. */
+  | { kind: 'puzzle'; words: string | null; rest: Query | null; isSlight?: boolean };
 
 export const OFF_TOPIC: Reading = { kind: 'puzzle', words: null, rest: null };
 
@@ -77,10 +77,17 @@ function splitClaims(filters: Filter[], terms: Term[]): [Filter[], Filter[]] {
 }
 
 /** Known words that no query can express: "the most important", "before the offsite". */
-function strayTerms(terms: Term[], { rank }: Query): Term[] {
+function strayTerms(terms: Term[], clues: Clue[], { rank }: Query): Term[] {
   const timing = placeOf(terms, 'timing');
-  if (timing >= 0 && has(terms.slice(timing), 'word', 'group')) return terms.slice(timing);
-  return terms.filter(term => is(term, 'untracked') || (is(term, 'most', 'least') && !rank));
+  if (timing >= 0 && is(terms[timing + 1], 'the', 'my', 'word', 'group', 'I', 'person', 'date'))
+    return terms.slice(timing);
+  const isUnread = (at: number): boolean => !clues.some(clue => clue.at === at);
+  return terms.filter(
+    (term, at) =>
+      is(term, 'untracked') ||
+      (is(term, 'later', 'earlier') && isUnread(at)) ||
+      (is(term, 'most', 'least') && !rank),
+  );
 }
 
 /** Reads a question into a query, or says what stands in the way. Every word has to count. */
@@ -103,6 +110,7 @@ export function readQuestion(question: string, setting: Setting): Reading {
     ...readPeople(terms, myId, language),
     ...readStates(terms, myId),
     ...readPeriods(terms, asker.today, last ? momentOf(last) : 'due'),
+    ...readShift(terms, last),
     ...topic.clues,
   ];
   if (!isAboutTasks(sentence, clues, last !== null)) return OFF_TOPIC;
@@ -120,10 +128,12 @@ export function readQuestion(question: string, setting: Setting): Reading {
   };
 
   const quote = (part: Term[]): string => text.slice(part[0]?.start ?? 0, part.at(-1)?.end ?? 0);
-  const words = quote(strayTerms(terms, query)) || topic.unknown;
+  const stray = quote(strayTerms(terms, clues, query));
+  const words = stray || topic.unknown;
   if (!querySchema.safeParse(query).success) return OFF_TOPIC;
   const shared = terms.find(term => is(term, 'person') && term.named?.length !== 1);
-  if (words) return { kind: 'puzzle', words, rest: filters.length > 0 && !shared ? query : null };
+  const rest = filters.length > 0 && !shared ? query : null;
+  if (words) return { kind: 'puzzle', words, rest, isSlight: !stray && isTurnOfPhrase(terms) };
   if (shared) return { kind: 'namesakes', among: shared.named ?? [] };
   return { kind: 'query', query, skipped: topic.skipped, remarks: clauses.remarks.map(quote) };
 }

@@ -1,7 +1,7 @@
 import { findDates } from '../../words/dates/findDates';
-import { nameAt, type Named, type NameMatch } from '../../words/findPeople';
+import { findPeople, nameAt, type Named, type NameMatch } from '../../words/findPeople';
 import { nameWords } from '../../words/nameIndex';
-import { isCapitalised, spanOf, tokenize, type Token } from '../../words/tokens';
+import { isCapitalised, overlaps, spanOf, tokenize, type Token } from '../../words/tokens';
 import type { Asker } from '../asker';
 import type { Topics } from '../topics';
 import { ageAt } from './age';
@@ -25,7 +25,19 @@ interface Place {
 
 const BEFORE_A_NAME: Sense[] = [
   ...PREPOSITIONS,
-  ...(['do', 'be', 'past', 'hold', 'not', 'except', 'or', 'instead', 'only', 'whether'] as const),
+  ...([
+    'do',
+    'be',
+    'past',
+    'hold',
+    'not',
+    'except',
+    'and',
+    'or',
+    'instead',
+    'only',
+    'whether',
+  ] as const),
   ...(['give', 'await', 'owe', 'quiet', 'chased'] as const),
 ];
 
@@ -66,7 +78,11 @@ function isGroup(name: NameMatch<Named>, place: Place, words: string, topics: To
 export function readTerms(text: string, asker: Asker, lexicon: Lexicon, topics: Topics): Term[] {
   const tokens = tokenize(text);
   const everyone = [asker.me, ...asker.people];
-  const ahead = findDates(text, asker);
+  // A group may be called "Year-End Audit".
+  const groups = findPeople(text, asker.groups);
+  const ahead = findDates(text, asker).filter(
+    date => !groups.some(group => overlaps(group, date) && group.end > date.end),
+  );
   const behind = findDates(text, { ...asker, direction: 'past' });
   const terms: Term[] = [];
 

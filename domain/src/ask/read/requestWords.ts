@@ -10,6 +10,8 @@ export const ON_A_LIST = phrase(
     `(?:to-?do |to do )?${LIST}(?: list)?(?: (?:of|de) (?:pending )?\\S+)?(?: (?:to|por) (?:do|complete|accomplish|remember|hacer))?`,
 );
 
+export const ABOUT_TASKS = phrase('tasks|items|stuff|due|overdue');
+
 export const AN_ENTRY = phrase('reminder|task|to-?do|recordatorio|tarea');
 
 /** What is left of a request in a title, when it doesn't open the sentence. */
@@ -65,7 +67,7 @@ export const GIVES = phrase(
 
 /** These hand off even to someone who isn't known yet. */
 export const ASKS_SOMEONE = phrase(
-  'ask (?!me )(?:my |the )?\\S+ to|(?:pidele|encargale) a \\S+ que',
+  'let \\S+ know (?:that )?(?:s?he|they) (?:needs?|has|have) to|ask (?!me )(?:my |the )?\\S+ to|(?:pidele|encargale) a \\S+ que',
 );
 
 const NUDGE = anyOf('nudge, check-?in, check in, follow-?up, follow up, ping, poke');
@@ -74,7 +76,7 @@ const IT = '(?:l[aeo]s?)?';
 /** What can be asked of existing tasks, by the verb that opens the request. */
 export const ACTIONS = {
   checkIn: phrase(
-    anyOf(`(?:draft|write|send|give)(?= .*\\b(?:${NUDGE}|a reminder)\\b)(?! me ), ${NUDGE}(?: with| on)?, chase(?: up| down)?, prod, bug,
+    anyOf(`(?:draft|write|send|give|put together|prepare|shoot)(?= .*\\b(?:${NUDGE}|a reminder)\\b)(?! me ), (?:draft|write) a (?:message|note) to, ${NUDGE}(?: with| on)?, chase(?: up| down)?, prod, bug,
       nag, pester, check (?:up on|with), touch base with, remind(?! me )(?= .*\\babout\\b),
       (?:ask|message|text|email)(?= (?:\\S+ ){1,2}(?:about|for an update|how|where)\\b),
       (?:da|dar|manda|mandar|envia|enviar)(?:le)? un (?:toque|recordatorio|aviso|empujon), insiste(?:le)?,
@@ -93,7 +95,7 @@ export const ACTIONS = {
   ),
   reopen: phrase(`re-?open|reabre${IT}|reabrir`),
   cancel: phrase(
-    anyOf(`cancel, delete, remove, erase, clear(?: out)?, drop, scrap, nix, wipe, blank out, nuke, empty, get rid off?, call off,
+    anyOf(`cancel, delete, remove, erase, clear(?: out)?, scrap, nix, wipe, blank out, nuke, empty, get rid off?, call off,
       take(?= .*\\boff\\b| off\\b), (?:cancela|borra|elimina|quita|anula|vacia)r?${IT}`),
   ),
   move: phrase(

@@ -5,7 +5,6 @@ import { has, is, PREPOSITIONS, STATES, termBefore, type Term } from './term';
 
 export const SOMEONE: Sense[] = ['I', 'me', 'my', 'mine', 'others', 'person'];
 const TRANSFERS: Sense[] = ['give', 'handOffs', 'await', 'need', 'owe'];
-const DOINGS: Sense[] = [...STATES, 'hold', 'handle', 'must', 'update', 'planned', 'date', 'task'];
 
 /** The verb that has a task pass from one person to another. */
 function placeOfTransfer(terms: Term[]): number {
@@ -19,7 +18,9 @@ function placeOfTransfer(terms: Term[]): number {
 
 function roleInTransfer(terms: Term[], at: number, verbAt: number, language: AppLanguage): Role {
   const [term, verb] = [terms[at], terms[verbAt]];
-  const isLed = is(termBefore(terms, at), ...PREPOSITIONS) && (at > verbAt || language === 'es');
+  const isLed =
+    is(termBefore(terms, at), ...PREPOSITIONS) &&
+    (at > verbAt || language === 'es' || has(terms, 'I'));
   // Spanish puts a subject on either side of its verb, and marks an object with "a".
   const isPlaced = at < verbAt || (language === 'es' && !has(terms, 'I'));
   const isSubject = is(term, 'I') || (!is(term, 'me') && !isLed && isPlaced);
@@ -33,9 +34,13 @@ function roleInTransfer(terms: Term[], at: number, verbAt: number, language: App
     isSubject &&
     !hasObject &&
     !/ing\b|ndo$/.test(verb?.word ?? '') &&
-    (language === 'es'
-      ? has(terms.slice(0, verbAt), 'hold') && is(verb, 'give')
-      : has(terms.slice(Math.max(at - 2, 0), verbAt), 'be'));
+    ((is(terms[verbAt - 1], 'hold') && is(terms[at - 1], 'do')) ||
+      (language === 'es'
+        ? has(terms.slice(0, verbAt), 'hold') && is(verb, 'give')
+        : has(
+            terms.slice(Math.max(at - (is(terms[at - 1], 'past', 'not') ? 2 : 1), 0), verbAt),
+            'be',
+          )));
   const isAsking = (isSubject && !isPassive) !== is(verb, 'owe');
   // In "did Ben send the report", sending may be the task itself.
   if (isAsking && !hasObject && has(terms, 'word')) return 'with';
@@ -55,10 +60,9 @@ function roleOfOwner(terms: Term[], at: number): Role | null {
 
 function roleOfAsker(terms: Term[], at: number): Role | null {
   const rest = terms.slice(at + 1);
-  const hasNews = has(rest, 'hold') && has(rest, 'update');
+  const hasNews = has(rest, 'hold', 'be') && has(rest, 'update');
   if (hasNews || has(rest, 'hear', 'quiet', 'chased')) return 'creator';
-  if (has(rest, 'cancelled', 'needsMe') || has(terms, 'word')) return null;
-  return has(terms, ...DOINGS, 'do', 'about') ? 'assignee' : null;
+  return has(rest, 'cancelled', 'needsMe') || has(terms, 'word') ? null : 'assignee';
 }
 
 /** The part that someone plays in the tasks that are asked about. Null for "can I see…". */
@@ -89,6 +93,8 @@ export function roleAt(terms: Term[], at: number, language: AppLanguage): Role |
     return roleInTransfer(terms, at, verbAt, language);
   if (is(term, 'I')) return roleOfAsker(terms, at);
   if (is(term, 'me')) {
+    if (is(before, 'for') && has(terms, 'anyone', 'who') && has(terms, 'handle', 'finish'))
+      return 'creator';
     const isListener =
       is(before, 'to', 'with', 'for') && has(terms, 'show') && at === terms.length - 1;
     const isOtherwiseScoped = has(terms, 'quiet', 'update', 'wantsTime', 'word');

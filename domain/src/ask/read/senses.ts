@@ -44,7 +44,7 @@ type State =
   | 'undelivered'
   | 'idle';
 
-type Time = 'date' | 'age' | 'soon' | 'lately' | 'past';
+type Time = 'date' | 'age' | 'soon' | 'lately' | 'later' | 'earlier' | 'past';
 
 type Degree = 'most' | 'least' | 'first' | 'next' | 'last' | 'oldest' | 'newest' | 'number';
 

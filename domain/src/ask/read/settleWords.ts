@@ -3,7 +3,7 @@ import type { Asker } from '../asker';
 import { keywordsOf, type Topics } from '../topics';
 import { numberOf } from './age';
 import type { Sense } from './senses';
-import { DEGREES, has, is, PREPOSITIONS, type Term } from './term';
+import { DEGREES, has, is, PREPOSITIONS, STATES, type Term } from './term';
 
 const GLUE: Sense[] = [...PREPOSITIONS, 'the', 'my', 'filler'];
 
@@ -17,7 +17,7 @@ const NEVER_A_TOPIC: Sense[] = [
 function settleUnknown(term: Term, at: number, terms: Term[], asker: Asker): Term {
   if (numberOf(term.word) > 0 && [terms[at - 1], terms[at + 1]].some(near => is(near, ...DEGREES)))
     return { ...term, sense: 'number' };
-  if (!/^\p{L}{4,}$/u.test(term.word) || is(terms[at + 1], 'word')) return term;
+  if (!/^\p{L}{3,}$/u.test(term.word) || is(terms[at + 1], 'word')) return term;
   const [future] = findDates(`in ${term.word}`, asker);
   const [past] = findDates(`in ${term.word}`, { ...asker, direction: 'past' });
   return future && past ? { ...term, sense: 'date', dates: { future, past } } : term;
@@ -31,8 +31,9 @@ function settleHolder(term: Term, at: number, terms: Term[]): Term {
   );
   const isPlain =
     lead.some(near => is(near, 'the', 'on', 'what', 'group')) && !is(terms[at + 1], 'of', 'word');
-  if (isOwned || isPlain) return { ...term, sense: 'list' };
-  return { ...term, sense: /^lista?$/.test(term.word) ? 'show' : 'word' };
+  const isList = /^lista?$/.test(term.word);
+  if (isOwned || isPlain) return { ...term, sense: isOwned || isList ? 'list' : 'task' };
+  return { ...term, sense: isList ? 'show' : 'word' };
 }
 
 /** "The late fee", "call Maya" and "the status report" are titles, if a task is called that. */
@@ -41,7 +42,13 @@ function belongsToTitle(term: Term, at: number, terms: Term[], topics: Topics): 
   const before = terms.slice(0, at).findLast(near => !is(near, ...GLUE) && near.end <= term.start);
   const after = terms.slice(at).find(near => !is(near, ...GLUE) && near.start >= term.end);
   // All of "cleaning the outside windows" is what may be on the list.
-  if (is(before, 'word') && is(after, 'word') && has(terms, 'list') && !is(term, 'list'))
+  const opensEntry = is(term, ...STATES, 'except') && !is(terms[at - 1], 'task', 'thing');
+  if (
+    (is(before, 'word') || opensEntry) &&
+    is(after, 'word') &&
+    has(terms, 'list') &&
+    !is(term, 'list')
+  )
     return true;
   if (topics.find(term.text, 'title').length === 0) return false;
 
@@ -51,13 +58,14 @@ function belongsToTitle(term: Term, at: number, terms: Term[], topics: Topics): 
     topics.find(`${term.text} ${near.text}`, 'title').length > 0;
   if ([before, after].some(near => is(near, 'word') && sharesTitle(near))) return true;
 
-  if (is(term, 'person', 'group', 'date', 'task', 'thing', 'team')) return false;
-  if (!is(terms[at - 1], 'the')) return false;
+  if (is(term, 'person', 'group', 'date', 'thing', 'team') || /^(?:task|tarea)/.test(term.word))
+    return false;
+  if (!is(terms[at - 1], 'the') || /^(?:an?|any)$/.test(terms[at - 1]?.word ?? '')) return false;
   if (keywordsOf(term.text).length > 1 && !is(term, 'list', 'due')) return true;
   if (after && after === terms[at + 1] && !is(after, ...NEVER_A_TOPIC) && sharesTitle(after))
     return true;
   const asksAfterOne = has(terms, 'about', 'when', 'who', 'finish') && !has(terms, 'word');
-  return asksAfterOne && is(term, 'soft', 'list', 'planned', 'update', 'show', 'elsewhere');
+  return asksAfterOne && is(term, 'soft', 'list', 'task', 'planned', 'update', 'show', 'elsewhere');
 }
 
 /** Settles what only a term's neighbours and the tasks' titles can tell, and drops the fillers. */

@@ -15,7 +15,7 @@ const SLIPS: ((typed: string, meant: string) => boolean)[] = [
     meant.length >= 5 && typed.length < meant.length && distance(typed, meant) === 1,
   (typed, meant) =>
     meant.length >= 6 && typed.length > meant.length && distance(typed, meant) === 1,
-  (typed, meant) => meant.length >= 7 && distance(typed, meant) === 1,
+  (typed, meant) => meant.length >= 7 && distance(typed, meant) === 1 && !typed.endsWith('ing'),
 ];
 
 /** The known word that a mistyped one was meant to be. */

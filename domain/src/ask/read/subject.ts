@@ -1,4 +1,8 @@
+import { isCapitalised } from '../../words/tokens';
+import { isTaskVerb } from '../../words/verbs';
 import {
+  DEGREES,
+  STATES,
   has,
   is,
   placeOf,
@@ -19,6 +23,9 @@ export function asksAfterTask(terms: Term[]): boolean {
   const lead = termBefore(terms, placeOf(terms, 'word'));
   if (has(terms, 'who', 'anyone') && (has(terms, 'hold', 'handle', 'give') || lead?.word === 'on'))
     return true;
+  if (has(terms, 'anyone') && has(terms, 'past')) return true;
+  if (is(terms[0], 'hold') && terms.some(({ word }) => word === 'been')) return true;
+  if (is(terms[0], 'thing') && lead?.word === 'on') return true;
   if (has(terms, 'thing') && is(lead, 'regarding'))
     return !terms.some(({ word }) => word === 'something');
   return has(
@@ -41,8 +48,9 @@ export function isDefinite(terms: Term[]): boolean {
   if (has(terms, 'my') || /^(?:an?|some|una?)$/.test(terms[first - 1]?.word ?? '')) return false;
   const after = terms.slice(first).find(term => !is(term, 'word'));
   return (
-    is(terms[first - 1], 'the', 'about', 'regarding', 'handle', 'mention', 'of') ||
-    is(after, 'about')
+    is(terms[first - 1], 'the', 'about', 'regarding', 'handle', 'await', 'mention', 'of', 'with') ||
+    is(after, 'about') ||
+    (is(terms[first - 1], 'anyone', 'person', 'who') && after?.word === 'the')
   );
 }
 
@@ -56,6 +64,8 @@ export function surelyNamesTopic(terms: Term[]): boolean {
   // "My shopping list" is some other list.
   if (is(after, 'list') || (is(before, 'of') && is(terms[first - 2], 'list'))) return false;
   if (has(terms, 'list', 'task')) {
+    // In "the gist of Ben's tasks", the tasks are what is asked for.
+    if (is(after, 'of', 'on') && is(before, 'the') && is(terms[0], 'show', 'what')) return false;
     const isYesOrNo = is(terms[0], 'be', 'do', 'hold') || has(terms, 'whether', 'when');
     return (
       is(before, ...PREPOSITIONS, 'the', 'put', 'mention') || (isYesOrNo && has(terms, 'list'))
@@ -71,19 +81,54 @@ export function surelyNamesTopic(terms: Term[]): boolean {
   return isAsked && isShort && isDefinite(terms) && !isOwnAffair && !isOrder;
 }
 
+const MOST_PASSED_OVER = 2;
+
+/**
+ * Whether the unknown words are only a way of speaking, as in "dig up Ben's late tasks". They
+ * aren't if they stand where a name, a subject or a quality of the tasks would.
+ */
+export function isTurnOfPhrase(terms: Term[]): boolean {
+  const isPlain =
+    has(terms, 'task', 'list', 'handOffs', 'overdue', 'quiet') ||
+    (has(terms, 'date') && has(terms, 'due', 'finish'));
+  const places = terms.flatMap((term, at) => (is(term, 'word') ? [at] : []));
+  const mayNarrow = (at: number): boolean =>
+    (at > 0 && isCapitalised(terms[at])) ||
+    /\d/.test(terms[at]?.word ?? '') ||
+    is(
+      termBefore(terms, at),
+      ...PREPOSITIONS,
+      'do',
+      'be',
+      'past',
+      'hold',
+      'give',
+      'owe',
+      'due',
+      'not',
+      'except',
+      'and',
+      'or',
+      ...DEGREES,
+    ) ||
+    is(terms[at + 1], 'task', 'thing', 'list', 'be', 'hold', 'team', ...STATES) ||
+    (at === 0 && isTaskVerb(terms[at]?.word ?? ''));
+  return isPlain && places.length <= MOST_PASSED_OVER && !places.some(mayNarrow);
+}
+
 /** "What do I have?", "what's on today?", "what's next?" */
 function asksForAgenda(terms: Term[]): boolean {
   if (has(terms, 'when', 'why') || terms[0]?.word === 'where') return has(terms, 'thing');
   if (has(terms, 'who')) return has(terms, 'hold', 'handle', 'idle');
-  if (has(terms, 'mine', 'must', 'soon', 'next', 'planned')) return true;
+  if (has(terms, 'mine', 'must', 'soon', 'next', 'planned', 'oldest')) return true;
   if (
     has(terms, 'I', 'me', 'others', 'anyone') &&
-    has(terms, 'hold', 'handle', 'owe', 'give', 'need', 'on', 'for')
+    has(terms, 'hold', 'handle', 'owe', 'give', 'need', 'on', 'for', 'with')
   )
     return true;
   if (has(terms, 'date')) {
     const isLed = terms.some(({ word }) => /^(?:on|for|para) /.test(word));
-    return isLed || has(terms, 'thing', 'about', 'hold', 'handle', 'on', 'my');
+    return isLed || has(terms, 'thing', 'about', 'hold', 'handle', 'on', 'my', 'how');
   }
   return has(terms, 'thing')
     ? has(terms, 'show', 'howMany', 'oldest', 'newest', 'about', 'my') && !has(terms, 'I')

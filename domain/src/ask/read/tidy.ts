@@ -37,7 +37,7 @@ export function tidyQuestion(
   lexicon: Lexicon,
   topics: Topics,
 ): string {
-  const text = withCompounds(typed, topics);
+  const text = withCompounds(typed.replace(/\bnon-/gi, 'non '), topics);
   const dates = findDates(text, asker);
   const names = [...asker.people, ...asker.groups].flatMap(({ name }) => nameWords(name));
   const isInTasks = (word: string): boolean => topics.find(word, 'anywhere').length > 0;

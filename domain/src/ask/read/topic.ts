@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference, isEqual } from 'es-toolkit';
 import { keywordsOf, type Topics } from '../topics';
 import { closestWords, completed, placeInTitle } from './closest';
 import { asksAfterTask, isDefinite, namesTasks, surelyNamesTopic } from './subject';
@@ -28,7 +28,9 @@ function phraseOf(words: Term[], text: string): string {
 function isFound(words: Term[], terms: Term[], text: string, topics: Topics): boolean {
   const phrase = phraseOf(words, text);
   const isAsked = asksAfterTask(terms) || has(terms, 'say');
-  const isQuoted = has(terms, 'say') && has(terms, 'who', 'anyone', 'regarding');
+  const isQuoted =
+    (has(terms, 'say') && has(terms, 'who', 'anyone', 'regarding')) ||
+    termBefore(terms, placeOf(terms, 'word'))?.word === 'anything';
   if (namesTasks(terms) || isQuoted || (isAsked && isDefinite(terms)))
     return topics.find(phrase, 'anywhere').length > 0;
 
@@ -54,11 +56,17 @@ function foundTopics(terms: Term[], text: string, topics: Topics): Term[][] {
   if (found) return found;
 
   const isAboutOne =
-    asksAfterTask(terms) || has(terms, 'person') || is(terms[0], 'do', 'hold', 'be');
+    asksAfterTask(terms) || has(terms, 'person', 'who') || is(terms[0], 'do', 'hold', 'be');
   const mayStretch =
-    isAboutOne && (isDefinite(terms) || has(terms, 'person')) && !has(terms, 'list', 'I');
-  const closest = mayStretch ? closestWords(terms, topics) : [];
-  if (closest.length > 0) return [closest];
+    isAboutOne &&
+    (isDefinite(terms) || has(terms, 'person')) &&
+    !has(terms, 'list') &&
+    (!has(terms, 'I') || has(terms, 'give', 'past'));
+  const closest = closestWords(terms, topics);
+  // "Buying a light bulb" is "Get light bulbs", but "washing the dog" is not "Walk the dog".
+  const differsInVerb =
+    has(terms, 'list') && closest.length > 1 && isEqual(closest, wordsIn(terms).slice(1));
+  if (closest.length > 0 && (mayStretch || differsInVerb)) return [closest];
   return surelyNamesTopic(terms) ? whole : [];
 }
 

@@ -159,7 +159,7 @@ export const en = {
   moreNotes_other: '{{number}} more tasks have notes.',
 
   skipped: 'That’s the closest I found: it doesn’t mention {{words}}.',
-  remarks: 'I took {{words}} as background.',
+  remarks: 'I left {{words}} out of the search.',
   which: 'Which one do you mean: {{names}}?',
   cannot:
     'I can’t answer that. I know about your tasks: who has what, what’s late and what got done.',

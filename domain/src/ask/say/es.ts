@@ -161,7 +161,7 @@ export const es: typeof en = {
   moreNotes_other: 'Otras {{number}} tareas tienen notas.',
 
   skipped: 'Es lo más parecido que encontré: no menciona {{words}}.',
-  remarks: 'He tomado {{words}} como contexto.',
+  remarks: 'No tuve en cuenta {{words}}.',
   which: '¿A quién te refieres: {{names}}?',
   cannot:
     'No puedo responder a eso. Sé de tus tareas: quién tiene qué, qué va con retraso y qué se terminó.',

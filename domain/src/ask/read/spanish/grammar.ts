@@ -2,7 +2,7 @@ import type { WordTable } from '../senses';
 
 /** The words that hold a Spanish question together. */
 export const GRAMMAR: WordTable = {
-  what: 'que, q, k, ke, cual, cuales, donde',
+  what: 'que, lo que, q, k, ke, cual, cuales, donde',
   who: 'quien, quienes, que (persona|personas)',
   when: '(para|) cuando, (a|) que hora, (para|en|) que (dia|fecha), cuanto tiempo, cuantos dias',
   how: 'como',

@@ -63,7 +63,8 @@ export const TASKS: WordTable = {
   onTime: 'a tiempo, en plazo, al dia, dentro (de|del) plazo',
   quiet: `(en|) silencio, callad@, silencios@, parad@, estancad@, atascad@, inactiv@, quiet@, dormid@, olvidad@, frenad@, perseguir,
     insistir, insistirle, (hacer|hacerle|dar|darle|necesita|necesitan|) seguimiento, (dar|darle|necesita|necesitan|) un (toque|empujon),
-    (necesita|necesitan) un recordatorio, recordarle, meter prisa, presionar, reclamar, apurar`,
+    (necesita|necesitan) un recordatorio, recordarle, meter prisa, presionar, reclamar, apurar,
+    le (tengo que|debo|deberia) recordar`,
   needsMe: '(necesita|necesitan|requiere|requieren) (de|) (mi|) atencion',
   due: `vence, vencen, vencer, venza, venzan, vencera, venceran, vencimiento, vencimientos, plazo, plazos, entregas, caduca,
     (fecha|fechas) (limite|de entrega|de vencimiento|), se (entrega|entregan)`,
@@ -76,6 +77,8 @@ export const TASKS: WordTable = {
   undelivered: 'rebotad@, no (llego|llegaron|se envio|se enviaron)',
   idle: 'libre, libres, disponible, disponibles',
 
+  later: '(la|el) que viene, (la semana|el dia|al dia|el mes) siguiente',
+  earlier: 'la (pasada|anterior), el (pasado|anterior), (la semana|el dia|el mes) anterior',
   soon: 'pronto, proximamente, se (acerca|acercan|viene), proxim(os|as), a punto de',
   lately: 'recientemente, ultimamente, recientes, hace poco',
   most: 'mas, mayor',
