@@ -6,7 +6,7 @@ import { MONTH, UNIT } from './patterns';
 import type { Period } from './periods';
 import { readPeriod } from './readPeriod';
 import { readRange } from './readRange';
-import { clockTimeOf, readTime, type TimeMatch } from './readTime';
+import { readTime, type TimeMatch } from './readTime';
 
 export interface Moment {
   period: Period | null;
@@ -20,6 +20,7 @@ const COULD_OPEN = new RegExp(
     tomorrow, end, start, middle, early, late, rest, half, morning, afternoon, night, eod`)})$`,
 );
 
+const AT_AN_HOUR = phrase('at (?:[1-9]|1[0-2])');
 const TIME_TO_DAY = phrase('on|of|for|,');
 const DAY_TO_TIME = phrase('by|before|for|,|-');
 
@@ -58,7 +59,8 @@ function readTimeThenDay(
   if (day) return { ...day, times: [time, ...day.times] };
 
   const isLed = /^(?:by|before|until|due|for)$/.test(lead) || terms[first]?.word === 'at';
-  const meansToday = time.part === 'eod' || (isLed && clockTimeOf([time]) !== null);
+  const meansToday =
+    time.part === 'eod' || (isLed && time.isExplicit) || matchAt(terms, first, AT_AN_HOUR);
   return meansToday ? { period: null, times: [time], next: time.next } : null;
 }
 

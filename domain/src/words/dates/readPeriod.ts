@@ -4,7 +4,7 @@ import { matchAt } from '../phrases';
 import type { Token } from '../tokens';
 import { PREFIXES, SUFFIXES } from './compoundForms';
 import type { DateContext } from './context';
-import { endsThought } from './doubt';
+import { endsThought } from './endsThought';
 import { oneDay, type Period } from './periods';
 import { SIMPLE_FORMS } from './simpleForms';
 

@@ -1,7 +1,7 @@
 import { matchAt, phrase } from '../phrases';
 import type { Token } from '../tokens';
 import type { DateContext } from './context';
-import { endsThought } from './doubt';
+import { endsThought } from './endsThought';
 import { DAY_NUMBER, MONTH } from './patterns';
 import { readPeriod, type PeriodMatch } from './readPeriod';
 

@@ -2,10 +2,10 @@ import type { ClockTime } from '../../time/days';
 import { matchAt, phrase } from '../phrases';
 import type { Token } from '../tokens';
 import { monthFirst } from './chrono';
-import { endsThought } from './doubt';
+import { endsThought } from './endsThought';
 import { MONTH } from './patterns';
 
-const DIGITS = String.raw`\d\d?(?:[:. ][0-5]\d)?`;
+const DIGITS = String.raw`(?:2[0-3]|[01]?\d)(?:[:. ][0-5]\d)?`;
 const PART = '(morning|afternoon|night|eod)';
 
 const CLOCK = phrase(
@@ -21,6 +21,8 @@ export interface TimeMatch {
   clock: string;
   minutesPast: number;
   part: string;
+  /** False for the bare number in "by 5", which could be an amount. */
+  isExplicit: boolean;
   next: number;
 }
 
@@ -36,13 +38,21 @@ export function readTime(terms: readonly Token[], at: number): TimeMatch | null 
     const [saysAt, fraction = '', digits = '', , oclock, meridiem, part = ''] = match.groups;
     const isLed = saysAt || fraction || /^(?:by|before)$/.test(terms[at - 1]?.word ?? '');
     const isHour = isLed && terms[at]?.text !== 'el' && endsThought(terms, match.next);
-    if (isHour || oclock || meridiem || part || digits.includes(':')) {
+    const isExplicit = Boolean(fraction || oclock || meridiem || part || /[: ]/.test(digits));
+    if (isHour || isExplicit) {
       const clock = `${digits.replace(/[. ]/, ':')} ${meridiem}`;
-      return { clock, minutesPast: MINUTES_PAST[fraction] ?? 0, part, next: match.next };
+      return {
+        clock,
+        minutesPast: MINUTES_PAST[fraction] ?? 0,
+        part,
+        isExplicit,
+        next: match.next,
+      };
     }
   }
   const vague = matchAt(terms, at, PART_OF_DAY);
-  return vague && { clock: '', minutesPast: 0, part: vague.groups[0] ?? '', next: vague.next };
+  const [part = ''] = vague?.groups ?? [];
+  return vague && { clock: '', minutesPast: 0, part, isExplicit: false, next: vague.next };
 }
 
 /** Joins what was said of the time: "tomorrow night" and "at 8" make 20:00. */

@@ -1,7 +1,7 @@
 import { matchAt, phrase, wordSet } from '../phrases';
 import type { Token } from '../tokens';
 import { isTaskVerb } from '../verbs';
-import { endsThought } from './doubt';
+import { endsThought } from './endsThought';
 import { MONTH, WEEKDAY } from './patterns';
 
 /**

@@ -53,10 +53,11 @@ function lettersOf(word: string): string {
 function isSlipOf(word: string, meant: string): boolean {
   if (word[0] !== meant[0] || word.endsWith('s')) return false;
   if (Math.abs(word.length - meant.length) > 2) return false;
-  const isDistinctive = meant.length > 6 || word.endsWith('day');
+  const isDistinctive = meant.length > 6 || /(?:da|[ni]d)y$/.test(word);
   return lettersOf(word) === lettersOf(meant) || (isDistinctive && distance(word, meant) === 1);
 }
 
+/** One word as terms: also "mid-March", "31-Mar-27", "mar22", "5pm" and "22-26". */
 function respell(word: string, terms: Vocabulary['terms']): string {
   const known = terms.get(word.replace(/-/g, ' '));
   if (known) return known;

@@ -108,3 +108,12 @@ export const ABOUT_THEM = phrase(
     performance, 1:1, 1on1, [a-z]{2,}[^e ]ed(?<!shred|embed), y, o, es, esta, tiene, dijo, dice, quiere,
     necesita, cumple, cumpleanos, llega, viene, me, no, de, en, con`),
 );
+
+const NOT_A_VERB =
+  anyOf(`all, and, or, about, at, down, for, from, in, off, on, out, over, round, to, up, with, is, was,
+  be, has, have, need, know, of, if, whether, that, what, when, where, why, how, who, que, si, para, de, sobre`);
+
+/** A verb that no list holds shows itself by its object. */
+export const VERB_WITH_OBJECT = phrase(
+  `(?!${NOT_A_VERB} )[a-z]+ (?:the|an?|our|el|l[ao]s?|una?|al)`,
+);

@@ -1,9 +1,18 @@
 import type { Named } from '../findPeople';
-import { anyOf, matchAt, phrase, skip } from '../phrases';
+import { matchAt, phrase, skip } from '../phrases';
 import { isCapitalised, type Token } from '../tokens';
-import { isTaskVerb } from '../verbs';
+import { isPlainVerb, isTaskVerb } from '../verbs';
 import { whoAt, type Cast, type Who, type WhoMatch } from '../who';
-import { ABOUT_THEM, FOR_MYSELF, HANDS_OVER, NEW_ENTRY, PREAMBLE, REQUESTS, TO } from './leadWords';
+import {
+  ABOUT_THEM,
+  FOR_MYSELF,
+  HANDS_OVER,
+  NEW_ENTRY,
+  PREAMBLE,
+  REQUESTS,
+  TO,
+  VERB_WITH_OBJECT,
+} from './leadWords';
 
 /** The opening of a line, up to the token where the task itself begins. */
 export interface Lead<P extends Named> {
@@ -13,14 +22,18 @@ export interface Lead<P extends Named> {
 
 const FULL_STOP = phrase('[.]');
 
-/** A verb that no list holds shows itself by its object, which "mark down the" and "bill for the" don't. */
-const NOT_A_VERB =
-  anyOf(`all, and, or, about, at, down, for, from, in, off, on, out, over, round, to, up, with, is, was,
-  be, has, have, need, know, of, if, whether, that, what, when, where, why, how, who, que, si, para, de, sobre`);
-const VERB_WITH_OBJECT = phrase(`(?!${NOT_A_VERB} )[a-z]+ (?:the|an?|our|el|l[ao]s?|una?|al)`);
-
 function startsTask(tokens: readonly Token[], at: number): boolean {
   return isTaskVerb(tokens[at]?.word ?? '') || matchAt(tokens, at, VERB_WITH_OBJECT) !== null;
+}
+
+/** "Maya Lindt to send" is not for the Maya Chen whom the user knows. */
+function isSurname(tokens: readonly Token[], at: number): boolean {
+  const next = tokens[at + 1]?.word ?? '';
+  const isName =
+    /^\p{Lu}\p{Ll}/u.test(tokens[at]?.text ?? '') &&
+    !startsTask(tokens, at) &&
+    !matchAt(tokens, at, HANDS_OVER);
+  return isName && (next === 'to' || next === ':' || isPlainVerb(next));
 }
 
 function assigneeAt<P extends Named>(
@@ -29,10 +42,11 @@ function assigneeAt<P extends Named>(
   cast: Cast<P>,
 ): WhoMatch<P> | null {
   const name = whoAt(tokens, at, cast);
-  if (!name) return null;
-  // "Ben's going to" owns nothing.
-  if (name.possessive)
+  if (!name || isSurname(tokens, name.next)) return null;
+  if (name.possessive) {
+    // "Ben's going to" owns nothing.
     return matchAt(tokens, name.next - 1, HANDS_OVER) && { ...name, next: name.next - 1 };
+  }
   const endsInInitial = tokens[name.next - 1]?.word.length === 1;
   return endsInInitial ? { ...name, next: skip(tokens, name.next, FULL_STOP) } : name;
 }
