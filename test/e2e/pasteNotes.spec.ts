@@ -53,6 +53,10 @@ test('pasted notes become tasks with their people and dates, in one email a pers
 
   await button(page, 'Sam Iwasaki').tap();
   await button(page, 'Choose').first().tap();
+  await page.getByRole('button', { name: 'Someone new' }).tap();
+  await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toHaveValue('Lennart');
+  await page.keyboard.press('Escape');
+  await button(page, 'Choose').first().tap();
   await page.getByRole('dialog').getByRole('button', { name: 'Maya Chen' }).tap();
   await button(page, 'Create all 5 tasks').tap();
 

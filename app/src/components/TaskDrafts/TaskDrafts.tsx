@@ -51,7 +51,11 @@ export function TaskDrafts({ drafts, header, hide, onChange }: Props): ReactElem
           {sheet.kind === 'edit' ? (
             <DraftEditor draft={opened} onChange={replace} onDone={close} />
           ) : (
-            <PersonPicker hide={hide} onPick={assignee => assign(opened, assignee)} />
+            <PersonPicker
+              newName={opened.unsure?.name}
+              hide={hide}
+              onPick={assignee => assign(opened, assignee)}
+            />
           )}
         </Sheet>
       )}
