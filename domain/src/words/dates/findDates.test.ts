@@ -31,6 +31,7 @@ test.each([
   ['by friday', '..03-12'],
   ['before friday', '..03-11'],
   ['after friday', '03-13..'],
+  ['later than friday', '03-13..'],
   ['friday or later', '03-12..'],
   ['since monday', '03-08..'],
 ])('"%s" covers %s', (text, period) => {

@@ -51,6 +51,8 @@ export function findDue(text: string, context: DateContext): FoundDue | null {
   const timeAlone = days.length === 0 || time?.role === 'deadline' ? time : undefined;
 
   const [best = timeAlone, ...rivals] = strongest(text, days);
+  // In "by Friday the 13th", the two are separate phrases only when they disagree.
+  rivals.push(...days.filter(({ start }) => best && start >= best.end && start - best.end <= 2));
   const due = best?.due;
   if (!due || due.day < context.today || rivals.some(rival => rival.due?.day !== due.day)) {
     return null;

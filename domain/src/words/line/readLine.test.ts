@@ -26,6 +26,13 @@ test('a floor is not a date', () => {
   });
 });
 
+test.each(['by Friday the 13th', 'by Fri, Jan 23', 'not before Friday'])(
+  '"%s" gives no date',
+  when => {
+    expect(read(`send the deck ${when}`).due).toBeNull();
+  },
+);
+
 test('either part can be left in the title', () => {
   const line = 'Marta send the deck fri';
   expect(read(line, { who: true })).toMatchObject({ title: 'Marta send the deck', who: null });
