@@ -97,7 +97,7 @@ export async function gatherReport(
       const member = members.find(one => one.personId === personId);
       if (!member) throw new Failure('notFound');
       const from = now - ONE_ON_ONE_DAYS * DAY;
-      const seen = await seenSince(from, { assigneeId: personId }, FIELDS_FOR_A_TALK);
+      const seen = await seenSince(from, { assigneeIds: [personId] }, FIELDS_FOR_A_TALK);
       const theirs = seen.filter(task => assigneeIdOf(task) === personId);
       return writeOneOnOne(
         theirs,
