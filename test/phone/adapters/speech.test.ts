@@ -22,6 +22,16 @@ describe('listening', () => {
     expect(await listener.permission()).toBe('unavailable');
   });
 
+  test.each([
+    ['en-GB', 'en-GB'],
+    ['en-DE', 'en-US'],
+    ['es-MX', 'es-US'],
+  ])('on Android, %s is heard as %s', (tag, model) => {
+    onAndroid();
+    listener.listen(tag, { words: jest.fn(), end: jest.fn() })();
+    expect(native.listen).toHaveBeenCalledWith(model);
+  });
+
   test('goes on while words come, and ends after a pause', async () => {
     listener.listen('en-US', on);
     await jest.advanceTimersByTimeAsync(7_000);
@@ -52,13 +62,16 @@ describe('listening', () => {
 });
 
 describe('speaking', () => {
-  test('on Android takes a local voice of the language over a closer hosted one', async () => {
+  beforeEach(() => {
     onAndroid();
-    jest.mocked(Speech.getAvailableVoices).mockResolvedValueOnce([
+    jest.mocked(Speech.getAvailableVoices).mockResolvedValue([
+      { identifier: 'en-us-x-iob-network', language: 'en-US' },
       { identifier: 'es-es-x-eea-network', language: 'es-ES' },
-      { identifier: 'en-us-x-iob-local', language: 'en-US' },
       { identifier: 'es-us-x-esc-local', language: 'es-US' },
     ]);
+  });
+
+  test('takes a local voice of the language over a closer hosted one', async () => {
     speaker.speak('Nada va con retraso.', 'es-ES');
     await settle();
     expect(Speech.speak).toHaveBeenCalledWith(
@@ -67,8 +80,14 @@ describe('speaking', () => {
     );
   });
 
-  test('says nothing when it is stopped before it began', async () => {
-    speaker.speak('Nothing is late.', 'en-US')();
+  test('stays silent with only a hosted voice', async () => {
+    speaker.speak('Nothing is late.', 'en-US');
+    await settle();
+    expect(Speech.speak).not.toHaveBeenCalled();
+  });
+
+  test('stays silent when it is stopped before it began', async () => {
+    speaker.speak('Nada va con retraso.', 'es-US')();
     await settle();
     expect(Speech.speak).not.toHaveBeenCalled();
   });

@@ -1,16 +1,19 @@
-import Speech from '@mhpdev/react-native-speech';
+import Speech, { type VoiceOptions } from '@mhpdev/react-native-speech';
 import { noop } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { nearestVoice } from '../nearestVoice';
 import type { Speaker } from '../ports';
 
-/** Google's engine may speak from its servers, unless it is given a voice named as local. */
-async function localVoice(tag: string): Promise<{ voice?: string }> {
-  if (Platform.OS === 'ios') return {};
+/** How Google's engine names the voices that may send the text to its servers. */
+const HOSTED_VOICE = /-(network|language)$/;
+
+async function localVoice(tag: string): Promise<VoiceOptions | null> {
   const voices = await Speech.getAvailableVoices();
-  const local = voices.filter(({ identifier }) => identifier.endsWith('-local'));
+  const local = voices.filter(({ identifier }) => !HOSTED_VOICE.test(identifier));
   const voice = nearestVoice(local, tag, ({ language }) => language);
-  return voice ? { voice: voice.identifier } : {};
+  if (!voice) return null;
+  // iOS lists novelty voices too. Given only a language, it takes the person's own choice.
+  return Platform.OS === 'ios' ? { language: voice.language } : { voice: voice.identifier };
 }
 
 export const speaker: Speaker = {
@@ -18,7 +21,7 @@ export const speaker: Speaker = {
     let isStopped = false;
     async function say(): Promise<void> {
       const voice = await localVoice(tag);
-      if (!isStopped) await Speech.speak(text, { language: tag, ducking: true, ...voice });
+      if (voice && !isStopped) await Speech.speak(text, { ...voice, ducking: true });
     }
     // The words are on the screen too, so a phone that can't speak just stays silent.
     say().catch(noop);

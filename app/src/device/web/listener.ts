@@ -1,3 +1,4 @@
+import { appLanguageOf } from '@overto/domain/text/language';
 import { noop, once } from 'es-toolkit';
 import type { Listener } from '../ports';
 import { queryPermission } from './permissions';
@@ -21,7 +22,15 @@ declare class SpeechRecognition {
   stop(): void;
 }
 
-const packOf = (tag = navigator.language): LanguagePack => ({ langs: [tag], processLocally: true });
+/** Browsers have one model for a language, so en-DE and es-MX are heard as en-US and es-ES. */
+function modelFor(tag: string): string {
+  const { language, region } = new Intl.Locale(appLanguageOf(tag)).maximize();
+  return `${language}-${region}`;
+}
+
+function packOf(tag = navigator.language): LanguagePack {
+  return { langs: [modelFor(tag)], processLocally: true };
+}
 
 /** A browser that doesn't know `processLocally` would send the audio to a hosted service. */
 function recognisesOnDevice(): boolean {
@@ -51,7 +60,7 @@ export const listener: Listener = {
     // Chrome follows some errors with an end, and not others.
     const end = once(on.end);
     const recognition = new SpeechRecognition();
-    recognition.lang = tag;
+    recognition.lang = modelFor(tag);
     recognition.processLocally = true;
     recognition.interimResults = true;
     recognition.onresult = ({ results }) =>
