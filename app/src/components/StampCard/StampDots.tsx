@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Row } from '../Layout/Layout';
 import { useStyles } from './StampCard.styles';
 
-/** A card in miniature. The text beside it gives the count. */
+/** A card in miniature. */
 export function StampDots({ stamps }: { stamps: number }): ReactElement {
   const styles = useStyles();
   return (

@@ -41,8 +41,7 @@ export const groups = {
     linksOnly: 'Gets links to their own tasks',
     whoSees:
       'Members with an account see all the group’s tasks and chats. The others get links to their own tasks only.',
-    leadersCan: 'Leaders add and remove people, edit the group and can ask for its summary.',
-    noAccount: '{{name}} has no Overto account, so gets links and doesn’t see the board.',
+    leadersCan: 'Leaders manage the group and its people.',
     promote: 'Make a leader',
     demote: 'Make a regular member',
     stepDown: 'Step down as leader',

@@ -9,8 +9,10 @@ export const kids = {
   newChore: 'New chore',
   toDo: 'To do',
   finished: 'Finished',
-  noChores:
-    'No chores yet. Each one that {{name}} finishes on time earns a stamp, and you decide what a full card is worth.',
+  noChores: {
+    title: 'No chores yet',
+    body: 'Each one that {{name}} finishes on time earns a stamp, and you decide what a full card is worth.',
+  },
   empty: {
     title: 'Chores, with a stamp card',
     body: 'Your kid taps Done on their own phone or tablet, and earns a stamp for each chore finished on time.',
@@ -79,7 +81,7 @@ export const kids = {
     stamped: 'You got a stamp!',
     finished: 'Finished. Thank you!',
     cardFull: 'Full card! Show your grown-up.',
-    offline: 'No internet right now. Your taps still count.',
+    offline: 'No internet. Your taps still count.',
     empty: { title: 'No chores right now', body: 'When you get one, it will show up here.' },
   },
 };

@@ -41,8 +41,7 @@ export const groups = {
     linksOnly: 'Recibe enlaces a sus tareas',
     whoSees:
       'Los miembros con cuenta ven todas las tareas y los chats del grupo. Los demás solo reciben enlaces a sus propias tareas.',
-    leadersCan: 'Quien lidera añade y quita personas, edita el grupo y puede pedir su resumen.',
-    noAccount: '{{name}} no tiene cuenta en Overto, así que recibe enlaces y no ve el tablero.',
+    leadersCan: 'Quien lidera gestiona el grupo y sus miembros.',
     promote: 'Nombrar líder',
     demote: 'Dejar como miembro',
     stepDown: 'Dejar de ser líder',

@@ -9,8 +9,10 @@ export const kids = {
   newChore: 'Nueva tarea',
   toDo: 'Por hacer',
   finished: 'Terminadas',
-  noChores:
-    'Aún no hay tareas. Cada una que {{name}} termine a tiempo vale un sello, y tú decides cuánto vale una tarjeta llena.',
+  noChores: {
+    title: 'Aún no hay tareas',
+    body: 'Cada una que {{name}} termine a tiempo vale un sello, y tú decides cuánto vale una tarjeta llena.',
+  },
   empty: {
     title: 'Tareas con tarjeta de sellos',
     body: 'Tu peque toca Hecho en su propio teléfono o tableta, y gana un sello por cada tarea terminada a tiempo.',
@@ -21,8 +23,8 @@ export const kids = {
     action: 'Ver tus peques',
   },
   device: {
-    paired: 'Con dispositivo',
-    none: 'Sin dispositivo',
+    paired: 'Vinculado',
+    none: 'Sin vincular',
     pair: 'Vincular',
     replace: 'Otro código',
   },
@@ -79,7 +81,7 @@ export const kids = {
     stamped: '¡Has ganado un sello!',
     finished: 'Terminada. ¡Gracias!',
     cardFull: '¡Tarjeta llena! Enséñasela a tu adulto.',
-    offline: 'Ahora no hay internet. Lo que toques cuenta igual.',
+    offline: 'Sin internet. Lo que toques cuenta igual.',
     empty: { title: 'Ahora no hay tareas', body: 'Cuando tengas una, aparecerá aquí.' },
   },
 };

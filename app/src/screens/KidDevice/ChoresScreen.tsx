@@ -7,6 +7,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Sun from 'lucide-react-native/icons/sun';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card/Card';
 import { EmptyState, Loading } from '../../components/EmptyState/EmptyState';
 import { Column } from '../../components/Layout/Layout';
 import { Message } from '../../components/Message/Message';
@@ -19,7 +20,7 @@ import { useIsOnline, useToday } from '../../hooks/useSurroundings';
 import { useView } from '../../hooks/useView';
 import { ChoreCard } from './components/ChoreCard';
 import { Praise } from './components/Praise';
-import { useStyles } from './KidDevice.styles';
+import { styles } from './KidDevice.styles';
 
 function NoChores(): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +33,6 @@ function NoChores(): ReactElement {
 /** The one screen of a kid's device. */
 export function ChoresScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isOnline = useIsOnline();
   const name = firstName(useView(view => view.kid?.name ?? ''));
   const earned = useStampsEarned();
@@ -44,7 +44,11 @@ export function ChoresScreen(): ReactElement {
   // Below the list, where appearing moves no button.
   const news = (isCardFull || !isOnline) && (
     <>
-      {isCardFull && <Praise isNew icon={PartyPopper} text={t('kids.page.cardFull')} />}
+      {isCardFull && (
+        <Card tone="quiet" style={styles.fullCard}>
+          <Praise isNew icon={PartyPopper} ink="quiet" text={t('kids.page.cardFull')} />
+        </Card>
+      )}
       {!isOnline && <Message role="status" icon={CloudOff} text={t('kids.page.offline')} />}
     </>
   );

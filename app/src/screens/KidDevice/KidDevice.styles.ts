@@ -1,17 +1,9 @@
-import { makeStyles } from '../../theme/makeStyles';
-import { RADIUS, SIZE, SPACE } from '../../theme/tokens';
+import { StyleSheet } from 'react-native';
+import { SIZE, SPACE } from '../../theme/tokens';
 
-export const useStyles = makeStyles(({ tones }) => ({
+export const styles = StyleSheet.create({
   greeting: { paddingTop: SPACE.card },
   // As tall as the button that it replaces, so that no other chore moves.
-  praise: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.s,
-    minHeight: SIZE.mainButton,
-    paddingHorizontal: SPACE.m,
-    borderRadius: RADIUS.button,
-    backgroundColor: tones.done.fill,
-  },
-}));
+  praise: { justifyContent: 'center', minHeight: SIZE.mainButton },
+  fullCard: { paddingVertical: SPACE.none },
+});

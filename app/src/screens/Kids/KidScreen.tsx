@@ -2,17 +2,18 @@ import { inListOrder } from '@overto/domain/tasks/lists';
 import { isActive } from '@overto/domain/tasks/task';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
+import Stamp from 'lucide-react-native/icons/stamp';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { IconButton } from '../../components/Button/IconButton';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { GoneScreen } from '../../components/GoneScreen/GoneScreen';
 import { Column } from '../../components/Layout/Layout';
 import { Screen } from '../../components/Screen/Screen';
 import { Eyebrow } from '../../components/Section/Section';
 import { StampCard } from '../../components/StampCard/StampCard';
 import { TaskList } from '../../components/TaskList/TaskList';
-import { Text } from '../../components/Text/Text';
 import { useView } from '../../hooks/useView';
 import type { ScreenProps } from '../../routes';
 import { DeviceCard } from './components/DeviceCard';
@@ -70,9 +71,11 @@ export function KidScreen({ route, navigation }: ScreenProps<'Kid'>): ReactEleme
           </Column>
         }
         empty={
-          <Text centred ink="muted">
-            {t('kids.noChores', { name: kid.name })}
-          </Text>
+          <EmptyState
+            icon={Stamp}
+            title={t('kids.noChores.title')}
+            body={t('kids.noChores.body', { name: kid.name })}
+          />
         }
       />
       {isMenuOpen && <KidSheet kid={kid} onClose={() => setMenuOpen(false)} />}

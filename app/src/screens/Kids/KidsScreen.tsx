@@ -30,13 +30,14 @@ export function KidsScreen({ navigation }: ScreenProps<'Kids'>): ReactElement {
     <AreaScreen area="Kids" actions={kids.length > 0 && <Button kind="secondary" {...add} />}>
       {kids.map(({ id, name, deviceId, onTimeStamps }) => {
         const { stamps } = cardOf(onTimeStamps);
-        const device = t(deviceId ? 'kids.device.paired' : 'kids.device.none');
         return (
           <TallyCard
             key={id}
             leading={<Avatar name={name} size={48} />}
             title={name}
-            detail={`${t('kids.stamps', { stamps, of: STAMPS_PER_CARD })} · ${device}`}
+            detail={
+              deviceId ? t('kids.stamps', { stamps, of: STAMPS_PER_CARD }) : t('kids.device.none')
+            }
             tasks={chores[id] ?? []}
             glance={<StampDots stamps={stamps} />}
             onPress={() => open(id)}

@@ -1,14 +1,17 @@
 import { changeGroup } from '@overto/domain/groups/changeGroup';
 import { isLeader, type Group, type Member } from '@overto/domain/groups/group';
+import { useNavigation } from '@react-navigation/native';
+import { compact, noop } from 'es-toolkit';
 import Crown from 'lucide-react-native/icons/crown';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button/Button';
+import { Loading } from '../../../components/EmptyState/EmptyState';
 import { ErrorMessage } from '../../../components/Message/Message';
 import { ConfirmBody } from '../../../components/Sheet/Confirm';
+import { Menu } from '../../../components/Sheet/Menu';
 import { Sheet } from '../../../components/Sheet/Sheet';
-import { Text } from '../../../components/Text/Text';
 import { useChange } from '../../../hooks/useChange';
 import { useMe } from '../../../hooks/useView';
 import { useParting } from '../useParting';
@@ -22,14 +25,13 @@ interface Props {
 /** What a leader can do about one member. */
 export function MemberSheet({ group, member, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { personId, userId, name } = member;
   const isMe = useMe().id === userId;
   const parting = useParting(group, personId);
   const { send, busy, error } = useChange(changeGroup);
   const [isRemoving, setRemoving] = useState(false);
   const about = { groupId: group.id, personId };
-  const leads = isLeader(group, personId);
-  const demotion = isMe ? 'stepDown' : 'demote';
 
   if (isRemoving) {
     return (
@@ -45,31 +47,35 @@ export function MemberSheet({ group, member, onClose }: Props): ReactElement {
       </Sheet>
     );
   }
+
+  const leads = isLeader(group, personId);
+  const demotion = isMe ? 'stepDown' : 'demote';
+  const items = compact([
+    !isMe && {
+      icon: Sparkles,
+      label: t('writers.oneOnOne.title'),
+      onPress(): void {
+        onClose();
+        navigation.navigate('OneOnOne', { personId });
+      },
+    },
+    userId !== null && {
+      icon: Crown,
+      label: t(`groups.members.${leads ? demotion : 'promote'}`),
+      detail: t('groups.members.leadersCan'),
+      onPress: () => send({ ...about, type: 'setLeader', leads: !leads }, onClose),
+    },
+    !isMe && {
+      icon: UserMinus,
+      label: t('groups.remove.action'),
+      danger: true,
+      onPress: () => setRemoving(true),
+    },
+  ]);
   return (
     <Sheet title={name} onClose={onClose}>
-      <Text ink="muted">
-        {t(userId ? 'groups.members.leadersCan' : 'groups.members.noAccount', { name })}
-      </Text>
+      {busy ? <Loading /> : <Menu items={items} onClose={noop} />}
       <ErrorMessage text={error} />
-      {userId !== null && (
-        <Button
-          main
-          kind="secondary"
-          icon={Crown}
-          label={t(`groups.members.${leads ? demotion : 'promote'}`)}
-          busy={busy}
-          onPress={() => send({ ...about, type: 'setLeader', leads: !leads }, onClose)}
-        />
-      )}
-      {!isMe && (
-        <Button
-          main
-          kind="secondary"
-          icon={UserMinus}
-          label={t('groups.remove.action')}
-          onPress={() => setRemoving(true)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -22,19 +22,20 @@ export const ChoreCard = memo(function ChoreCard({ chore }: { chore: Task }): Re
   const [wasToDo] = useState(closedAt === null);
   const isLate = isOverdue(chore, useNow());
   const isStamped = closedAt !== null && isOnTime(closedAt, dueAt);
+  const ink = closedAt === null ? 'muted' : 'done';
 
   return (
-    <Card gap="m" testID="chore">
+    <Card gap="m" tone={closedAt === null ? undefined : 'done'}>
       <Column gap="hair">
         <Text variant="section" heading={2}>
           {title}
         </Text>
         {due && (
-          <Text bold ink={isLate ? 'quiet' : 'muted'}>
+          <Text bold ink={isLate ? 'quiet' : ink}>
             {t(isLate ? 'dates.wasDue' : 'dates.due', { when: words.due(due) })}
           </Text>
         )}
-        {details !== '' && <Text ink="muted">{details}</Text>}
+        {details !== '' && <Text ink={ink}>{details}</Text>}
       </Column>
       {closedAt === null ? (
         <Button
@@ -48,6 +49,7 @@ export const ChoreCard = memo(function ChoreCard({ chore }: { chore: Task }): Re
         <Praise
           icon={isStamped ? Star : Check}
           text={t(isStamped ? 'kids.page.stamped' : 'kids.page.finished')}
+          ink="done"
           isNew={wasToDo}
         />
       )}

@@ -1,26 +1,30 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Icon } from '../../../components/Icon/Icon';
+import { Row } from '../../../components/Layout/Layout';
 import { Thump } from '../../../components/StampCard/Thump';
 import { Text } from '../../../components/Text/Text';
-import { useStyles } from '../KidDevice.styles';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import type { Ink } from '../../../theme/theme';
+import { styles } from '../KidDevice.styles';
 
 interface Props {
   icon: LucideIcon;
   text: string;
+  ink: Ink;
   isNew: boolean;
 }
 
-export function Praise({ icon, text, isNew }: Props): ReactElement {
+export function Praise({ icon, text, ink, isNew }: Props): ReactElement {
+  useAnnouncement(isNew ? text : undefined);
   return (
-    <View style={useStyles().praise}>
+    <Row role="status" style={styles.praise}>
       <Thump isNew={isNew}>
-        <Icon of={icon} ink="done" size={24} />
+        <Icon of={icon} ink={ink} size={24} />
       </Thump>
-      <Text variant="row" ink="done">
+      <Text selectable={false} variant="row" ink={ink}>
         {text}
       </Text>
-    </View>
+    </Row>
   );
 }

@@ -1,5 +1,6 @@
 import { changeKid, type Pairing } from '@overto/domain/kids/changeKid';
 import type { Kid } from '@overto/domain/kids/kid';
+import { PAIRING_CODE_LIFETIME } from '@overto/domain/kids/pairKid';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useState, type ReactElement } from 'react';
@@ -26,9 +27,14 @@ export function PairingCode({ kid, first, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const words = useWords();
   const now = useNow();
-  const { appUrl } = usePorts();
+  const ports = usePorts();
   const { send, busy, error } = useChange(changeKid);
-  const [pairing, setPairing] = useState<Pairing | null>(first);
+  // By this device's clock: one that runs fast would take every new code for an old one.
+  const timed = ({ code }: Pairing): Pairing => ({
+    code,
+    expiresAt: ports.now() + PAIRING_CODE_LIFETIME,
+  });
+  const [pairing, setPairing] = useState(() => timed(first));
   const [earlierDevice] = useState(kid.deviceId);
   const { id: kidId, name } = kid;
 
@@ -43,14 +49,19 @@ export function PairingCode({ kid, first, onClose }: Props): ReactElement {
       </EmptyState>
     );
   }
-  if (!pairing || pairing.expiresAt <= now) {
+  if (pairing.expiresAt <= now) {
     return (
       <EmptyState icon={TimerOff} title={t('kids.code.expired')} body={t('kids.code.expiredBody')}>
         <ErrorMessage text={error} />
         <Button
           label={t('kids.code.renew')}
           busy={busy}
-          onPress={() => send({ type: 'newCode', kidId }, answer => setPairing(answer.pairing))}
+          onPress={() =>
+            send(
+              { type: 'newCode', kidId },
+              answer => answer.pairing && setPairing(timed(answer.pairing)),
+            )
+          }
         />
       </EmptyState>
     );
@@ -58,7 +69,7 @@ export function PairingCode({ kid, first, onClose }: Props): ReactElement {
   return (
     <>
       <Text selectable ink="muted">
-        {t('kids.code.steps', { name, address: `${appUrl.replace(/^https:\/\//, '')}/kid` })}
+        {t('kids.code.steps', { name, address: `${ports.appUrl.replace(/^https:\/\//, '')}/kid` })}
       </Text>
       <Card tone="tint" gap="xs">
         <Text
