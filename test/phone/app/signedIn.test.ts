@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getAuth } from 'firebase/auth';
+import AddressBook from 'react-native-contacts';
 import { storeCopy, storeSignIn, unsentChanges } from '../support/account';
-import { launch, resize } from '../support/phone';
+import { launch, press, resize } from '../support/phone';
 
 const tab = (name: string) => screen.queryByRole('tab', { name });
 
@@ -32,6 +33,30 @@ test('words from Siri become a draft at a cold start, and nothing is saved until
       fields: { title: 'Send the Q&A + 5%', due: { time: null } },
     },
   ]);
+});
+
+test('a task goes to a device contact, and no other contact leaves the address book', async () => {
+  const card = (displayName: string, number: string) => ({
+    recordID: number,
+    displayName,
+    emailAddresses: [],
+    phoneNumbers: [{ label: 'mobile', number }],
+  });
+  jest
+    .spyOn(AddressBook, 'getAllWithoutPhotos')
+    .mockResolvedValue([card('Luis Ramos', '(415) 555-0132'), card('Priya Shah', '415 555 0199')]);
+  launch({ link: 'overto://new?text=Fix%20the%20sink' });
+  await press('More');
+  await press(/Luis Ramos/);
+  await press('Add person');
+  await press('Hand off to Luis');
+
+  await waitFor(async () =>
+    expect(await unsentChanges()).toMatchObject([
+      { type: 'savePerson', details: { name: 'Luis Ramos', phone: '+14155550132' } },
+      { type: 'create', fields: { title: 'Fix the sink' } },
+    ]),
+  );
 });
 
 test('a foldable shows two panes, and folding keeps the task and the typed note', async () => {

@@ -1,9 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { ID_TOKEN, storeCopy, unsentChanges } from '../support/account';
-import { launch } from '../support/phone';
-
-const press = async (name: string) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
+import { launch, press } from '../support/phone';
 
 /** One reply that serves both of the calls that Firebase Authentication makes to sign in. */
 const SIGNED_IN = {

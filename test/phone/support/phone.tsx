@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 import { AppRegistry, Dimensions, Linking } from 'react-native';
 import { hasSystemFeature } from 'react-native-device-info';
@@ -32,4 +32,8 @@ export function launch({ link = null, width = 390, hasHinge = false } = {}) {
   resize(width);
   const App = startApp();
   render(<App />);
+}
+
+export async function press(label: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole('button', { name: label }));
 }
