@@ -9,6 +9,7 @@ export const useStyles = makeStyles(({ colors }) => ({
     alignSelf: 'center',
     paddingHorizontal: SPACE.gutter,
   },
+  wide: { maxWidth: '100%' },
   header: { paddingTop: SPACE.card, paddingBottom: SPACE.s },
   corner: { minWidth: SIZE.touch, minHeight: SIZE.touch },
   content: { flexGrow: 1, gap: SPACE.m, paddingTop: SPACE.xs, paddingBottom: SPACE.section },

@@ -25,6 +25,8 @@ interface Props extends PropsWithChildren {
   footer?: ReactNode;
   /** For content that scrolls by itself, such as a VirtualList. */
   fixed?: boolean;
+  /** Spreads the header over content that takes the window's whole width. */
+  wide?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
 
@@ -36,6 +38,7 @@ export function Screen({
   action,
   footer,
   fixed,
+  wide,
   scrollRef,
   children,
 }: Props): ReactElement {
@@ -46,7 +49,7 @@ export function Screen({
   return (
     <SafeAreaView style={styles.page}>
       {(exit !== 'none' || !hideTitle) && (
-        <Row style={[styles.column, styles.header]}>
+        <Row style={[styles.column, wide && styles.wide, styles.header]}>
           <View style={styles.corner}>
             {exit !== 'none' && (
               <IconButton
@@ -86,9 +89,10 @@ export function Screen({
 }
 
 /** The page's gutters and greatest width, for the fixed parts of a `fixed` screen. */
-export function Gutters({ children }: PropsWithChildren): ReactElement {
+export function Gutters({ wide, children }: PropsWithChildren<{ wide?: boolean }>): ReactElement {
+  const styles = useStyles();
   return (
-    <Column gap="m" style={useStyles().column}>
+    <Column gap="m" style={[styles.column, wide && styles.wide]}>
       {children}
     </Column>
   );

@@ -22,6 +22,5 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
   },
   columnTab: { flex: 1, paddingVertical: SPACE.snug, borderRadius: RADIUS.button },
   shownTab: { backgroundColor: colors.accent },
-  columns: { alignItems: 'stretch' },
-  columnHeading: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.s },
+  columns: { alignItems: 'stretch', paddingTop: SPACE.s },
 }));

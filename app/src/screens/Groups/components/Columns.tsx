@@ -1,7 +1,6 @@
 import { COLUMNS, type Board } from '@overto/domain/groups/board';
 import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Column, Row } from '../../../components/Layout/Layout';
 import { Gutters } from '../../../components/Screen/Screen';
 import { Eyebrow } from '../../../components/Section/Section';
@@ -17,12 +16,12 @@ export function ColumnsSideBySide({ board }: { board: Board }): ReactElement {
   return (
     <Row fill gap="none" style={styles.columns}>
       {COLUMNS.map(name => (
-        <Column key={name} fill gap="none" role="group" aria-label={t(`lists.filters.${name}`)}>
-          <View style={styles.columnHeading}>
+        <Column key={name} fill gap="s" role="group" aria-label={t(`lists.filters.${name}`)}>
+          <Gutters>
             <Eyebrow>
               {t(`lists.filters.${name}`)} · {board[name].length}
             </Eyebrow>
-          </View>
+          </Gutters>
           <BoardColumn name={name} tasks={board[name]} />
         </Column>
       ))}

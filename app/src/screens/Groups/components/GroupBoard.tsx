@@ -30,6 +30,7 @@ export function GroupBoard({ group, isWide }: { group: Group; isWide?: boolean }
   return (
     <Screen
       fixed
+      wide={isWide}
       title={name}
       action={
         <IconButton
@@ -47,7 +48,7 @@ export function GroupBoard({ group, isWide }: { group: Group; isWide?: boolean }
         />
       }
     >
-      <Gutters>
+      <Gutters wide={isWide}>
         <Row wrap gap="none" style={styles.toolbar}>
           <Touchable
             style={styles.members}
