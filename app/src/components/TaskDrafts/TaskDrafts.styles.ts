@@ -21,6 +21,7 @@ export const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACE.s,
+    paddingVertical: SPACE.m,
     minHeight: SIZE.touch,
   },
   source: { paddingLeft: SPACE.s, borderLeftWidth: 2, borderLeftColor: colors.divider },

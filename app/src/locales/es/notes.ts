@@ -8,7 +8,7 @@ export const notes = {
   noneFound:
     'No encontramos tareas. Prueba con una por línea, como «Maya: enviar el informe el viernes».',
   resume: 'Volver a tus borradores',
-  review: 'Revisa los borradores',
+  review: 'Borradores',
   found_one: '1 tarea encontrada',
   found_other: '{{count}} tareas encontradas',
   selectAll: 'Marcar todas',
