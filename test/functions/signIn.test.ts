@@ -217,6 +217,8 @@ describe('a code', () => {
     const email = newAddress();
     mail.refuse(email);
     await expect(codeFor(email)).rejects.toThrow('mailFailed');
+    mail.refuse(email, 451);
+    await expect(codeFor(email)).rejects.toThrow('server');
     await expect(codeFor('maya@example.com\r\nBcc: all@example.com')).rejects.toThrow('invalid');
   });
 });

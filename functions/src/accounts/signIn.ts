@@ -5,6 +5,7 @@ import { Failure } from '@overto/domain/api/failure';
 import { appLanguageOf } from '@overto/domain/text/language';
 import type { CallableRequest } from 'firebase-functions/https';
 import { renderLetter } from '../delivery/mail/renderLetter';
+import { post } from '../delivery/post';
 import { claimGroupPlaces } from '../groups/followAccount';
 import { callerAddress } from '../platform/callable';
 import type { Server } from '../platform/server';
@@ -33,9 +34,8 @@ export async function handleRequestCode(
 ): Promise<ResponseOf<typeof requestCode>> {
   const code = await issueCode(server, email, callerAddress(call));
   const letter = renderLetter(codeLetter(code, appLanguageOf(language)));
-  await server.mailer.send({ to: email, fromName: 'Overto', ...letter }).catch((cause: unknown) => {
-    throw new Failure('mailFailed', { cause });
-  });
+  const failure = await post(server, { to: email, fromName: 'Overto', ...letter });
+  if (failure) throw new Failure(failure === 'rejected' ? 'mailFailed' : 'server');
   return {};
 }
 
