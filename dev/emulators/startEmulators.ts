@@ -86,6 +86,8 @@ export async function startEmulators(options: EmulatorOptions): Promise<Emulator
         // List the functions through a file, where the default is a port that another run may take.
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        // Each call at once takes a process, so by default a burst of triggers starts fifty.
+        FUNCTIONS_EMULATOR_PARALLEL: '6',
       },
       // Out of reach of Ctrl-C, which would end the CLI and leave Java running.
       detached: true,
