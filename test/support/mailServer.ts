@@ -22,20 +22,27 @@ export interface MailServer {
   /** 550 is for good; 451 asks the sender to try again. */
   refuse(address: string, responseCode?: number): void;
   accept(address: string): void;
+  /** While it is down, it turns every connection away. */
+  setDown(isDown: boolean): void;
   stop(): Promise<void>;
 }
+
+const refusal = (responseCode: number): Error =>
+  Object.assign(new Error('Mailbox unavailable'), { responseCode });
 
 /** A real SMTP server inside this process. */
 export async function startMailServer(): Promise<MailServer> {
   const all: ReceivedMail[] = [];
   const refusals = new Map<string, number>();
+  let isDown = false;
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onConnect: (_, done) => done(isDown ? refusal(421) : null),
     onRcptTo({ address }, _, done) {
       const responseCode = refusals.get(address);
-      done(responseCode ? Object.assign(new Error('Mailbox unavailable'), { responseCode }) : null);
+      done(responseCode ? refusal(responseCode) : null);
     },
     async onData(stream, { envelope }, done) {
       const mail = await simpleParser(stream);
@@ -59,6 +66,7 @@ export async function startMailServer(): Promise<MailServer> {
     to: address => all.filter(mail => mail.to === address),
     refuse: (address, responseCode = 550) => void refusals.set(address, responseCode),
     accept: address => void refusals.delete(address),
+    setDown: down => void (isDown = down),
     stop: () => new Promise(resolve => smtp.close(resolve)),
   };
 }

@@ -10,11 +10,18 @@ import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import type { Backend } from '../ports';
 import type { Settings } from '../settings';
 
-export const startBackend = once((settings: Settings, persistence: Persistence): Backend => {
-  const app = initializeApp({
-    projectId: settings.OVERTO_FIREBASE_PROJECT_ID,
-    apiKey: settings.OVERTO_FIREBASE_API_KEY,
-  });
+export function createBackend(
+  settings: Settings,
+  persistence?: Persistence,
+  name?: string,
+): Backend {
+  const app = initializeApp(
+    {
+      projectId: settings.OVERTO_FIREBASE_PROJECT_ID,
+      apiKey: settings.OVERTO_FIREBASE_API_KEY,
+    },
+    name,
+  );
   const backend = {
     // `getAuth` would add the popup resolver, which loads a script from Google.
     auth: initializeAuth(app, { persistence }),
@@ -24,7 +31,9 @@ export const startBackend = once((settings: Settings, persistence: Persistence):
   };
   connectEmulators(backend, settings);
   return backend;
-});
+}
+
+export const startBackend = once(createBackend);
 
 function connectEmulators(backend: Backend, settings: Settings): void {
   const {
