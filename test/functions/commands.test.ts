@@ -1,3 +1,4 @@
+import { changeGroup } from '@overto/domain/groups/changeGroup';
 import { LIMITS } from '@overto/domain/limits';
 import { submitCommands } from '@overto/domain/sync/submitCommands';
 import { HOUR } from '@overto/domain/time/durations';
@@ -146,6 +147,45 @@ describe('who is on a task', () => {
       [ben, ben, maya].map(({ id }) => ({ participantIds: [ana.id, id] })),
     );
     expect(await read(removals(db, maya.id).doc(active.id))).toMatchObject({ rev: 2 });
+  });
+
+  test('a task finished at a wrong address is reopened for the right one', async () => {
+    const { ana, maya, toMaya } = await pair();
+    const ben = await account('Ben Ortiz');
+    const task = await act(maya, await handOff(ana, toMaya), { type: 'done' });
+    await submit(ana, {
+      type: 'savePerson',
+      personId: toMaya.id,
+      details: { ...toMaya, email: ben.email },
+    });
+    expect(await act(ana, task, { type: 'reopen' })).toMatchObject({
+      status: 'Open',
+      participantIds: [ana.id, ben.id],
+    });
+  });
+
+  test('a correction also moves what other members handed to that contact', async () => {
+    const { ana, maya, toMaya } = await pair();
+    const [sam, mistyped, groupId] = [
+      await account('Sam Kerr'),
+      await contact(ana, 'Sam'),
+      newId(),
+    ];
+    await call(changeGroup, ana, {
+      type: 'create',
+      groupId,
+      name: 'Team',
+      kind: 'team',
+      members: [toMaya, mistyped],
+    });
+    const task = await handOff(maya, mistyped, { groupId });
+    await submit(ana, {
+      type: 'savePerson',
+      personId: mistyped.id,
+      details: { ...mistyped, email: sam.email },
+    });
+    const moved = await stored(task.id);
+    expect(moved).toMatchObject({ assigneeUserId: sam.id, assignedRev: moved.rev });
   });
 
   test('a deleted task leaves removal records, takes its history, and its id is never used again', async () => {

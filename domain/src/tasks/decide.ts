@@ -83,7 +83,9 @@ export function assigneeRefOf(task: Task): AssigneeRef {
 /** Whom to look up for `Circumstances.assignment`. */
 export function assigneeNamedBy(task: Task | null, command: TaskCommand): AssigneeRef | null {
   if ('assignee' in command) return command.assignee;
-  if (task && command.type === 'resend') return assigneeRefOf(task);
+  const reopens =
+    task?.status === 'Done' && (command.type === 'reopen' || command.type === 'answer');
+  if (task && (reopens || command.type === 'resend')) return assigneeRefOf(task);
   if (task && command.type === 'handBack')
     return { kind: 'account', id: task.creatorId, name: task.creatorName };
   return null;

@@ -8,7 +8,7 @@ import type { Work } from '../platform/work';
 import { applyCommand } from '../tasks/applyCommand';
 import type { Batch } from '../tasks/change';
 import { amendTask } from '../tasks/saveTask';
-import { activeTasksOfPerson, tasks } from '../tasks/store';
+import { activeTasksOfPerson, tasks, tasksDoneByLink } from '../tasks/store';
 import { persons } from './store';
 
 async function activeTasksOf(work: Work, { id }: Person): Promise<Task[]> {
@@ -25,6 +25,10 @@ async function activeTasksOf(work: Work, { id }: Person): Promise<Task[]> {
 async function readdress(batch: Batch, person: Person, { id, at }: SavePerson): Promise<void> {
   const { work } = batch;
   const assignee = { kind: 'contact', id: person.id, name: person.name } as const;
+  // Finished work stays finished, but its links die too.
+  for (const task of await work.find(tasksDoneByLink(work.server.db, person.id))) {
+    amendTask(work, task, { assignedRev: task.rev + 1 });
+  }
   for (const task of await activeTasksOf(work, person)) {
     // In a group, other members hand tasks to this contact as well.
     const creator = await work.get(users(work.server.db).doc(task.creatorId));

@@ -23,10 +23,11 @@ async function circumstancesOf(
   const groupId = groupNamedBy(task, command);
   const group = groupId === null ? null : await work.get(groups(work.server.db).doc(groupId));
   const named = assigneeNamedBy(task, command);
-  const isAllowed =
-    !('assignee' in command) || (await mayPick(work, actor.id, command.assignee, group));
+  const holdsIt = named?.id === task?.assigneePersonId && named?.kind === task?.assigneeKind;
   const assignment =
-    named && isAllowed ? await resolveAssignee(work, task?.creatorId ?? actor.id, named) : null;
+    named && (holdsIt || (await mayPick(work, actor.id, named, group)))
+      ? await resolveAssignee(work, task?.creatorId ?? actor.id, named)
+      : null;
   return { actor, calendar, assignment, group };
 }
 

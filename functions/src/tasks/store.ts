@@ -44,6 +44,13 @@ export function activeTasksOfPerson(db: Firestore, personId: string): Query<Task
   return tasks(db).where('assigneePersonId', '==', personId).where('status', 'in', ACTIVE_STATUSES);
 }
 
+export function tasksDoneByLink(db: Firestore, personId: string): Query<Task> {
+  return tasks(db)
+    .where('assigneePersonId', '==', personId)
+    .where('assigneeUserId', '==', null)
+    .where('status', '==', 'Done');
+}
+
 export function tasksBetween(db: Firestore, creatorId: string, assigneeId: string): Query<Task> {
   return tasks(db).where('creatorId', '==', creatorId).where('assigneeUserId', '==', assigneeId);
 }

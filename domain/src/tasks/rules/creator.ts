@@ -43,7 +43,12 @@ export function reassign(move: Move<'reassign'>): Decision {
 }
 
 export function reopen(move: Move): Decision {
-  if (move.task.status !== 'Done') return UNCHANGED;
+  const { task, command, assignment } = move;
+  if (task.status !== 'Done') return UNCHANGED;
+  // Since it was finished, the contact's address may have been corrected, or gained an account.
+  if (assignment && assignment.assigneeUserId !== task.assigneeUserId) {
+    return record(move, { type: 'reopened' }, handOver(task, assignment, command.at, move));
+  }
   return record(
     move,
     { type: 'reopened' },
