@@ -87,6 +87,14 @@ describe('the outbox', () => {
     expect(typesOf('deck')).toEqual(['created', 'note', 'done']);
   });
 
+  test('after a brief outage, changes still travel together', async () => {
+    const sizes = [];
+    maya.faultFor = commands => (sizes.push(commands.length) <= 2 ? 'serverError' : null);
+    range(40).forEach(index => maya.sync.submit(create(`task${index}`, 'ana')));
+    await pass();
+    expect(sizes).toEqual([40, 40, 1, 39]);
+  });
+
   test('an event has the time of its tap, on a device whose clock is a day fast', async () => {
     maya.clockError = DAY;
     maya.setOnline(false);

@@ -13,7 +13,9 @@ const firebaseErrorSchema = z.object({
 
 const UNREACHABLE = [
   'auth/network-request-failed',
+  'functions/aborted',
   'functions/deadline-exceeded',
+  'functions/resource-exhausted',
   'functions/unavailable',
 ];
 

@@ -1,5 +1,5 @@
 import { REMOVAL_LIFETIME } from '@overto/domain/sync/removal';
-import type { Task } from '@overto/domain/tasks/task';
+import { isActive, type Task } from '@overto/domain/tasks/task';
 import { DAY, MINUTE } from '@overto/domain/time/durations';
 import type { Unsubscribe } from '../../device/ports';
 import { rowOf, type Changes, type Copy } from '../../repositories/copy';
@@ -22,6 +22,11 @@ export interface FeedEvents {
 interface Run {
   stop?: Unsubscribe;
   renewal?: ReturnType<typeof setTimeout>;
+}
+
+/** An old finished task that the copy never held also arrives when a name on it changes. */
+function isNews(task: Task, knownRev: number | null | undefined): boolean {
+  return task.lastEvent.rev > (knownRev ?? (isActive(task) ? 0 : task.rev - 1));
 }
 
 /** Keeps the copy up to date by listening only for what changed since its cursor. */
@@ -118,7 +123,7 @@ export class Feed {
   private receive(changes: Changes): void {
     const known = this.replica.state.copy.tasks;
     const news = changes.tasks?.flatMap(({ id, value }) =>
-      value && value.lastEvent.rev > (known.get(id)?.version ?? 0) ? value : [],
+      value && isNews(value, known.get(id)?.version) ? value : [],
     );
     this.replica.receive(changes);
     if (this.replica.state.isComplete && news?.length) this.events.news(news);

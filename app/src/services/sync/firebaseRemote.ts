@@ -2,6 +2,7 @@ import { Failure } from '@overto/domain/api/failure';
 import { fromDocument, toDocument } from '@overto/domain/storage/documents';
 import { submitCommands, type CommandResult } from '@overto/domain/sync/submitCommands';
 import type { Task } from '@overto/domain/tasks/task';
+import { MINUTE } from '@overto/domain/time/durations';
 import type { User as SignIn } from 'firebase/auth';
 import {
   doc,
@@ -26,6 +27,7 @@ import { activeTasks, finishedTasks } from '../queries/tasks';
 import type { Remote } from './remote';
 import { watchAccount, writtenAt } from './watchAccount';
 
+const RECENT = 5 * MINUTE;
 const ACTIVE_PAGE = 500;
 const FINISHED_PAGE = 100;
 
@@ -43,6 +45,10 @@ export function firebaseRemote(backend: Backend, account: Account, now: () => nu
     return auth.currentUser;
   }
 
+  async function tokenTime(refresh: boolean): Promise<number> {
+    return Date.parse((await signIn().getIdTokenResult(refresh)).issuedAtTime);
+  }
+
   async function write(change: OwnWrite): Promise<CommandResult> {
     const user = doc(db, 'users', signIn().uid);
     const [ref, fields] =
@@ -54,7 +60,11 @@ export function firebaseRemote(backend: Backend, account: Account, now: () => nu
   }
 
   return {
-    recentTime: async () => Date.parse((await signIn().getIdTokenResult(true)).issuedAtTime),
+    async recentTime() {
+      const cached = await tokenTime(false);
+      return now() - cached < RECENT ? cached : tokenTime(true);
+    },
+
     watch: (since, watcher) => watchAccount(db, account, since, watcher),
     reconnect: () => disableNetwork(db).then(() => enableNetwork(db)),
     write: changes => Promise.all(changes.map(write)),

@@ -2,7 +2,7 @@ import { LIMITS } from '@overto/domain/limits';
 import { minBy } from 'es-toolkit';
 import type { Change, Entry } from '../../repositories/outbox';
 
-const SUSPECT_AFTER_STRIKES = 2;
+export const SUSPECT_AFTER_STRIKES = 2;
 
 function subjectOf(change: Change): string {
   if (change.type === 'savePerson') return change.personId;

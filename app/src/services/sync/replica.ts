@@ -138,6 +138,10 @@ export class Replica {
     this.revise(batch, entry => ({ ...entry, strikes: (entry.strikes ?? 0) + count }));
   }
 
+  pardon(batch: Entry[]): void {
+    this.revise(batch, entry => ({ ...entry, strikes: 0 }));
+  }
+
   discard(changeId: string): void {
     this.update({ outbox: this.state.outbox.filter(entry => idOf(entry) !== changeId) });
     this.forget([changeId]);

@@ -2,7 +2,7 @@ import { reasonOf } from '@overto/domain/api/failure';
 import type { CommandResult } from '@overto/domain/sync/submitCommands';
 import { isWaiting, type Change } from '../../repositories/outbox';
 import { Backoff } from './backoff';
-import { nextBatch } from './nextBatch';
+import { nextBatch, SUSPECT_AFTER_STRIKES } from './nextBatch';
 import type { Replica } from './replica';
 
 interface Lane<C extends Change> {
@@ -51,6 +51,8 @@ export class Sender<C extends Change> {
       return this.backoff.schedule(() => this.flush());
     }
     replica.answer(batch, answer);
+    // The server works again, so what failed only in company goes together, and makes one email.
+    replica.pardon(replica.state.outbox.filter(({ strikes }) => strikes === SUSPECT_AFTER_STRIKES));
     this.backoff.reset();
     await this.flush();
   }

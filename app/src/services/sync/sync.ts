@@ -43,7 +43,7 @@ export class Sync {
   readonly opened: Promise<number>;
   private link: Link | null = null;
   private isOnline = true;
-  private isClosed = false;
+  isClosed = false;
 
   constructor(
     ports: ReplicaPorts,
@@ -85,7 +85,8 @@ export class Sync {
   /** Shows changes at once and sends them when it can. */
   submit(...intents: Intent[]): void {
     this.replica.enqueue(intents, this.isOnline);
-    this.link?.senders.forEach(sender => sender.flush());
+    // All that one tap submits travels as one batch.
+    queueMicrotask(() => this.link?.senders.forEach(sender => sender.flush()));
   }
 
   /** Resolves once the server has every queued command, for a call that builds on them. */
