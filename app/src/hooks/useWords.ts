@@ -12,7 +12,7 @@ export function useWords(): Words {
   return wordsFor(
     i18n,
     i18n.language,
-    useAppState(state => state.surroundings.region),
+    useAppState(state => state.surroundings.locale),
     useNow(),
   );
 }

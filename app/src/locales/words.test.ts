@@ -10,7 +10,7 @@ const DAYS = ['2027-01-08', '2027-01-10', '2027-01-12', '2027-01-15', '2027-01-1
 
 test('a weekday alone always means the next one', async () => {
   const i18n = createI18n();
-  expect(DAYS.map(createWords(i18n, 'en', 'US', MONDAY).day)).toEqual([
+  expect(DAYS.map(createWords(i18n, 'en', { region: 'US' }, MONDAY).day)).toEqual([
     'Fri, Jan 8',
     'yesterday',
     'tomorrow',
@@ -19,10 +19,24 @@ test('a weekday alone always means the next one', async () => {
     'Jan 15, 2028',
   ]);
   await speak(i18n, 'es');
-  expect(DAYS.slice(1, 4).map(createWords(i18n, 'es', 'ES', MONDAY).day)).toEqual([
+  expect(DAYS.slice(1, 4).map(createWords(i18n, 'es', { region: 'ES' }, MONDAY).day)).toEqual([
     'ayer',
     'mañana',
     'el viernes',
+  ]);
+});
+
+test('a time set in another zone says which', () => {
+  const { due } = createWords(
+    createI18n(),
+    'en',
+    { region: 'US', timeZone: 'America/Los_Angeles' },
+    MONDAY,
+  );
+  const atFive = zone => due({ day: '2027-01-15', time: '17:00', zone }).replace(/\s/g, ' ');
+  expect(['America/New_York', 'America/Tijuana'].map(atFive)).toEqual([
+    'Friday at 5:00 PM EST',
+    'Friday at 5:00 PM',
   ]);
 });
 

@@ -6,9 +6,11 @@ import { firstName } from '@overto/domain/text/names';
 import type { InputProblem } from '@overto/domain/text/schemas';
 import { daysBetween, localDay, type ClockTime, type Day } from '@overto/domain/time/days';
 import { DAY, HOUR, MINUTE } from '@overto/domain/time/durations';
+import { foreignZoneLabel } from '@overto/domain/time/zoneLabel';
 import dayjs from 'dayjs';
-import { mapValues, memoize, once, upperFirst } from 'es-toolkit';
+import { compact, mapValues, memoize, once, upperFirst } from 'es-toolkit';
 import type { i18n as I18n } from 'i18next';
+import type { DeviceLocale } from '../device/ports';
 
 const FORMATS = {
   weekday: { weekday: 'long' },
@@ -55,7 +57,12 @@ export interface Words {
   refusal(refusal: Refusal): string;
 }
 
-export function createWords(i18n: I18n, language: string, region: string, now: number): Words {
+export function createWords(
+  i18n: I18n,
+  language: string,
+  { region, timeZone: zone }: DeviceLocale,
+  now: number,
+): Words {
   const t = i18n.getFixedT(language);
   const tag = `${language}-${region}`;
   const formatters = formattersFor(tag);
@@ -75,8 +82,11 @@ export function createWords(i18n: I18n, language: string, region: string, now: n
   });
   const day = (when: Day): string => namesOf(when).inSentence;
 
-  const timed = (text: string, due: DueDate): string =>
-    due.time ? t('dates.at', { day: text, time: time(due.time) }) : text;
+  function timed(text: string, due: DueDate & { zone?: string }): string {
+    if (!due.time) return text;
+    const label = foreignZoneLabel(due.zone, due.day, { language: tag, zone });
+    return t('dates.at', { day: text, time: compact([time(due.time), label]).join(' ') });
+  }
 
   function momentParts(instant: number): string[] {
     const clock = time(dayjs(instant).format('HH:mm'));

@@ -1,15 +1,20 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Ports } from '../device/ports';
+import type { DeviceLocale, Ports } from '../device/ports';
 
 interface Surroundings {
   isOnline: boolean;
   /** The time that screens reckon with. It ticks twice a minute. */
   now: number;
-  region: string;
+  locale: DeviceLocale;
   posture: Awaited<ReturnType<Ports['posture']>>;
 }
 
-const initialState: Surroundings = { isOnline: true, now: 0, region: 'US', posture: 'phone' };
+const initialState: Surroundings = {
+  isOnline: true,
+  now: 0,
+  locale: { tag: 'en-US', region: 'US', timeZone: 'UTC' },
+  posture: 'phone',
+};
 
 export const surroundings = createSlice({
   name: 'surroundings',

@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { toast } from '../../services/toast';
 import { accountChanged } from '../../store/session';
 import type { AppState } from '../../store/store';
 import { usePorts } from '../usePorts';
@@ -9,6 +11,7 @@ import { useIsOnline } from '../useSurroundings';
 
 /** Brings in Firebase once the first screen has drawn, and joins the session to it. */
 export function useConnect(session: Session | null, isReady: boolean): void {
+  const { t } = useTranslation();
   const ports = usePorts();
   const store = useStore<AppState>();
   const isOnline = useIsOnline();
@@ -32,12 +35,13 @@ export function useConnect(session: Session | null, isReady: boolean): void {
       firebase.backend.auth,
       () => store.getState().session.account,
       account => {
+        if (session && !session.sync.isClosed) toast(t('failures.signedOut'));
         // A sign-in that merely ran out keeps its outbox and drafts for when the person returns.
         void session?.sync.close().then(() => session.sync.replica.disk.clear());
         store.dispatch(accountChanged(account));
       },
     );
-  }, [firebase, store, session]);
+  }, [firebase, store, session, t]);
 
   useEffect(() => session?.sync.setOnline(isOnline), [session, isOnline]);
 

@@ -26,9 +26,9 @@ export function useStartUp(): void {
       readRecord<Preferences>(ports.storage, deviceKey('preferences')),
       ports.posture(),
     ]).then(async ([stored, chosen, posture]) => {
-      const { tag, region } = ports.locale();
-      await speak(i18n, chosen?.language ?? appLanguageOf(tag));
-      dispatch(observed({ posture, region, now: ports.now() }));
+      const locale = ports.locale();
+      await speak(i18n, chosen?.language ?? appLanguageOf(locale.tag));
+      dispatch(observed({ posture, locale, now: ports.now() }));
       dispatch(preferred({ ...chosen }));
       dispatch(accountChanged(stored));
     });

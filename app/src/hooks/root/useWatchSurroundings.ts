@@ -8,19 +8,19 @@ const TICK = 30 * SECOND;
 
 /** Follows the connection and the clock, so that a task goes quiet with no write and no network. */
 export function useWatchSurroundings(): void {
-  const { lifecycle, now } = usePorts();
+  const { lifecycle, locale, now } = usePorts();
   const dispatch = useDispatch();
   useEffect(
     () => lifecycle.onConnection(isOnline => dispatch(observed({ isOnline }))),
     [lifecycle, dispatch],
   );
   useEffect(() => {
-    const tick = (): unknown => dispatch(observed({ now: now() }));
+    const tick = (): unknown => dispatch(observed({ now: now(), locale: locale() }));
     const timer = setInterval(tick, TICK);
     const stop = lifecycle.onForeground(tick);
     return () => {
       clearInterval(timer);
       stop();
     };
-  }, [lifecycle, now, dispatch]);
+  }, [lifecycle, locale, now, dispatch]);
 }
