@@ -1,6 +1,6 @@
 import type { AssigneeRef, TaskCommand } from '@overto/domain/tasks/commands';
 import { assigneeRefOf } from '@overto/domain/tasks/decide';
-import type { Task } from '@overto/domain/tasks/task';
+import { isActive, type Task } from '@overto/domain/tasks/task';
 import { firstName } from '@overto/domain/text/names';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';

@@ -27,7 +27,9 @@ export function useContacts(): Contacts {
     withAddressOf,
     add(details) {
       if (details.email === email) return myself;
-      const personId = withAddressOf(details)?.id ?? CONTACT_ID_PREFIX + newId();
+      const known = withAddressOf(details);
+      if (known) return { kind: 'contact', id: known.id, name: known.name };
+      const personId = CONTACT_ID_PREFIX + newId();
       submit({ type: 'savePerson', personId, details });
       return { kind: 'contact', id: personId, name: details.name };
     },

@@ -1,4 +1,5 @@
 import { userActor } from '@overto/domain/tasks/actor';
+import { holdUpOf } from '@overto/domain/tasks/arrival';
 import { may } from '@overto/domain/tasks/decide';
 import { isSnoozed, isUnread } from '@overto/domain/tasks/mark';
 import { isActive, isMine, type Task } from '@overto/domain/tasks/task';
@@ -49,7 +50,7 @@ export function useTaskActions(task: Task, names: ActionName[]): TaskAction[] {
   const showSheet = useShowSheet();
   const mark = useMark(task.id);
 
-  const { id: taskId, status, request, delivery } = task;
+  const { id: taskId, status, request } = task;
   const can = (type: Parameters<typeof may>[1]): boolean => may(userActor(me), type, task);
   const run = (intent: TaskIntent) => () => act([taskId], intent);
   const show = (kind: TaskSheetKind) => () => showSheet({ kind, taskId });
@@ -69,7 +70,7 @@ export function useTaskActions(task: Task, names: ActionName[]): TaskAction[] {
     resend: can('resend') && !task.isChore && task.assigneeName !== null && show('resend'),
     text:
       can('resend') &&
-      delivery?.state === 'unsent' &&
+      holdUpOf(task) === 'unsent' &&
       (() =>
         showSheet({
           kind: 'text',

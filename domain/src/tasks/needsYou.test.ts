@@ -71,6 +71,13 @@ test('answers owed come before one’s own tasks, quiet ones go by urgency, and 
   });
 });
 
+test('a failed email stops mattering once the task is opened in the app', () => {
+  const delivery = { kind: 'handOff', state: 'failed' };
+  expect(needs([{ ...story('Deck', {}, [4, 'ben', 'open']), delivery }]).quiet).toEqual([
+    'Deck: quiet',
+  ]);
+});
+
 test('a note stops waiting once it is read or answered', () => {
   const asked = [1, 'ben', { type: 'note', text: 'Which one?' }];
   expect(needs([story('Deck', {}, asked)], NOW, { readRev: 2 })).toEqual(NOTHING);

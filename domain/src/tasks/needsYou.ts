@@ -1,3 +1,4 @@
+import { holdUpOf } from './arrival';
 import type { TaskEvent } from './event';
 import { isSnoozed, type Mark } from './mark';
 import { byUrgency, hasGoneQuiet } from './quiet';
@@ -28,8 +29,8 @@ function reasonFor(task: Task, mark: Mark | undefined, userId: string, now: numb
   if (!isHandedOff(task, userId) || task.status === 'Cancelled') return null;
   if (task.request) return 'request';
   if (isActive(task)) {
-    if (task.delivery?.state === 'failed') return 'undelivered';
-    if (task.delivery?.state === 'unsent') return 'unsent';
+    if (holdUpOf(task) === 'failed') return 'undelivered';
+    if (holdUpOf(task) === 'unsent') return 'unsent';
     if (task.assigneeName === null) return 'abandoned';
   }
   if (unreadNote(task, mark)) return 'note';

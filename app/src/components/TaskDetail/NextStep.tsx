@@ -1,3 +1,4 @@
+import { holdUpOf } from '@overto/domain/tasks/arrival';
 import { hasGoneQuiet } from '@overto/domain/tasks/quiet';
 import { isActive, isHandedOff, isMine, type Task } from '@overto/domain/tasks/task';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -61,7 +62,7 @@ function ForCreator({ task }: { task: Task }): ReactElement | null {
       </Callout>
     );
   }
-  if (task.delivery?.state === 'unsent') {
+  if (holdUpOf(task) === 'unsent') {
     return (
       <Callout tone="quiet" title={t('task.unsent')}>
         <TaskButtons task={task} names={['text']} />

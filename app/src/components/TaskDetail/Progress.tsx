@@ -1,3 +1,4 @@
+import { hasArrived } from '@overto/domain/tasks/arrival';
 import { isSelfAssigned, type Task } from '@overto/domain/tasks/task';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +17,9 @@ type Step = [
   at: number | null,
 ];
 
-function firstStep({ delivery, assignedAt, openedAt }: Task, isQueued: boolean): Step {
-  const isHeldUp =
-    delivery?.kind === 'handOff' && (delivery.state === 'failed' || delivery.state === 'unsent');
-  if (isQueued || (isHeldUp && openedAt === null)) return ['notSent', null];
-  return [delivery?.state === 'shared' ? 'shared' : 'sent', assignedAt];
+function firstStep(task: Task, isQueued: boolean): Step {
+  if (isQueued || !hasArrived(task)) return ['notSent', null];
+  return [task.delivery?.state === 'shared' ? 'shared' : 'sent', task.assignedAt];
 }
 
 function stepsOf(task: Task, isQueued: boolean): Step[] {

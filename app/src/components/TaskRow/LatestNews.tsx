@@ -1,3 +1,4 @@
+import { holdUpOf } from '@overto/domain/tasks/arrival';
 import { counterpartOf, isActive, isHandedOff, type Task } from '@overto/domain/tasks/task';
 import { upperFirst } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
@@ -25,9 +26,9 @@ export function LatestNews({ task }: { task: Task }): ReactElement {
   if (useView(view => view.pending.has(task.id))) return <PendingMark />;
 
   if (isHandedOff(task, id) && isActive(task)) {
-    if (delivery?.state === 'failed')
+    if (holdUpOf(task) === 'failed')
       return <Message bold icon={TriangleAlert} ink="error" text={t('task.undelivered')} />;
-    if (delivery?.state === 'unsent')
+    if (holdUpOf(task) === 'unsent')
       return <Message bold icon={EVENT_ICONS.created} ink="quiet" text={t('task.unsent')} />;
     if (openedAt !== null && openedAt > lastEvent.at)
       return (

@@ -4,7 +4,7 @@ import { counterpartOf, type Task } from '@overto/domain/tasks/task';
 import { draftCheckIn } from '@overto/domain/writers/draftCheckIn';
 import Languages from 'lucide-react-native/icons/languages';
 import Send from 'lucide-react-native/icons/send';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
@@ -37,16 +37,18 @@ function CheckIn({ task, also }: { task: Task; also: string[] }): ReactElement {
   const [coversAll, setCoversAll] = useState(also.length > 0);
   const subjects = coversAll ? related : [task];
   const taskIds = subjects.map(({ id }) => id);
-  const draft = useAnswer(draftCheckIn, hasPro ? { taskIds } : null, isOnline);
+  const draft = useAnswer(draftCheckIn, hasPro ? { taskIds } : null);
+  const isSent = useRef(false);
   const [own, setOwn] = useDraft<{ text: string } | null>(`checkIn/${task.id}`, null);
   const typed = own?.text ?? draft.data?.text ?? '';
   const { data: text, error } = noteSchema.safeParse(typed);
 
   function send(): void {
-    if (!text) return;
+    if (!text || isSent.current) return;
+    isSent.current = true;
     setOwn(null);
     goBack();
-    if (task.delivery?.state !== 'shared')
+    if (task.delivery?.channel !== 'sms')
       toast(t(isOnline ? 'checkIn.sent' : 'checkIn.queued', { name }));
     // An edited draft is still in the recipient's language. Words that replaced it are the user's.
     const drafted = draft.data && text.startsWith(draft.data.text.slice(0, 4)) ? draft.data : null;

@@ -31,10 +31,13 @@ function EditTask({ task }: { task: Task }): ReactElement {
 
   function save(fields: TaskFields, assignee: AssigneeRef): void {
     const changed = pickBy(fields, (value, name) => !isEqual(value, present[name]));
-    // A chore must stop being one before it can join a group; anything else joins first.
-    if (changesHands && task.isChore) act([task.id], { type: 'reassign', assignee });
+    if (changesHands) {
+      // A new group's member can be picked only from inside it. New words wait for the new assignee.
+      const { groupId } = changed;
+      if (groupId && !task.isChore) act([task.id], { type: 'edit', fields: { groupId } });
+      act([task.id], { type: 'reassign', assignee });
+    }
     if (Object.keys(changed).length > 0) act([task.id], { type: 'edit', fields: changed });
-    if (changesHands && !task.isChore) act([task.id], { type: 'reassign', assignee });
     goBack();
   }
 

@@ -1,3 +1,4 @@
+import { hasArrived } from '../../tasks/arrival';
 import type { TaskEvent } from '../../tasks/event';
 import { isByAssignee, type Task } from '../../tasks/task';
 
@@ -31,13 +32,9 @@ export function isAwaitingAnswer(task: Task): boolean {
   return checkIn !== undefined && checkIn.rev > Math.max(task.assigneeRev, task.assignedRev);
 }
 
-function neverArrived({ delivery, openedAt }: Task): boolean {
-  return openedAt === null && (delivery?.state === 'failed' || delivery?.state === 'unsent');
-}
-
 export function standingOf(task: Task): Standing {
   if (task.request?.kind === 'time') return 'askedForTime';
-  if (neverArrived(task)) return 'undelivered';
+  if (!hasArrived(task)) return 'undelivered';
   if (task.lastEvent.type === 'reopened') return 'reopened';
   if (isAwaitingAnswer(task)) return 'chased';
   if (latestWords(task)) return 'noted';
