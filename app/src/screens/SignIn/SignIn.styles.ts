@@ -2,8 +2,8 @@ import { makeStyles } from '../../theme/makeStyles';
 import { RADIUS, SIZE, SPACE } from '../../theme/tokens';
 
 export const useStyles = makeStyles(({ colors, shadows }) => ({
-  page: { flex: 1, backgroundColor: colors.page },
-  panes: { flex: 1, flexDirection: 'row' },
+  page: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  fill: { flex: 1 },
   column: {
     flexGrow: 1,
     width: '100%',

@@ -3,13 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Languages from 'lucide-react-native/icons/languages';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  useWindowDimensions,
-} from 'react-native';
+import { BackHandler, Platform, ScrollView, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Wordmark } from '../../../components/Brand/Wordmark';
 import { IconButton } from '../../../components/Button/IconButton';
@@ -54,38 +48,32 @@ export function Frame({ title, body, onBack, children }: Props): ReactElement {
   useBackButton(onBack);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView style={styles.panes}>
-        {isWide && <Picture beside />}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.page}
-          contentContainerStyle={styles.column}
-        >
-          <Row style={styles.header}>
-            {onBack ? (
-              <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
-            ) : (
-              <Wordmark />
-            )}
-            <Chip
-              icon={Languages}
-              label={LANGUAGE_NAMES[other]}
-              onPress={() => setLanguage(other)}
-            />
-          </Row>
-          {!isWide && !onBack && height >= HEIGHT_FOR_PICTURE && <Picture />}
-          <Column gap="card" style={isWide && styles.centred}>
-            <Column gap="xs">
-              <Text variant="title" heading={1}>
-                {title}
-              </Text>
-              <Text ink="muted">{body}</Text>
-            </Column>
-            {children}
+    <SafeAreaView style={styles.page}>
+      {isWide && <Picture beside />}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.fill}
+        contentContainerStyle={styles.column}
+      >
+        <Row style={styles.header}>
+          {onBack ? (
+            <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
+          ) : (
+            <Wordmark />
+          )}
+          <Chip icon={Languages} label={LANGUAGE_NAMES[other]} onPress={() => setLanguage(other)} />
+        </Row>
+        {!isWide && !onBack && height >= HEIGHT_FOR_PICTURE && <Picture />}
+        <Column gap="card" style={isWide && styles.centred}>
+          <Column gap="xs">
+            <Text variant="title" heading={1}>
+              {title}
+            </Text>
+            <Text ink="muted">{body}</Text>
           </Column>
-        </ScrollView>
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+          {children}
+        </Column>
+      </ScrollView>
+    </SafeAreaView>
   );
 }
