@@ -59,7 +59,7 @@ describe('a check-in on one hand-off', () => {
     ],
     [
       'not delivered',
-      { ...lease({}), delivery: { id: 'd', channel: 'email', state: 'failed' } },
+      { ...lease({}), delivery: { kind: 'handOff', state: 'failed' } },
       'I tried to send you “Renew the lease” on Sunday, but I don’t think it got through. Could you take a look?',
     ],
   ])('fits a task that is %s', (_, task, text) => {
