@@ -1,3 +1,4 @@
+import './firstVisit';
 import './withoutEval';
 import { readSettings } from '../src/device/settings';
 import { webPorts } from '../src/device/web/webPorts';
