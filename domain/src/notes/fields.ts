@@ -25,6 +25,7 @@ const BETWEEN_FIELDS = new RegExp(
     String.raw`[()[\]|;—→]| (?:[-–/·=]|--|--?>|=>) `,
     // Not the marks inside "Friday, Mar. 12, 2027".
     String.raw`(?<!day|mon|tue|wed|thu|fri),(?! 20\d\d)|,(?! \d| \w+\.? \d)|\.(?: (?!\d)|$)`,
+    String.raw`(?<=\S @\p{L}{1,30}) (?=by |due )`,
     String.raw`(?<!\b${ANY_LABEL}): | (?=${ANY_LABEL}:|assigned to |@\p{L})|$`,
   ].join('|'),
   'giu',

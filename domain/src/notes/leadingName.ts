@@ -2,9 +2,9 @@ import { ABOUT_THEM } from '../words/line/leadWords';
 import { matchAt, phrase } from '../words/phrases';
 import { tokenize } from '../words/tokens';
 import type { Fields } from './fields';
-import type { Owners } from './owners';
+import { openingAt, type Setting } from './openings';
 import { topicOf } from './topics';
-import { firstWord, isOrder } from './wording';
+import { firstWord, isOrder, isStatement } from './wording';
 
 const ASK = phrase('ask|remind|get');
 
@@ -16,7 +16,8 @@ function withoutLabel(text: string): string {
 }
 
 /** Finds the owner in "ann book the room" and "ask Ann to book the room", where no mark parts them. */
-export function withLeadingName(fields: Fields, owners: Owners): Fields {
+export function withLeadingName(fields: Fields, setting: Setting): Fields {
+  const { owners, isListed } = setting;
   const text = withoutLabel(fields.rest);
   const tokens = tokenize(text);
   const request = matchAt(tokens, 0, ASK);
@@ -25,6 +26,9 @@ export function withLeadingName(fields: Fields, owners: Owners): Fields {
     return { ...fields, rest: text };
 
   const rest = text.slice(tokens[named.next]?.start ?? text.length);
-  const leads = request ? rest.startsWith('to ') : isOrder(rest);
+  // In a list of things to do, the verb need not be a known one.
+  const isEntry =
+    isListed && /^\p{Ll}/u.test(rest) && !isStatement(rest) && !openingAt(tokens, 0, setting);
+  const leads = request ? rest.startsWith('to ') : isOrder(rest) || isEntry;
   return leads ? { ...fields, named, rest } : { ...fields, rest: text };
 }

@@ -83,6 +83,7 @@ function taskAfter(
   const isAgreed = matchAt(tokens, at - 2, AGREED_THAT) !== null;
   if ((isAgreed && word === 'would') || (isListed && matchAt(tokens, after, IS_DOING)))
     return after + 1;
+  if (isAgreed && startsWithVerb(text)) return after;
   const orPresent = isListed || isAgreed || evidence === 'pronoun';
   return infinitiveOf(text, { orPresent }) ? after : undefined;
 }

@@ -86,7 +86,7 @@ export function readSentence(
   const led =
     setting.section.owner && /^(?:ask|remind|get) /i.test(fields.rest)
       ? fields
-      : withLeadingName(fields, setting.owners);
+      : withLeadingName(fields, setting);
   return commitmentsIn(led, setting, context).flatMap(({ owner, words }) =>
     partsOf(words, context).map(part => {
       const { title, due } = withDue(part, context);

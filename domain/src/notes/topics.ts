@@ -22,7 +22,7 @@ const TALK =
 
 const ACTIONS =
   anyOf(`actions?, to[- ]?do'?s?, tasks?, next steps?, follow[- ]?ups?, assignments, homework,
-  chores, jobs, deliverables, commitments, ais, who(?: is|['’]s)? do[a-z]+ what, tareas?, pendientes?, acciones,
+  chores, jobs, (?:check ?|punch |snag )list, deliverables, commitments, ais, who(?: is|['’]s)? do[a-z]+ what, tareas?, pendientes?, acciones,
   compromisos, (?:proximos|siguientes) pasos, pasos a seguir, por hacer`);
 
 const AHEAD = anyOf('(?:up )?next(?: up)?, (?:this|next) week, plan(?:ned)?, will do, esta semana');

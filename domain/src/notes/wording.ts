@@ -2,7 +2,7 @@ import { fold } from '../text/fold';
 import { isPlainVerb, isTaskVerb } from '../words/verbs';
 
 const TAKES_OBJECT =
-  /^\S+ (?:the|an?|our|my|your|his|her|it|them|all|some|up|out|with|new|\d+|el|l[ao]s?|una?) /;
+  /^\S+ (?:the|an?|our|my|your|his|her|it|them|all|some|up|out|off|away|with|new|\d+|el|l[ao]s?|una?) /;
 const HAS_SUBJECT =
   /^(?:\S+ ){0,4}?(?:is|are|was|were|will|should|has|had|went|looks|es|son|fue|sera)\b/;
 const REPORTS =

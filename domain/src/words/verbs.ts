@@ -2,36 +2,44 @@ import { wordSet } from './phrases';
 
 /** Verbs that start a task and are seldom anything else. */
 const PLAIN = wordSet(`
-  add adjust agree amend analyse analyze announce apply approve arrange ask assemble assess assign
-  attach attend bake begin bring buy calculate calibrate cancel carry chase choose circulate clarify
-  clean collect compare compile complete configure confirm connect consolidate consult convert
-  coordinate create debug decide declutter decorate define defrost delete deliver deploy determine
-  develop disable discuss distribute do donate enable enrol enroll ensure escalate evaluate explain
-  explore extend feed fetch figure fill finalise finalize find finish fix fold follow gather generate
-  get give go hang identify implement improve inform inspect install introduce investigate invite
-  join keep laminate learn let look make meet migrate mop move mow negotiate notify nudge obtain
-  organise organize pay pick ping practise prep prepare prioritise prioritize proofread propose
-  provide prune publish put raise reach read rebook rebuild reconcile recruit redo reduce refactor
-  refill refresh register reimburse remember remind remove rename renegotiate renew reorder replace
-  reply reprint reproduce rerun reschedule resend reserve resolve respond restart restock restore
-  resubmit retest revert revise revisit revoke rewrite rotate rsvp scrub see select sell send set
-  share shorten shred simplify speak submit summarise summarize sweep take talk teach tell tidy translate
-  try unload unpack upload vacuum validate verify wash wipe write
+  accept acquire activate add adjust advertise agree allocate amend analyse analyze announce apply
+  appoint approve arrange ask assemble assess assign attach attend authorise authorize bake begin
+  borrow bring buy calculate calibrate cancel carry certify chase choose circulate clarify clean
+  collect compare compile complete compose configure confirm congratulate connect consolidate
+  consult contribute convert coordinate create debug decide declutter decorate define defrost delete
+  deliver deploy descale describe determine develop disable disconnect discuss dismantle dispose
+  distribute do donate enable encourage engage enquire enrol enroll ensure escalate establish
+  evaluate examine expand explain explore extend feed fetch figure fill finalise finalize find
+  finish fix fold follow gather generate get give go hang haul identify implement improve inform
+  initiate inquire inspect install insure integrate introduce investigate invite join keep laminate
+  learn lend let liaise locate look maintain make meet migrate modify mop move mow negotiate
+  nominate notify nudge obtain optimise optimize organise organize pay perform persuade pick ping
+  pour practise prep prepare prioritise prioritize produce proofread propose provide prune publish
+  put raise reach read reassign rebook rebuild recharge recheck recommend reconcile recruit recycle
+  redesign redo reduce refactor refill refresh register reimburse relocate remember remind remove
+  rename renegotiate renew reorder repaint replace replenish reply reprint reproduce rerun
+  reschedule resend reserve resolve respond restart restock restore restructure resubmit retest
+  retrieve revert revise revisit revoke rewrite rotate rsvp sanitize scrub see seek select sell send
+  set settle sew share sharpen shorten shred simplify sow speak specify submit suggest summarise
+  summarize supervise sweep take talk teach tell tidy tighten translate try unblock unclog uninstall
+  unload unlock unpack upload vacuum validate verify wash wipe withdraw write
 `);
 
 /** Verbs that start a task, and are nouns too: "book the room", "the 3rd book". */
 const ALSO_NOUNS = wordSet(`
   address align answer archive audit back backfill benchmark block book brief brush build bump call
-  capture change charge check clear close contact cook copy correct count cover cut demo design dig
-  document double double-check download draft draw drive drop dust e-mail edit email empty enter estimate
-  export file flag follow-up format forward grab hand handle help hire hold host import interview
-  invoice iron issue label land launch lead line link list load lock log loop mail map mark measure
-  merge message mock model monitor open order outline own pack paint patch phone photograph pitch
+  capture caulk change charge check claim clear close contact cook copy correct count cover cut demo
+  deposit design dig document double double-check download draft draw drive drop dry dump dust
+  e-mail edit email empty enter estimate export file flag flush follow-up format forward frame grab
+  grade grout hand handle help hire hold host import interview inventory invoice iron issue label
+  land launch lay lead line link list load lock log loop mail map mark measure merge message mock
+  model monitor mount mulch open order outline own pack paint patch phone photograph pin pitch
   place plan plant polish post practice present price print process profile pull purchase push quote
-  rake record release rent repair report request research reset return review ring roll run scan
-  schedule scope secure service setup ship shop sign sketch sort source split start stock study
-  survey swap switch sync tag test text thank track train transfer triage trim turn tweak type update
-  upgrade visit walk watch water weed work wrap
+  rake record refund release rent repair report request research reset return review ring rinse roll
+  run sand scan schedule scope seal search secure serve service setup ship shop shovel sign sketch
+  sort source split stack stain start stock store study supply survey swap switch sync tag tape test
+  text thank track train transfer triage trim turn tweak type update upgrade visit walk watch water
+  weed weigh wire work wrap
 `);
 
 /** Too many English words end in -er for a rule, so Spanish verbs that do are listed. */
