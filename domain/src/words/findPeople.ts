@@ -46,6 +46,8 @@ export function nameAt<P extends Named>(
 
   let end = first + 1;
   for (const [offset, { word, text }] of tokens.slice(end, first + LONGEST_NAME).entries()) {
+    // The stop in "Dr. Lee" is no part of the name's key.
+    if (word === '.' && found.length === 0) continue;
     key += ` ${word}`;
     const longer = index.get(key);
     if (longer?.length && !(found.length === 1 && LOOKS_LIKE_INITIAL.test(text)))

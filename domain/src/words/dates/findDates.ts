@@ -28,7 +28,9 @@ const PREPOSITION = phrase(
 );
 
 /** In "turn it on tomorrow" and "hand it in Friday", the small word belongs to the verb. */
-const ENDS_VERB = phrase(`(?:on|in|over) (?:today|tomorrow)|(?:in|over) ${WEEKDAY}`);
+const ENDS_VERB = phrase(
+  `(?:on|in|over) (?:today|tomorrow)|(?:in|over) (?:this |next )?${WEEKDAY}`,
+);
 
 const OR_BEYOND = phrase('or (earlier|sooner|later)');
 

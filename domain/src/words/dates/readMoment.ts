@@ -4,6 +4,7 @@ import type { DateContext } from './context';
 import { isMeantAsDate } from './doubt';
 import { MONTH, UNIT } from './patterns';
 import type { Period } from './periods';
+import { readCountdown } from './readCountdown';
 import { readPeriod } from './readPeriod';
 import { readRange } from './readRange';
 import { readTime, type TimeMatch } from './readTime';
@@ -73,6 +74,8 @@ export function readMoment(
 ): Moment | null {
   if (!COULD_OPEN.test(terms[first]?.word ?? '')) return null;
   return (
-    readDayThenTime(terms, first, lead, context) ?? readTimeThenDay(terms, first, lead, context)
+    readCountdown(terms, first, context) ??
+    readDayThenTime(terms, first, lead, context) ??
+    readTimeThenDay(terms, first, lead, context)
   );
 }

@@ -11,7 +11,7 @@ const PART = '(morning|afternoon|night|eod)';
 const CLOCK = phrase(
   `(at )?(?:(half past|quarter past|quarter to) )?(?:the )?(${DIGITS}|\\d{3,4}(?= [ap]m ))` +
     `(?! (?:of )?${MONTH})( oclock)?(?: ([ap]m))?(?: (?:in the|at) ${PART})?` +
-    '(?: sharp| [ecmp][sd]?t| utc| gmt| cet)?',
+    '(?: sharp|(?<=^at .*) hour| [ecmp][sd]?t| utc| gmt| cet)?',
 );
 
 const PART_OF_DAY = phrase(`(?:in the |at |at the |the |early |late )?${PART}|[ap]m(?= $| [,.] )`);

@@ -61,6 +61,10 @@ export const SIMPLE_FORMS: SimpleForm[] = [
     phrase('(yesterday|today|tomorrow|this(?= morning | afternoon | night ))'),
     ([word = ''], { today }) => addDays(today, STEPS[word] ?? 0),
   ],
+  [
+    phrase('(today|tomorrow) week'),
+    ([word = ''], { today }) => addDays(today, 7 + (STEPS[word] ?? 0)),
+  ],
   [which(WEEKDAY), readWeekday],
   [
     phrase(`${WEEKDAY} week(?! after| of)`),
@@ -97,7 +101,9 @@ export const SIMPLE_FORMS: SimpleForm[] = [
     }),
   ],
   [
-    phrase(`(?:in|within) ${COUNT} ${STEP}(?! from| after| before)(?:(?: 's| ')? time)?`),
+    phrase(
+      `(?:in|within) ${COUNT} ${STEP}(?! from| after| before| and a half)(?:(?: 's| ')? time)?`,
+    ),
     ([count = '', unit = ''], { today }) => shift(today, countOf(count), unit),
   ],
   [

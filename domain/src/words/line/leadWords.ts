@@ -3,13 +3,13 @@ import { anyOf, phrase } from '../phrases';
 const PLEASE = anyOf('please, pls, plz, kindly, por favor, porfa');
 const HESITATION = anyOf('u+[mh]+, e+[rh]m?, hm+');
 const CAN_YOU = anyOf(
-  '(?:can|could|would|will) (?:you|u), (?:me )?(?:puedes|podrias|puede|podria)',
+  '(?:can|could|would|will) (?:you|u)(?: mind(?= [a-z]+ing ))?, (?:me )?(?:puedes|podrias|puede|podria)',
 );
 
 /** What people say before they get to the point. */
 export const PREAMBLE = phrase(
   anyOf(`${PLEASE}, ${CAN_YOU}, ${HESITATION}, oh, ok, okay, so, and, also, yeah, hey, hi,
-    hello, yo(?= [,]), overto, siri, alexa, google(?= [,]| remind| set), just,
+    hello, yo(?= [,]), overto, siri, alexa, google(?= [,]| remind| set), just, help me(?= set| make| create),
     i (?:want|need|would like) you to, i'd like you to, (?:can|could) we, let 's, lets,
     (?:don't forget|dont forget|remember|be sure|make sure) to, oye, hola, bueno, pues, vale, a ver,
     [,.:;!¿¡*•-]`),
@@ -26,7 +26,7 @@ const WISH = anyOf("i (?:need|want|would like) to, i'd like to, quiero, necesito
 /** "Set a reminder", "new task". It captures the kind of entry. */
 export const NEW_ENTRY = phrase(
   `(?:${WISH} )?(?:${MAKE} (?:me )?)?(?:an? |una? )?(?:new |nuev[ao] )?(${ENTRY})(?: ${ENTRY})?` +
-    '(?= (?:to|for|about|that|of|as|so|para|de|que|sobre|[.:,-]) | $)|set (?:a )?reminder',
+    '(?= (?:to|for|about|that|of|as|so|para|de|que|sobre|[.:,-]) | $)|(?:set (?:a )?)?reminder(?! emails? | letters? | texts? )',
 );
 
 /** Words that say a person has something to do: Maya "needs to". */
@@ -37,10 +37,11 @@ export const OBLIGED =
 
 export const FOR_MYSELF = phrase(
   anyOf(`(?:remind|remid|remine|rmind|remnd|reminde|alert|notify) (?:me|myself), note to self,
+    (?:tell|ping|nudge) me(?= to ), make sure (?:that )?i(?! do(?:n't|nt| not) ), i (?:must not|mustn't|(?:don't|dont) want to) forget,
     (?:don't|dont|do not) let me forget, help me (?:to )?remember,
-    ${WISH} (?:be reminded|remember), i ${OBLIGED}(?! not)(?: remember)?, i've got to,
+    ${WISH} (?:(?:be|get) (?:reminded|notified)|remember), i ${OBLIGED}(?! not)(?: remember)?, i've got to,
     (?:i'm|im) (?:going to|gonna), @ me, (?:for )?(?:me|myself)(?= to | [:,-] ), (?:yo|para mi)(?= [:-] ),
-    recuerdame, recordarme, recordame, acuerdame, avisame, hazme acordar, (?:quiero|necesito) que me recuerdes,
+    recuerd[ae]me, me recuerdas, recordarme, recordame, acuerdame, avisame, hazme acordar, (?:quiero|necesito) que me recuerdes,
     que no se me olvide, (?:yo )?(?:tengo que|debo|voy a|me toca)`),
 );
 
@@ -48,7 +49,8 @@ export const FOR_MYSELF = phrase(
 export const REMIND_ME = phrase(`(?:(?:${PLEASE}|${CAN_YOU}|so) )*(?:remind me|recuerdame(?:lo)?)`);
 
 export const TO = phrase(
-  anyOf(`(?:that )?i (?:need|have) to, (?:de )?que (?:tengo que|debo|hay que), to remind me, for me, to,
+  anyOf(`(?:that )?i (?:need|have) to, (?:de )?que (?:tengo que|debo|hay que), to (?:remind|alert|tell) me, for (?:me|myself),
+    so (?:that )?i (?:don't forget|dont forget|remember), to,
     about, of, that, for, as, de que, que, de, para, sobre, ${PLEASE}, ${HESITATION}, [:,-]`),
 );
 
@@ -76,9 +78,11 @@ export const REQUESTS: Request[] = [
           i would like`),
     ),
     after: phrase(
-      'to|2|:|not to forget|(?:if|whether) (?:s?he|they) (?:can|could|will|would)|(?:that )?(?:s?he|they) (?:needs?|has|have) to',
+      'to|2|:|not to forget|(?:if|whether) (?:s?he|they) (?:can|could|will|would)|(?:that )?(?:s?he|they) (?:(?:needs?|has|have) to|should|must)',
     ),
   },
+  { before: phrase('remind'), after: phrase('about|of|re|that') },
+  { before: phrase('let'), after: phrase('know to') },
   { before: phrase('see if|check if'), after: phrase('can|could') },
   { before: phrase('have|let|can|could|would|ask|tell|puede|podria') },
   {
@@ -87,15 +91,21 @@ export const REQUESTS: Request[] = [
     ),
     after: NOTHING_MORE,
   },
-  { before: phrase('for|to|para|a'), after: phrase('to|[:,-]|le toca') },
+  {
+    before: phrase('for|to|para|a'),
+    after: phrase('to|[:,-]|le toca|dile|pidele|recuerdale|encargale'),
+  },
   {
     before: phrase(
       `(?:hay que )?${anyOf(`pide, pidele, pedir, pedirle, pedile, di, dile, decir, decirle, decile, recuerda,
-        recuerdale, recordar, recordarle, encarga, encargale, encargar, encargarle, avisa, avisale`)} a`,
+        recuerdale, recordar, recordarle, encarga, encargale, encargar, encargarle, avisa, avisale,
+        digale, pidale, recuerdele`)} a`,
     ),
     after: phrase('(?:de |para )?que(?: tiene que| debe)?|si puede|:'),
   },
+  { before: phrase('(?:recuerda|recordar|encarga|encargar)le a'), after: NOTHING_MORE },
   { before: phrase('(?:pide|pedir|recuerda|recordar|encarga|encargar)(?:le)? a') },
+  { before: phrase('pregunta(?:r|le|rle)? a'), after: phrase('si puede') },
   { before: phrase('(?:necesito |quiero |haz )?que'), after: NOTHING_MORE },
 ];
 

@@ -86,7 +86,9 @@ function readName<P extends Named>(
   if (!name.everyday) return lead;
 
   const isAuxiliary = /^(?:will|may)$/.test(tokens[at]?.word ?? '') && !isCapitalised(tokens[at]);
-  return !isAuxiliary && startsTask(tokens, name.next) ? lead : null;
+  // "June rent", "Grant report".
+  const isThing = name.next === tokens.length - 1 && !isPlainVerb(tokens[name.next]?.word ?? '');
+  return !isAuxiliary && !isThing && startsTask(tokens, name.next) ? lead : null;
 }
 
 function readMyself<P extends Named>(tokens: readonly Token[], at: number): Lead<P> | null {
