@@ -27,6 +27,7 @@ export function titleWithout(text: string, taken: readonly Span[]): string {
     .replace(/\( [,; ]*\)|\[ [,; ]*\]/g, '')
     .replace(/ +(?=[,;.!?)](?: |$))|(?<=\() /g, '')
     .replace(/([,;])[,;]+| (?= )/g, '$1')
+    .replace(/ [-=]+> *$/, '')
     .trim();
   const plain = GIVES_THANKS.test(closedUp) ? closedUp : closedUp.replace(COURTESY, '');
   return capitalise(trim(plain, LOOSE_ENDS));

@@ -7,7 +7,7 @@ import { oneDay } from './periods';
 import type { Moment } from './readMoment';
 
 const FROM_NOW = phrase(
-  `(?:in |within |(?=[^ ]+ [a-z]+ from now))${COUNT} (hour|minute)` +
+  `(?:in |within |(?=[^ ]+ [a-z]+ from now))${COUNT} (hour|minute)(?! and a half)` +
     `(?: (?:and )?${COUNT} minute)?(?: from now|(?: 's| ')? time)?`,
 );
 

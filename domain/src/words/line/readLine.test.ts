@@ -67,3 +67,25 @@ test.each(['iPhone repair', 'https://example.com/2027/03/12/friday', 'Fix the <b
     expect(read(title)).toEqual({ title, who: null, due: null });
   },
 );
+
+test.each([
+  ['in two hours', '09:15', { day: '2027-01-11', time: '11:15' }],
+  ['in two hours', '23:15', { day: '2027-01-12', time: '01:15' }],
+  ['in half an hour', '23:45', { day: '2027-01-12', time: '00:15' }],
+  ['45 mins from now', '11:30', { day: '2027-01-11', time: '12:15' }],
+  ['in 1 hour and 5 minutes', '04:00', { day: '2027-01-11', time: '05:05' }],
+  ['dentro de una hora', '17:00', { day: '2027-01-11', time: '18:00' }],
+])('"%s" counts from %s', (when, clock, due) => {
+  const context = { today: '2027-01-11', clock, locale: 'en-US', people, myName: 'Ana Weber' };
+  expect(readLine(`check the oven ${when}`, context)).toMatchObject({
+    title: 'Check the oven',
+    due,
+  });
+});
+
+test('without the time of day, "in two hours" stays in the title', () => {
+  expect(read('check the oven in two hours')).toMatchObject({
+    title: 'Check the oven in two hours',
+    due: null,
+  });
+});
