@@ -43,7 +43,7 @@ function headingLevelOf(line: string): number | null {
   return hashes ?? (standsOut ? 7 : null);
 }
 
-function readLayout(raw: string): NoteLine {
+export function readLayout(raw: string): NoteLine {
   const indent = /^[\s>]*/.exec(raw)?.[0] ?? '';
   const line = tidyLine(raw.slice(indent.length));
   const item = withoutMarkup(line.replace(/^#{1,6}\s/, '').replace(BULLET, ''));

@@ -6,6 +6,7 @@ import { readPassage } from './readPassage';
 import { withoutRepeats, type Finding } from './repeats';
 import { sectionsOf } from './sections';
 import { speechIn } from './speakers';
+import { unstackTables } from './stackedTables';
 import { readTables } from './tables';
 
 /** An answer may come this many lines after the request. */
@@ -24,7 +25,7 @@ function namesGroup(line: NoteLine, next: NoteLine | undefined): boolean {
 /** Finds the tasks in meeting notes, with no model. */
 export function readNotes(notes: string, context: NotesContext): NoteDraft[] {
   const owners = ownersIn(notes, context);
-  const allLines = toLines(notes);
+  const allLines = unstackTables(toLines(notes), owners);
   const rows = readTables(allLines, owners, context);
   const lines = allLines.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
   const sections = sectionsOf(lines, owners);

@@ -1,7 +1,7 @@
 import { fold } from '../text/fold';
 import { tokenize } from '../words/tokens';
 import type { NotesContext, Owner } from './draft';
-import { dueOf, withDue } from './dueWords';
+import { dueOf, wholeDateOf, withDue } from './dueWords';
 import { readFields, SAYS_DONE } from './fields';
 import type { NoteLine } from './lines';
 import type { OwnerMatch, Owners } from './owners';
@@ -14,6 +14,9 @@ import type { Speech } from './speakers';
 /** "I'll do that" is no new task. */
 const POINTS_BACK =
   /^(?:(?:do|take|handle|own|get|have|send|take care of|get on|look into) (?:it|that|this|them|those|so)\b(?! [a-z]{6})|hacerlo|do$|$)/;
+
+/** "Sure, by Monday" dates what was just asked for. */
+const AGREES = /^(?:sure|yes|yep|yeah|ok|okay|will do|claro|vale|s[ií]), (.+?)[.!]?$/i;
 
 /** One line, with what its place in the notes says about it. */
 export interface Passage {
@@ -59,6 +62,8 @@ export function readPassage(
       complete(findings.at(-1) ?? previous, { owner: ifKnown(fields.named), due: fields.due });
       continue;
     }
+    const [, answer] = AGREES.exec(text) ?? [];
+    if (answer) complete(previous, { owner: null, due: wholeDateOf(answer, context) });
     lastNamed = ifKnown(owners.at(tokenize(text.replace(/^[^:]{1,50}: /, '')), 0)) ?? lastNamed;
 
     const isListed = isMarked || (isEntry && index === 0);

@@ -9,6 +9,7 @@ import { withDue } from './dueWords';
 import type { Fields } from './fields';
 import { withLeadingName } from './leadingName';
 import type { Setting } from './openings';
+import type { Owners } from './owners';
 import type { Section } from './sections';
 import { isClearOrder, isOrder, isStatement } from './wording';
 
@@ -37,6 +38,14 @@ function counts({ owner, words }: Commitment, { section, opensBullet }: Sentence
   return owner !== null || (section.topic === null && opensBullet && isClearOrder(words));
 }
 
+/** A question, or news of a thing or a person: "Ann already sent it". */
+function isRemark(words: string, owners: Owners): boolean {
+  const tokens = tokenize(words);
+  const subject = owners.at(tokens, 0);
+  const predicate = subject?.evidence === 'known' ? words.slice(tokens[subject.next]?.start) : '';
+  return words.endsWith('?') || isStatement(words) || isStatement(predicate);
+}
+
 function commitmentsIn(
   fields: Fields,
   setting: SentenceSetting,
@@ -57,7 +66,7 @@ function commitmentsIn(
   if (found.length > 0) return found.map(each => ({ ...each, owner: each.owner ?? owner }));
 
   const isAssigned = fields.named?.evidence === 'known' && hasDate && section.topic !== 'listing';
-  return (isListed || isAssigned) && !isStatement(words) && !words.endsWith('?') ? [whole] : [];
+  return (isListed || isAssigned) && !isRemark(words, owners) ? [whole] : [];
 }
 
 /** "Send the deck by Friday and book the room by Monday" is two tasks, as each has its date. */

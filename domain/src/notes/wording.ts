@@ -1,12 +1,18 @@
 import { fold } from '../text/fold';
+import { anyOf } from '../words/phrases';
 import { isPlainVerb, isTaskVerb } from '../words/verbs';
 
 const TAKES_OBJECT =
   /^\S+ (?:the|an?|our|my|your|his|her|it|them|all|some|up|out|off|away|with|new|\d+|el|l[ao]s?|una?) /;
 const HAS_SUBJECT =
-  /^(?:\S+ ){0,4}?(?:is|are|was|were|will|should|has|had|went|looks|es|son|fue|sera)\b/;
-const REPORTS =
-  /^(?:none|nothing|n\/a|no |ninguna?|nada|next (?:meeting|sync|call)|proxima reunion|call (?:to order|with|w\/)|thanks|gracias|\w+[^e]ed )/;
+  /^(?:\S+ ){0,4}?(?:is|are|was|were|will|should|has|had|went|looks|(?:does|did|wo)n['’]t|es|son|fue|sera)\b/;
+const REMARK = anyOf(`none, nothing, n/a, no(?= ), ninguna?, nada, thanks, gracias,
+  next (?:meeting|sync|call), proxima reunion, call (?:to order|with|w(?=/)),
+  (?:decision|note|nota)(?=:), fyi, ooo, waiting (?:on|for)`);
+const PAST_TENSE = anyOf(
+  'already, ya, sent, made, met, paid, wrote, bought, took, spoke, [a-z]+[^e]ed',
+);
+const REPORTS = new RegExp(`^(?:${REMARK}\\b|${PAST_TENSE} )`);
 
 export function firstWord(text: string): string {
   return /^[\w-]+(?= )/.exec(fold(text))?.[0] ?? '';
