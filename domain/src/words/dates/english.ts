@@ -121,7 +121,8 @@ export const ENGLISH: DateWords = {
     night: 'evening, nite, eve',
     every: 'each, every other',
     always: '24/7',
-    // Not the Spanish for eleven.
+    // Not the Spanish for "eleven" and "for".
     once: 'once',
+    pa: 'pa',
   },
 };

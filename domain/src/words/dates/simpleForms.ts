@@ -112,7 +112,7 @@ export const SIMPLE_FORMS: SimpleForm[] = [
       shift(today, countOf(count) * (ago ? -1 : 1), unit),
   ],
   [
-    phrase(`back ${COUNT} ${STEP}`),
+    phrase(`back ${COUNT} ${STEP}(?! from| after| before)`),
     ([count = '', unit = ''], { today }) => shift(today, -countOf(count), unit),
   ],
   [

@@ -20,7 +20,7 @@ const ENTRY = anyOf(
 );
 const MAKE =
   anyOf(`set up, set, create, add, make, put in, put, schedule, (?:give|send)(?= me), i (?:need|want|would like), i'd like,
-  (?:can|could) i (?:get|have), ponme, pon, poner, ponerme, crea, creame, crear, anade, agrega, programa, establece, configura, haz`);
+  (?:can|could) i (?:get|have), ponme, pon, poner, ponerme, crea, creame, crear, anade, agrega, programa, establece, configura, haz, hazme`);
 const WISH = anyOf("i (?:need|want|would like) to, i'd like to, quiero, necesito");
 
 /** "Set a reminder", "new task". It captures the kind of entry. */
