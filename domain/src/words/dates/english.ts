@@ -36,7 +36,7 @@ export const ENGLISH: DateWords = {
   spellings: {
     monday: 'mon',
     tuesday: 'tue, tues',
-    wednesday: 'wed, weds',
+    wednesday: 'wed, weds, wensday, wendsday',
     thursday: 'thu, thur, thurs',
     friday: 'fri',
     saturday: 'sat',

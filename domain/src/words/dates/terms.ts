@@ -1,4 +1,4 @@
-import { memoize, uniq } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 import type { AppLanguage } from '../../text/language';
 import { spanOf, type Token } from '../tokens';
@@ -43,10 +43,9 @@ const OFTEN_MISTYPED = [
   ...MONTHS.filter(month => month.length > 4),
 ];
 
+/** The same for two words that differ only by swapped or doubled letters. */
 function lettersOf(word: string): string {
-  return uniq([...word])
-    .sort()
-    .join('');
+  return [...word.replace(/(.)\1+/g, '$1')].sort().join('');
 }
 
 /** Swapped or doubled letters, or one slip in a word too long to be another ("sundae"). */

@@ -89,3 +89,10 @@ test('without the time of day, "in two hours" stays in the title', () => {
     due: null,
   });
 });
+
+test('"en marcha" is no slip for March', () => {
+  expect(read('poner en marcha el plan mañana')).toMatchObject({
+    title: 'Poner en marcha el plan',
+    due: { day: '2027-01-12' },
+  });
+});
