@@ -2,16 +2,13 @@ import type { Named } from '../words/findPeople';
 import type { InWords, Reply, Thread } from './ask';
 import type { Asker } from './asker';
 import type { Query } from './query';
-import type { Reading, Setting } from './read/readQuestion';
-import type { Request } from './read/readRequest';
+import type { Reading, Setting } from './read/reading';
+import type { Request } from './read/requests/readRequest';
 import type { Library } from './run/library';
 import type { Speaker } from './say/speaker';
 
 /** A second reader, for the words that the built-in one can't account for. It sees no task. */
-export type FallbackReader = (
-  question: string,
-  setting: Omit<Setting, 'topics'>,
-) => Promise<Reading | Request>;
+export type FallbackReader = (question: string, setting: Setting) => Promise<Reading | Request>;
 
 /** All that one turn of a conversation works with. */
 export interface Exchange {

@@ -51,7 +51,7 @@ const conditionSchema = z.discriminatedUnion('kind', [
 export type Condition = z.infer<typeof conditionSchema>;
 export type Kind = Condition['kind'];
 
-export const MOST_FILTERS = 20;
+const MOST_FILTERS = 20;
 
 /** Holds when any of its conditions does or, with `not`, when none does. It shows as one chip. */
 const filterSchema = z.object({
@@ -115,6 +115,16 @@ export function requirements(filters: Filter[]): Condition[] {
 export function requiredId(filters: Filter[], kind: Role | 'group'): string | null {
   const condition = requirements(filters).find(required => required.kind === kind);
   return condition && 'id' in condition ? condition.id : null;
+}
+
+/** The first person whom the filters name, other than the asker. */
+export function namedPerson(
+  filters: Filter[],
+  myId: string,
+): { kind: Role | 'group'; id: string } | undefined {
+  return requirements(filters)
+    .filter(condition => 'id' in condition)
+    .find(({ kind, id }) => kind !== 'group' && id !== myId);
 }
 
 export function namesTopic(filters: Filter[]): boolean {

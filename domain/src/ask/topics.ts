@@ -11,7 +11,7 @@ export const TEXT_FIELDS = ['id', 'title', 'details', 'recentNotes'] as const;
 
 type TaskText = Pick<Task, (typeof TEXT_FIELDS)[number]>;
 
-export type Place = 'title' | 'body' | 'anywhere';
+type Place = 'title' | 'body' | 'anywhere';
 
 /** The words of the asker's tasks. */
 export interface Topics {
@@ -20,6 +20,8 @@ export interface Topics {
   titleOf(id: string): string;
   titleWords(): string[];
 }
+
+export const NO_TOPICS: Topics = { find: () => [], titleOf: () => '', titleWords: () => [] };
 
 const STOP_WORDS = wordSet(`
   a an the my our your his her their its s of to for in on at with from about and or up out off

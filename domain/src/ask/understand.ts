@@ -1,11 +1,12 @@
 import type { InWords } from './ask';
 import type { Exchange } from './exchange';
 import { namesTopic } from './query';
-import { mayNameTopic, readQuestion, type Reading } from './read/readQuestion';
+import type { Reading } from './read/reading';
+import { mayNameTopic, readQuestion } from './read/readQuestion';
 import { intervalOf } from './run/conditions';
 import { recentPeriod } from './run/reach';
 import { runQuery } from './run/runQuery';
-import { indexTopics } from './topics';
+import { NO_TOPICS } from './topics';
 
 const MOST_GUESSES = 5;
 
@@ -16,17 +17,17 @@ export async function understand(
 ): Promise<Reading> {
   const { asker, thread, library } = exchange;
   const { language } = exchange.voice;
-  const bare = { asker, language, thread, meant, topics: indexTopics([], language) };
-  const setting = mayNameTopic(question, bare)
-    ? { ...bare, topics: await library.topics(intervalOf(recentPeriod(asker.today), asker)) }
-    : bare;
-  const reading = readQuestion(question, setting);
+  const setting = { asker, language, thread, meant };
+  const topics = mayNameTopic(question, setting)
+    ? await library.topics(intervalOf(recentPeriod(asker.today), asker))
+    : NO_TOPICS;
+  const reading = readQuestion(question, setting, topics);
   if (reading.kind !== 'namesakes' || reading.among.length > MOST_GUESSES) return reading;
 
   // "Daniel's note on the contract" needs no asking if only one Daniel has to do with it.
   const fitting: Reading[] = [];
   for (const { id } of reading.among) {
-    const guess = readQuestion(question, { ...setting, meant: [...meant, id] });
+    const guess = readQuestion(question, { ...setting, meant: [...meant, id] }, topics);
     if (guess.kind !== 'query' || !namesTopic(guess.query.filters)) return reading;
     if ((await runQuery(guess.query, asker, library)).tasks.length > 0) fitting.push(guess);
   }

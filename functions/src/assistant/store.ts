@@ -38,15 +38,3 @@ export function closedTasksSeenBy(
     .where('closedAt', '<=', new Date(to))
     .orderBy('closedAt', 'desc');
 }
-
-/** The user's own work, done between two instants, both included. Newest first. */
-export function tasksFinishedBy(
-  db: Firestore,
-  userId: string,
-  from: number,
-  to: number,
-): Query<Task> {
-  return closedTasksSeenBy(db, userId, from, to)
-    .where('assigneeUserId', '==', userId)
-    .where('status', '==', 'Done');
-}

@@ -14,6 +14,8 @@ export const useStyles = makeStyles(({ colors }) => ({
     alignSelf: 'flex-start',
     gap: SPACE.snug,
     minHeight: SIZE.touch,
+    marginTop: -SPACE.snug,
+    marginBottom: -SPACE.xs,
   },
   actions: { marginTop: SPACE.xs },
   draft: {

@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { addDays, daysBetween, type Day } from '../../time/days';
 import {
   isOfKind,
+  namedPerson,
   namesTopic,
   requirements,
   type Condition,
@@ -12,7 +13,9 @@ import {
   type Query,
 } from '../query';
 import { coversActive } from '../run/reach';
-import { has, is, placeOf, QUESTION_WORDS, type Clue, type Term } from './term';
+import { namesTasks } from './subject';
+import { QUESTION_WORDS } from './tables/senses';
+import { has, is, placeOf, type Clue, type Term } from './term';
 
 /** `narrows` picks among the last answer's tasks. `varies` asks it again with one part changed. */
 export type Lean = 'narrows' | 'varies' | null;
@@ -26,18 +29,7 @@ export function leanOf(terms: Term[]): Lean {
 
   const isSentence = has(terms, ...QUESTION_WORDS, 'do', 'be', 'hold', 'about');
   if (!isSentence && (has(terms, 'only') || is(first, 'except', 'not'))) return 'narrows';
-  const hasSubject = has(
-    terms,
-    'person',
-    'I',
-    'my',
-    'me',
-    'word',
-    'group',
-    'task',
-    'list',
-    'anyone',
-  );
+  const hasSubject = namesTasks(terms) || has(terms, 'I', 'my', 'me', 'word', 'anyone');
   if (is(first, 'and')) return isSentence && hasSubject ? null : 'varies';
   // "Which are late?" and "how many?" leave out what they choose from.
   const picks =
@@ -101,10 +93,8 @@ export function varied(last: Query, added: Filter[], myId: string): Filter[] {
 
 /** In "and Noor?", Noor takes the part of whoever was named before. */
 function inLastRole(filter: Filter, last: Query, myId: string): Filter {
-  const named = requirements(last.filters).find(
-    condition => 'id' in condition && condition.kind !== 'group' && condition.id !== myId,
-  );
-  if (!named || !('id' in named) || !isOfKind(filter, 'assignee', 'creator')) return filter;
+  const named = namedPerson(last.filters, myId);
+  if (!named || !isOfKind(filter, 'assignee', 'creator')) return filter;
   const any = filter.any.map(condition =>
     'id' in condition && condition.id !== myId ? { ...condition, kind: named.kind } : condition,
   );

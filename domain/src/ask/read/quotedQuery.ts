@@ -14,10 +14,10 @@ import {
 import { withRecency } from '../run/reach';
 import { simplify } from './combine';
 import { varied } from './followUp';
-import { pickAmong } from './pronouns';
-import { fromLine } from './readNewTask';
-import { OFF_TOPIC, type Reading, type Setting } from './readQuestion';
-import type { Request } from './readRequest';
+import { OFF_TOPIC, type Reading, type Setting } from './reading';
+import { fromLine } from './requests/readNewTask';
+import type { Request } from './requests/readRequest';
+import { pickAmong } from './terms/pronouns';
 
 const momentSchema = z.enum(MOMENTS).exclude(['recent']);
 
@@ -46,29 +46,27 @@ export const quotedQuerySchema = z.object({
   followsUp: z.boolean(),
 });
 
-type Known = Omit<Setting, 'topics'>;
-
 function isOneOf<Kind extends string>(kind: string, kinds: readonly Kind[]): kind is Kind {
   return kinds.some(one => one === kind);
 }
 
-function peopleIn({ kind, value }: Quote, { asker, meant }: Known): Named[] {
+function peopleIn({ kind, value }: Quote, { asker, meant }: Setting): Named[] {
   if (!isOneOf(kind, ROLES)) return [];
   if (value.toLowerCase() === 'me') return [asker.me];
   return pickAmong(peopleNamed(value, [asker.me, ...asker.people]), meant);
 }
 
 /** None if the quoted words mean nothing here. */
-function resolve(quote: Quote, known: Known): Condition[] {
+function resolve(quote: Quote, setting: Setting): Condition[] {
   const { kind, value } = quote;
   if (isOneOf(kind, TRAITS)) return [{ kind }];
-  if (isOneOf(kind, ROLES)) return peopleIn(quote, known).map(({ id }) => ({ kind, id }));
+  if (isOneOf(kind, ROLES)) return peopleIn(quote, setting).map(({ id }) => ({ kind, id }));
   if (kind === 'group')
-    return peopleNamed(value, known.asker.groups).map(({ id }) => ({ kind, id }));
+    return peopleNamed(value, setting.asker.groups).map(({ id }) => ({ kind, id }));
   if (kind === 'status') return isOneOf(value, STATUSES) ? [{ kind, status: value }] : [];
   if (kind === 'topic' || kind === 'mention') return value ? [{ kind, words: value }] : [];
 
-  const context = { ...known.asker, direction: kind === 'due' ? 'future' : 'past' } as const;
+  const context = { ...setting.asker, direction: kind === 'due' ? 'future' : 'past' } as const;
   // A month is a date only after a preposition.
   const [period] = [value, `in ${value}`].flatMap(phrase => findDates(phrase, context));
   return period ? [{ kind, from: period.from, to: period.to }] : [];
@@ -76,22 +74,22 @@ function resolve(quote: Quote, known: Known): Condition[] {
 
 export function readQuoted(
   quoted: z.infer<typeof quotedQuerySchema>,
-  known: Known,
+  setting: Setting,
 ): Reading | Request {
-  const { asker, thread } = known;
+  const { asker, thread } = setting;
   if (quoted.intent === 'other') return OFF_TOPIC;
   if (quoted.intent === 'request')
     return { kind: 'request', change: null, newTask: fromLine(quoted.request, asker) };
 
   for (const quote of quoted.filters.flatMap(({ any }) => any)) {
-    const among = peopleIn(quote, known);
+    const among = peopleIn(quote, setting);
     if (among.length > 1) return { kind: 'namesakes', among };
-    if (resolve(quote, known).length === 0)
+    if (resolve(quote, setting).length === 0)
       return { kind: 'puzzle', words: quote.value || null, rest: null };
   }
   const given = quoted.filters.map(({ not, any }) => ({
     not,
-    any: any.flatMap(quote => resolve(quote, known)),
+    any: any.flatMap(quote => resolve(quote, setting)),
   }));
   const last = quoted.followsUp ? thread.query : null;
   const filters = simplify(last ? varied(last, given, asker.me.id) : given, asker.me.id);

@@ -2,7 +2,7 @@ import type { DatePhrase } from '../../words/dates/findDates';
 import type { Named } from '../../words/findPeople';
 import type { Token } from '../../words/tokens';
 import type { Condition } from '../query';
-import type { Sense } from './senses';
+import type { Sense } from './tables/senses';
 
 /** A stretch of a question with one sense. A phrase with two senses makes two terms. */
 export interface Term extends Token {
@@ -23,7 +23,7 @@ export interface Clue {
   isSubject?: boolean;
 }
 
-export function is(term: Term | undefined, ...senses: Sense[]): boolean {
+export function is(term: Pick<Term, 'sense'> | undefined, ...senses: Sense[]): boolean {
   return term !== undefined && senses.includes(term.sense);
 }
 
@@ -35,45 +35,11 @@ export function placeOf(terms: readonly Term[], ...senses: Sense[]): number {
   return terms.findIndex(term => is(term, ...senses));
 }
 
+export function firstBut(terms: readonly Term[], ...senses: Sense[]): Term | undefined {
+  return terms.find(term => !is(term, ...senses));
+}
+
 /** The nearest term before a place that isn't an article. */
 export function termBefore(terms: readonly Term[], at: number): Term | undefined {
   return terms.slice(0, Math.max(at, 0)).findLast(term => !is(term, 'the', 'only'));
 }
-
-export const PREPOSITIONS: Sense[] = [
-  'from',
-  'to',
-  'for',
-  'by',
-  'with',
-  'between',
-  'on',
-  'regarding',
-  'of',
-];
-
-export const QUESTION_WORDS: Sense[] = ['what', 'who', 'when', 'how', 'why', 'howMany', 'show'];
-
-export const STATES: Sense[] = [
-  'active',
-  'unstarted',
-  'started',
-  'finish',
-  'cancelled',
-  'overdue',
-  'onTime',
-  'quiet',
-  'due',
-  'opened',
-];
-
-export const DEGREES: Sense[] = [
-  'most',
-  'least',
-  'first',
-  'next',
-  'last',
-  'oldest',
-  'newest',
-  'soon',
-];

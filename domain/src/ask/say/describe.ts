@@ -5,7 +5,7 @@ import { isOfKind, namesTopic, requiredId, requirements, type Query, type Rank }
 import { passes } from '../run/conditions';
 import { isOwner, sharesOf, type Owner } from '../run/rank';
 import type { Findings } from '../run/runQuery';
-import { describeTask, quoteNote } from './describeTask';
+import { describeTask, quoteNote, standing } from './describeTask';
 import { headline } from './headline';
 import type { Speaker } from './speaker';
 
@@ -58,14 +58,31 @@ function breakdown(tasks: Task[], { filters, focus }: Query, voice: Speaker): st
   const by = requiredId(filters, 'assignee') ? 'creator' : 'assignee';
   if (by === 'creator' && (focus !== 'who' || requiredId(filters, by))) return '';
   const shares = sharesOf(tasks, by);
+  const myId = voice.asker.me.id;
+  if (
+    by === 'assignee' &&
+    shares.length === tasks.length &&
+    !shares.some(({ id }) => id === myId)
+  ) {
+    const names = shares.map(({ name }) => voice.short(name));
+    return `, ${voice.say('share.each', { names: someOf(names, voice) })}`;
+  }
   const parts = shares.map(share =>
-    voice.say(`share.${by}${share.id === voice.asker.me.id ? '.you' : ''}`, {
+    voice.say(`share.${by}${share.id === myId ? '.you' : ''}`, {
       number: shares.length > 1 ? voice.amount(share.tasks.length).number : voice.say('share.all'),
       name: voice.short(share.name),
     }),
   );
   const unnamed = sumBy(shares.slice(MOST_NAMED), share => share.tasks.length);
   return `${shares.length > 1 ? ':' : ','} ${someOf(parts, voice, unnamed)}`;
+}
+
+/** Whether what the question supposed is so. */
+function verdict(tasks: Task[], { claims }: Query, voice: Speaker): string {
+  if (claims.length === 0) return '';
+  const count = tasks.filter(passes(claims, voice.asker)).length;
+  if (tasks.length === 1) return voice.say(count === 1 ? 'yes' : 'no');
+  return voice.say(count === 0 ? 'trueOf.none' : 'trueOf', voice.amount(count));
 }
 
 function describeMany({ tasks, leading }: Findings, query: Query, voice: Speaker): string[] {
@@ -78,22 +95,31 @@ function describeMany({ tasks, leading }: Findings, query: Query, voice: Speaker
     ];
   }
 
+  if (namesTopic(filters) && tasks.length === leading.length) {
+    return [
+      upperFirst(`${voice.say('matches', voice.amount(tasks.length))}.`),
+      verdict(tasks, query, voice),
+      ...leading.map(task => standing(task, voice)),
+    ];
+  }
+
   const late = tasks.filter(task => isOverdue(task, voice.now)).length;
   const isLateKnown = late === 0 || filters.some(filter => isOfKind(filter, 'overdue'));
-  const lateness = isLateKnown ? '' : upperFirst(voice.say('late', voice.amount(late)));
+  const lateness = isLateKnown
+    ? ''
+    : upperFirst(voice.say(late === tasks.length ? 'late.all' : 'late', voice.amount(late)));
   if (rank?.count === 1 && isOwner(rank.by))
     return [describeLeaders(tasks, rank.by, rank.end, voice), lateness];
   const opening =
     (!rank && headline(filters, tasks.length, voice)) ||
     upperFirst(voice.say('matches', voice.amount(tasks.length)));
-  return [`${opening}${breakdown(tasks, query, voice)}.`, lateness];
+  return [`${opening}${breakdown(tasks, query, voice)}.`, verdict(tasks, query, voice) || lateness];
 }
 
 function describeOne(task: Task, query: Query, voice: Speaker): string[] {
   const { filters, claims, rank, focus } = query;
   const story = describeTask(task, query, voice);
-  if (claims.length > 0)
-    return [voice.say(passes(claims, voice.asker)(task) ? 'yes' : 'no'), ...story];
+  if (claims.length > 0) return [verdict([task], query, voice), ...story];
   if (rank && isOwner(rank.by))
     return [describeLeaders([task], rank.by, rank.end, voice), ...story];
   if (rank || namesTopic(filters) || focus === 'notes') return story;

@@ -10,7 +10,7 @@ import type { Speaker } from './speaker';
 /** The ending of the keys that speak to the asker about themselves. */
 const toYou = (isMe: boolean): '.you' | '' => (isMe ? '.you' : '');
 
-function standing(task: Task, voice: Speaker): string {
+export function standing(task: Task, voice: Speaker): string {
   const isOwn = isMine(task, voice.asker.me.id);
   const at = task.closedAt ?? task.startedAt ?? task.openedAt;
   const about = { title: task.title, name: voice.short(task.assigneeName) };

@@ -13,10 +13,10 @@ const namesOf = (named: readonly Named[]): string[] =>
 
 /** The model gets the question and names, so nothing that is written in a task can reach it. */
 export function modelReader(model: AssistantModel): FallbackReader {
-  return async (question, known) => {
-    const { people, groups } = known.asker;
+  return async (question, setting) => {
+    const { people, groups } = setting.asker;
     const input = JSON.stringify({ question, people: namesOf(people), groups: namesOf(groups) });
     const prompt = { instructions: ASK_INSTRUCTIONS, input };
-    return readQuoted(await askModel(model, prompt, quotedQuerySchema), known);
+    return readQuoted(await askModel(model, prompt, quotedQuerySchema), setting);
   };
 }

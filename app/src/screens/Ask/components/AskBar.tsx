@@ -31,6 +31,8 @@ export function AskBar({ asking }: { asking: Asking }): ReactElement {
   const isOnline = useIsOnline();
   const asked = asking.exchanges.map(exchange => exchange.asked);
   const suggestions = difference(useSuggestions(), asked);
+  // The welcome and a refusal have suggestions of their own.
+  const { outcome = 'unsupported' } = asking.exchanges.at(-1)?.reply ?? {};
   const [permission, requestPermission] = usePermission(usePorts().listener);
   const [isOffering, setIsOffering] = useState(false);
   const { heard, start, finish } = useDictation({
@@ -69,7 +71,7 @@ export function AskBar({ asking }: { asking: Asking }): ReactElement {
       ) : (
         <Message role="status" icon={WifiOff} text={t('ask.offline')} />
       )}
-      {isOnline && asked.length > 0 && suggestions.length > 0 && (
+      {isOnline && outcome !== 'unsupported' && suggestions.length > 0 && (
         <View style={styles.bleed}>
           <ChipStrip label={t('ask.suggestions')}>
             {suggestions.map(question => (

@@ -1,4 +1,4 @@
-import type { WordTable } from '../senses';
+import type { WordTable } from './senses';
 
 const DEADLINE =
   '(a|the|its|their|his|her|my|any|) (deadline|deadlines|due date|due dates|date|dates)';
@@ -44,13 +44,13 @@ export const TASKS: WordTable = {
     must, gotta, to do, to be, (need|needs) (doing|finishing), left to, to get,
     forgetting`,
   put: `put, add, added, include, included, includes, set, set (up|aside), (jot|jotted|write|wrote|written|note|noted) down,
-    make, made, (make|made) a note, save, place, placed, enter, entered, logged`,
+    make, made, (make|made) (a|) note (of|), save, place, placed, enter, entered, logged`,
   say: `say, says, said, saying, note, notes, comment, comments, commented, wrote, remark, remarks, reported,
     (leave|left|add|added|write|wrote|written|post|posted) (a|any|) (note|notes|comment|comments), have to say`,
   mention: `mention, mentions, mentioned, mentioning, (talk|talks|talked|talking) about, brought up,
     (refer|refers|referred) to, (complain|complained|complaining) about`,
   hear: 'hear, heard, hearing',
-  update: `update, updates, updated, news, word, reply, replies, replied, replying, respond, responded, responding,
+  update: `update, updates, updated, news, (any|a) word, reply, replies, replied, replying, respond, responded, responding,
     response, responses, answered, answering, activity, movement, moved, moving, budged, touched, any changes, changed, progress, progressed, progressing, (got|gotten|get|getting|come) back to me, checked in, peep,
     reported back, happen, happened, (sign|signs) of life, (given|give|sent|send|gave) (me|) (an|any) (update|updates),
     updated me,
@@ -104,6 +104,7 @@ export const TASKS: WordTable = {
   needsMe: `(need|needs|needing|require|requires) (my|) attention, needs you, (worry|worried|concerned) about`,
   due: `due, deu, deadline, deadlines, due (date|dates), dated, (a|) date (set|on it|on them), (coming|falls|fall) due,
     (not|isnt|arent) due (until|till), expected`,
+  'not update': 'no word',
   'not due': `undated, dateless, open ended, (no|without|without a|with no) (date|dates), missing (a|their|) (due date|due dates|date),
     missing a deadline, unscheduled`,
   opened: 'opened, seen, viewed, looked at, acknowledged',

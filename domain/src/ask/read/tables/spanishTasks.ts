@@ -1,4 +1,4 @@
-import type { WordTable } from '../senses';
+import type { WordTable } from './senses';
 
 /** The endings of a regular -ar verb, but for the first person's past. */
 const AR = '(a|an|ar|o|aron|amos|ando|ad@)';

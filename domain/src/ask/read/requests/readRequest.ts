@@ -1,8 +1,8 @@
-import type { DueDate } from '../../tasks/due';
-import { findDue } from '../../words/dates/findDue';
-import type { Named } from '../../words/findPeople';
-import { titleWithout } from '../../words/title';
-import type { Asker } from '../asker';
+import type { DueDate } from '../../../tasks/due';
+import { findDue } from '../../../words/dates/findDue';
+import type { Named } from '../../../words/findPeople';
+import { titleWithout } from '../../../words/title';
+import type { Asker } from '../../asker';
 import { readNewTask, type NewTask } from './readNewTask';
 import { after, findRecipient, without, withoutPreamble } from './requestText';
 import { ACTION_TAIL, ACTIONS, ASKS, ON_A_LIST, type Action } from './requestWords';

@@ -1,7 +1,7 @@
-import { anyOf, phrase } from '../../words/phrases';
+import { anyOf, phrase } from '../../../words/phrases';
 
 const LIST =
-  anyOf(`(?<!play |contacts? )lists?, reminders?, to-?dos?, to dos?, tasks?, checklist, plate,
+  anyOf(`(?<!play |contacts? )lists?, reminders?, to-?dos?, to dos?, tasks?, checklist, chores, plate,
   listas?, recordatorios?, tareas?, pendientes`);
 
 /** "To my to-do list", "off the list of chores", "de mi lista". */
@@ -23,19 +23,19 @@ export const ENTRY_REMAINS = phrase(
 /** What people say before a request, beyond a line's own preamble. */
 export const WISH = phrase(
   anyOf(`i (?:need|want|would like|wanna)(?: to)?, i'd like(?: to)?, id like(?: you)? to, (?:can|could) (?:i|we), let 's, lets,
-    go ahead and, hurry up and, you can, be sure to, (?:don't|dont) forget to, help me, help, olly, pda, now, then, actually,
+    go ahead and, hurry up and, you can, be sure to, (?:don't|dont) forget to, help me(?! to remember| remember), are you able to, olly, pda, now, then, actually,
     quiero, necesito, hay que`),
 );
 
 export const ADDS = phrase(
-  anyOf(`add, put, place, include, insert, throw, stick, pop, append, enter, log, save, (?:jot|write|note|mark) down, jot,
+  anyOf(`add, put, place, include, insert, throw, stick, pop, append, enter, log, save, (?:jot|write|note|mark) down, jot, note,
     create, make(?! sure), set, new, an? (?:new )?reminder, anade(?:me)?, anadir, agrega(?:me|r)?, pon(?:me|er)?,
     apunta(?:me|r)?, anota(?:me|r)?, crea(?:me|r)?, mete, incluye, nuev[ao]`),
 );
 
 /** Anywhere in a sentence that isn't a question, these ask for something to be noted. */
 export const WANTS_NOTED = phrase(
-  anyOf(`remind me, tell me to, (?:be|get) (?:reminded|notified), let me forget, note to self,
+  anyOf(`remind me, tell me (?:later )?to, help me (?:to )?remember to, (?:be|get) (?:reminded|notified), let me forget, want to forget to, note to self,
     (?:set|make|create|need|like|give me|want|have|about|open) (?:up )?an? (?:new )?reminder, recuerdame, recordarme,
     no se me olvide, apunta(?:me)?, anota(?:me)?`),
 );
@@ -45,7 +45,7 @@ export const WANTS_LISTED = phrase('add|added|put|needs to (?:be|go) on|make sur
 /** A question, however it goes on. "Remind me what's due" is one too. */
 export const ASKS = phrase(
   anyOf(`what, whats, which, who, when, where, why, how(?! about a), is, are, was, were, do, does, did, has, have (?:i|we|any),
-    anything, any, (?:tell|show|read) me(?! to (?!do)), read, show, know, see, hear, let me know, check (?:if|whether|my|to),
+    anything, any, (?:tell|show|read) me(?! (?:later )?to (?!do)), read, show, know, see, hear, let me know, check (?:if|whether|my|to),
     remind me(?: again| of| about| ,)* (?:what|whats|who|whos|which|when|where|how|if|whether|everything|all),
     remind me(?: of| about)? (?:the|my) (?:\\S+ )?(?:${LIST}|things|items|deadlines),
     (?:que|cuales?|quien|cuando|cuant[ao]s|tengo|hay|esta|he)(?! que| no se me),
@@ -95,7 +95,7 @@ export const ACTIONS = {
   ),
   reopen: phrase(`re-?open|reabre${IT}|reabrir`),
   cancel: phrase(
-    anyOf(`cancel, delete, remove, erase, clear(?: out)?, scrap, nix, wipe, blank out, nuke, empty, get rid off?, call off,
+    anyOf(`cancel, delete, remove, erase, clear(?: out)?, scrap, nix, wipe, blank out, nuke, empty, get rid off?, call off, i (?:don't|dont|no longer) need(?: to)?,
       take(?= .*\\boff\\b| off\\b), (?:cancela|borra|elimina|quita|anula|vacia)r?${IT}`),
   ),
   move: phrase(
@@ -115,5 +115,5 @@ export type Action = keyof typeof ACTIONS;
 export const ACTION_TAIL = phrase(
   anyOf(`(?:as |to |como |por )?(?:done|complete|completed|finished|hech[ao]s?|terminad[ao]s?|completad[ao]s?),
     (?:as|to) (?:started|working|in progress), an? (?:(?:quick|friendly|gentle|little|polite) )*(?:${NUDGE}|reminder)(?: message)?(?: to| for)?,
-    for an update, for me, (?:the )?(?:due date|deadline)(?: of| for| on)?, la fecha del?`),
+    for an update, for me, anymore, (?:the )?(?:due date|deadline)(?: of| for| on)?, la fecha del?`),
 );

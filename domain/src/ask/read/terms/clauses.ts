@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
-import { namesTasks } from './subject';
-import { has, is, QUESTION_WORDS, STATES, type Term } from './term';
+import { namesTasks } from '../subject';
+import { QUESTION_WORDS, STATES } from '../tables/senses';
+import { has, is, type Term } from '../term';
 
 export interface Sentence {
   terms: Term[];

@@ -1,8 +1,9 @@
-import { addDays, daysBetween, type Day } from '../../time/days';
-import type { Moment } from '../query';
-import { daysOf } from './age';
-import { isFinishing, isNegated, isStillToCome } from './states';
-import { has, is, placeOf, type Clue, type Term } from './term';
+import { addDays, daysBetween, type Day } from '../../../time/days';
+import type { Moment } from '../../query';
+import { DEGREES } from '../tables/senses';
+import { has, is, placeOf, type Clue, type Term } from '../term';
+import { daysOf } from '../terms/age';
+import { isFinishing, isNegated, isStillToCome } from './mood';
 
 const SOON_DAYS = 7;
 const LATELY_DAYS = 7;
@@ -74,10 +75,7 @@ export function readPeriods(terms: Term[], today: Day, usual: Moment): Clue[] {
   const given = terms.flatMap((term, at) =>
     is(term, 'age') ? readAge(terms, at, term, today) : readDate(terms, at, today, usual),
   );
-  if (
-    has(terms, 'date', 'age', 'word', 'it', 'number', 'next', 'first', 'last', 'newest', 'oldest')
-  )
-    return given;
+  if (has(terms, 'date', 'age', 'word', 'it', 'number', ...DEGREES)) return given;
   if (has(terms, 'soon'))
     return [clueOf(placeOf(terms, 'soon'), 'due', today, addDays(today, SOON_DAYS))];
 

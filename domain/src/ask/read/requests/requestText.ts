@@ -1,9 +1,9 @@
-import { findPeople, type Named } from '../../words/findPeople';
-import { PREAMBLE } from '../../words/line/leadWords';
-import { matchAt, skip } from '../../words/phrases';
-import { titleWithout } from '../../words/title';
-import { spanOf, tokenize, type Span } from '../../words/tokens';
-import type { Asker } from '../asker';
+import { findPeople, type Named } from '../../../words/findPeople';
+import { PREAMBLE } from '../../../words/line/leadWords';
+import { matchAt, skip } from '../../../words/phrases';
+import { titleWithout } from '../../../words/title';
+import { spanOf, tokenize, type Span } from '../../../words/tokens';
+import type { Asker } from '../../asker';
 import { WISH } from './requestWords';
 
 function spansOf(text: string, phrase: RegExp): Span[] {

@@ -1,10 +1,10 @@
-import type { DueDate } from '../../tasks/due';
-import type { Named } from '../../words/findPeople';
-import { readLine } from '../../words/line/readLine';
-import { titleWithout } from '../../words/title';
-import { tokenize } from '../../words/tokens';
-import { isTaskVerb } from '../../words/verbs';
-import type { Asker } from '../asker';
+import type { DueDate } from '../../../tasks/due';
+import type { Named } from '../../../words/findPeople';
+import { readLine } from '../../../words/line/readLine';
+import { titleWithout } from '../../../words/title';
+import { tokenize } from '../../../words/tokens';
+import { isTaskVerb } from '../../../words/verbs';
+import type { Asker } from '../../asker';
 import { after, contains, findRecipient, without, withoutPreamble } from './requestText';
 import * as words from './requestWords';
 

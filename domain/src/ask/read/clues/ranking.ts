@@ -1,7 +1,7 @@
-import { requiredId, requirements, type Filter, type Focus, type Rank } from '../query';
-import { coversActive } from '../run/reach';
-import { numberOf } from './age';
-import { has, is, placeOf, type Term } from './term';
+import { requiredId, requirements, type Filter, type Focus, type Rank } from '../../query';
+import { coversActive } from '../../run/reach';
+import { has, is, placeOf, type Term } from '../term';
+import { numberOf } from '../terms/age';
 
 type Order = Omit<Rank, 'count'>;
 

@@ -1,4 +1,4 @@
-import type { WordTable } from '../senses';
+import type { WordTable } from './senses';
 
 /** The words that hold an English question together. */
 export const GRAMMAR: WordTable = {
@@ -107,5 +107,6 @@ export const GRAMMAR: WordTable = {
   elsewhere: `you, your, yours, youre, yourself, how (do|can|should|would) (i|you|we), how to, define, meaning,
     what (is|s) (a|an), whats (a|an), (what|which) (time|day|date) is it, play, near me, nearby, weather, definition, spell, spelling,
     how much (is|are) (a|an|the|my), (stand|stands) for, cost, costs,
-    (like|likes|love|loves|hate|hates) me`,
+    (like|likes|love|loves|hate|hates) me,
+    what (can|could|would) you`,
 };

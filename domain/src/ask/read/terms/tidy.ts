@@ -1,15 +1,14 @@
-import { fold } from '../../text/fold';
-import { findDates } from '../../words/dates/findDates';
-import { findPeople } from '../../words/findPeople';
-import { nameWords } from '../../words/nameIndex';
-import { overlaps, tokenize, type Token } from '../../words/tokens';
-import { isTaskVerb } from '../../words/verbs';
-import type { Asker } from '../asker';
-import type { Topics } from '../topics';
-import { plain, type Lexicon } from './lexicon';
-import type { Sense } from './senses';
+import { fold } from '../../../text/fold';
+import { findDates } from '../../../words/dates/findDates';
+import { findPeople } from '../../../words/findPeople';
+import { nameWords } from '../../../words/nameIndex';
+import { overlaps, tokenize, type Token } from '../../../words/tokens';
+import { isTaskVerb } from '../../../words/verbs';
+import type { Asker } from '../../asker';
+import type { Topics } from '../../topics';
+import { plain, type Lexicon } from '../tables/lexicon';
+import { STATES, type Sense } from '../tables/senses';
 import { respell } from './spelling';
-import { STATES } from './term';
 
 /** The date reader mends the others itself. */
 const DATE_WORDS = `yesterday week month weekend manana semana pasada proxima viene lunes martes
@@ -69,7 +68,9 @@ export function tidyQuestion(
       ...DATE_WORDS,
       ...topics.titleWords(),
     ]);
-    return meant && word !== `${meant}s` && word !== `${meant}g` ? meant : token.text;
+    // Another form of a known word is no slip.
+    const isInflected = word === `${meant}s` || meant === `${word}d`;
+    return meant && !isInflected ? meant : token.text;
   }
 
   return tokenize(text)

@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
-import { keywordsOf, type Topics } from '../topics';
-import { is, type Term } from './term';
+import { keywordsOf, type Topics } from '../../topics';
+import { is, type Term } from '../term';
 
 /** Where a word stands among a title's keywords, give or take its ending. */
 export function placeInTitle({ word }: Term, title: string): number {

@@ -1,6 +1,6 @@
-import type { Named } from '../../words/findPeople';
+import type { Named } from '../../../words/findPeople';
+import { has, is, type Term } from '../term';
 import type { Sentence } from './clauses';
-import { has, is, type Term } from './term';
 
 /** The one who was picked, of the people who share a name. Until then, all of them. */
 export function pickAmong(named: Named[], meant: string[]): Named[] {

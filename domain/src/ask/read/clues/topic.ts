@@ -1,8 +1,9 @@
 import { difference, isEqual } from 'es-toolkit';
-import { keywordsOf, type Topics } from '../topics';
+import { keywordsOf, type Topics } from '../../topics';
+import { namesTasks } from '../subject';
+import { has, is, placeOf, termBefore, type Clue, type Term } from '../term';
 import { closestWords, completed, placeInTitle } from './closest';
-import { asksAfterTask, isDefinite, namesTasks, surelyNamesTopic } from './subject';
-import { has, is, placeOf, termBefore, type Clue, type Term } from './term';
+import { asksAfterTask, isDefinite, surelyNamesTopic } from './unknownWords';
 
 export interface TopicReading {
   clues: Clue[];

@@ -1,8 +1,8 @@
-import { ENGLISH } from '../../words/dates/english';
-import { SPANISH } from '../../words/dates/spanish';
-import { matchAt, phrase } from '../../words/phrases';
-import { tokenize, type Token } from '../../words/tokens';
-import type { Sense } from './senses';
+import { ENGLISH } from '../../../words/dates/english';
+import { SPANISH } from '../../../words/dates/spanish';
+import { matchAt, phrase } from '../../../words/phrases';
+import { tokenize, type Token } from '../../../words/tokens';
+import type { Sense } from '../tables/senses';
 
 const AGE = phrase(
   '(?:(more than|over|longer than|older than|(?:hace )?mas de) |(?:at least|al menos) )?' +

@@ -1,11 +1,11 @@
 import { memoize, sumBy } from 'es-toolkit';
-import { appLanguageOf, type AppLanguage } from '../../text/language';
-import { tokenize, type Token } from '../../words/tokens';
-import { GRAMMAR as ENGLISH_GRAMMAR } from './english/grammar';
-import { TASKS as ENGLISH_TASKS } from './english/tasks';
+import { appLanguageOf, type AppLanguage } from '../../../text/language';
+import { tokenize, type Token } from '../../../words/tokens';
+import { GRAMMAR as ENGLISH_GRAMMAR } from './englishGrammar';
+import { TASKS as ENGLISH_TASKS } from './englishTasks';
 import type { Sense, WordTable } from './senses';
-import { GRAMMAR as SPANISH_GRAMMAR } from './spanish/grammar';
-import { TASKS as SPANISH_TASKS } from './spanish/tasks';
+import { GRAMMAR as SPANISH_GRAMMAR } from './spanishGrammar';
+import { TASKS as SPANISH_TASKS } from './spanishTasks';
 
 const TABLES: Record<AppLanguage, WordTable[]> = {
   en: [ENGLISH_GRAMMAR, ENGLISH_TASKS],

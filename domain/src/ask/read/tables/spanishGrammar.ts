@@ -1,4 +1,4 @@
-import type { WordTable } from '../senses';
+import type { WordTable } from './senses';
 
 /** The words that hold a Spanish question together. */
 export const GRAMMAR: WordTable = {

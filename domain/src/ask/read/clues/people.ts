@@ -1,8 +1,9 @@
 import { sortBy } from 'es-toolkit';
-import type { AppLanguage } from '../../text/language';
-import type { Role } from '../query';
-import { roleAt, SOMEONE } from './roles';
-import { has, is, placeOf, PREPOSITIONS, termBefore, type Clue, type Term } from './term';
+import type { AppLanguage } from '../../../text/language';
+import type { Role } from '../../query';
+import { PREPOSITIONS, SOMEONE } from '../tables/senses';
+import { has, is, placeOf, termBefore, type Clue, type Term } from '../term';
+import { roleAt } from './roles';
 
 interface Mention {
   term: Term;

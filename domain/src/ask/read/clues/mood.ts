@@ -1,0 +1,29 @@
+import { has, is, type Term } from '../term';
+
+export function isNegated(terms: Term[], at: number): boolean {
+  const lead = terms
+    .slice(0, at)
+    .findLast(term => is(term, 'not', 'and', 'or', 'pause', 'started', 'finish', 'due'));
+  return is(lead, 'not');
+}
+
+/** "What do I need to finish" and "what should I start" ask for what isn't so yet. */
+export function isStillToCome(terms: Term[], at: number): boolean {
+  const lead = terms
+    .slice(0, at)
+    .findLast(term => !is(term, 'be', 'I', 'person', 'others', 'not', 'only', 'next', 'first'));
+  return is(lead, 'must', 'to', 'owe', 'need', 'await') || lead?.word === 'will';
+}
+
+/** "What did Ben do yesterday" asks what he finished. */
+function isPastDoing(terms: Term[], at: number): boolean {
+  return (
+    terms[at]?.word === 'do' &&
+    has(terms.slice(0, at), 'past') &&
+    is(terms[at - 1], 'I', 'person', 'others', 'anyone', 'past')
+  );
+}
+
+export function isFinishing(terms: Term[], at: number): boolean {
+  return is(terms[at], 'finish') ? !isStillToCome(terms, at) : isPastDoing(terms, at);
+}

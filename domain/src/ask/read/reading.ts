@@ -1,0 +1,37 @@
+import type { AppLanguage } from '../../text/language';
+import type { Named } from '../../words/findPeople';
+import type { Thread } from '../ask';
+import type { Asker } from '../asker';
+import type { Query } from '../query';
+
+/** What any reader knows besides the question. No task is among it. */
+export interface Setting {
+  asker: Asker;
+  language: AppLanguage;
+  thread: Thread;
+  /** Whom the asker picked among people who share a name. */
+  meant: string[];
+}
+
+export interface Understood {
+  kind: 'query';
+  query: Query;
+  /** Words that the closest task doesn't have. */
+  skipped?: string[];
+  /** Words that were taken as no part of the question. */
+  remarks?: string[];
+}
+
+interface Puzzle {
+  kind: 'puzzle';
+  /** The words that weren't understood. Null for a question that isn't about tasks. */
+  words: string | null;
+  /** What the question asks without them. */
+  rest: Query | null;
+  /** Whether they seem to change nothing. */
+  isSlight?: boolean;
+}
+
+export type Reading = Understood | Puzzle | { kind: 'namesakes'; among: Named[] };
+
+export const OFF_TOPIC: Reading = { kind: 'puzzle', words: null, rest: null };
