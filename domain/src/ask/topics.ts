@@ -6,6 +6,7 @@ import type { Task } from '../tasks/task';
 import { fold } from '../text/fold';
 import type { AppLanguage } from '../text/language';
 import { wordSet } from '../words/phrases';
+import { isTaskVerb } from '../words/verbs';
 
 export const TEXT_FIELDS = ['id', 'title', 'details', 'recentNotes'] as const;
 
@@ -43,6 +44,17 @@ export function keywordsOf(text: string): string[] {
 
 function bodyOf({ details, recentNotes }: TaskText): string {
   return [details, ...recentNotes.map(({ text }) => text)].join(' ');
+}
+
+/** "The review" is "Prepare the review" before it is every task that opens with "Review". */
+export function findTitled(words: string, topics: Topics): string[] {
+  const ids = topics.find(words, 'title');
+  const [word = '', ...more] = keywordsOf(words);
+  const asNoun = ids.filter(id => {
+    const [verb = '', ...rest] = keywordsOf(topics.titleOf(id));
+    return !isTaskVerb(verb) || rest.some(known => known.startsWith(word.slice(0, 3)));
+  });
+  return more.length === 0 && asNoun.length > 0 ? asNoun : ids;
 }
 
 export function indexTopics(tasks: TaskText[], language: AppLanguage): Topics {

@@ -10,6 +10,7 @@ export function namesTasks(terms: Term[]): boolean {
 function asksForAgenda(terms: Term[]): boolean {
   if (has(terms, 'when', 'why') || terms[0]?.word === 'where') return has(terms, 'thing');
   if (has(terms, 'who')) return has(terms, 'hold', 'handle', 'idle');
+
   if (has(terms, 'mine', 'must', 'soon', 'next', 'planned', 'oldest')) return true;
 
   const isOfSomeone = has(terms, 'I', 'me', 'others', 'anyone');

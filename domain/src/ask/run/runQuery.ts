@@ -1,8 +1,9 @@
 import { uniq, uniqBy } from 'es-toolkit';
 import { isActive, type Task } from '../../tasks/task';
 import type { Asker } from '../asker';
-import { isOfKind, namesTopic, type Filter, type Query } from '../query';
-import { fieldsReadBy, passes, type Field } from './conditions';
+import { isOfKind, namesTopic, type Query } from '../query';
+import { findTitled } from '../topics';
+import { fieldsReadBy, passes, type Field, type Hits } from './conditions';
 import type { Library } from './library';
 import { applyRank, RANK_FIELDS } from './rank';
 import { closedWithin, coversActive, coversClosed, narrowingOf } from './reach';
@@ -51,22 +52,19 @@ async function search(query: Query, asker: Asker, library: Library): Promise<Tas
   const wanted = filters.flatMap(({ any }) => any).filter(condition => 'words' in condition);
   const required = filters.find(filter => !filter.not && isOfKind(filter, 'topic', 'mention'));
 
-  async function look(isAnywhere: boolean): Promise<Task[]> {
-    const hits = new Map<Filter['any'][number], Set<string>>();
-    for (const condition of wanted) {
-      const likeliest = condition.kind === 'topic' ? 'title' : 'body';
-      hits.set(
-        condition,
-        new Set(topics.find(condition.words, isAnywhere ? 'anywhere' : likeliest)),
-      );
-    }
+  async function look(find: (condition: (typeof wanted)[number]) => string[]): Promise<Task[]> {
+    const hits: Hits = new Map(wanted.map(condition => [condition, new Set(find(condition))]));
     const ids = required?.any.flatMap(condition => [...(hits.get(condition) ?? [])]);
     const tasks = await (ids ? library.get(uniq(ids)) : scan(query, asker, library));
     return tasks.filter(passes(filters, asker, hits));
   }
 
-  const likely = await look(false);
-  return likely.length === 0 && namesTopic(filters) ? look(true) : likely;
+  const likely = await look(({ kind, words }) =>
+    kind === 'topic' ? findTitled(words, topics) : topics.find(words, 'body'),
+  );
+  return likely.length === 0 && required
+    ? look(({ words }) => topics.find(words, 'anywhere'))
+    : likely;
 }
 
 /** Active tasks by their due dates, then closed ones from the latest back. */

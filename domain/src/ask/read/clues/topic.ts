@@ -28,7 +28,7 @@ function phraseOf(words: Term[], text: string): string {
 /** The less else shows that a task is meant, the better the words have to fit one. */
 function isFound(words: Term[], terms: Term[], text: string, topics: Topics): boolean {
   const phrase = phraseOf(words, text);
-  const isAsked = asksAfterTask(terms) || has(terms, 'say');
+  const isAsked = asksAfterTask(terms) || has(terms, 'say', 'regarding');
   const isQuoted =
     (has(terms, 'say') && has(terms, 'who', 'anyone', 'regarding')) ||
     termBefore(terms, placeOf(terms, 'word'))?.word === 'anything';
@@ -75,7 +75,8 @@ function foundTopics(terms: Term[], text: string, topics: Topics): Term[][] {
 export function readTopic(sentence: Term[], text: string, topics: Topics): TopicReading {
   const at = placeOf(sentence, 'word');
   if (at < 0) return { clues: [], skipped: [], unknown: null };
-  const mayComplete = asksAfterTask(sentence) && !has(sentence, 'list', 'my');
+  const mayComplete =
+    (asksAfterTask(sentence) || has(sentence, 'when')) && !has(sentence, 'list', 'my');
   const terms = sentence.map(term =>
     mayComplete && is(term, 'word') ? completed(term, topics) : term,
   );

@@ -63,5 +63,6 @@ export function readNewTask(text: string, asker: Asker): NewTask | null {
     object.length > 0 &&
     (object.length > 2 || !/^(?:open|update|work|list)$/.test(verb)) &&
     !contains(text, words.ABOUT_TASKS);
-  return isForAnother && isErrand ? asLine : null;
+  const isOwner = tokenize(text)[1]?.word === "'s";
+  return isForAnother && isErrand && !isOwner ? asLine : null;
 }

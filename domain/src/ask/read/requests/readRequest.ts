@@ -1,6 +1,6 @@
 import type { DueDate } from '../../../tasks/due';
 import { findDue } from '../../../words/dates/findDue';
-import type { Named } from '../../../words/findPeople';
+import { findPeople, type Named } from '../../../words/findPeople';
 import { titleWithout } from '../../../words/title';
 import type { Asker } from '../../asker';
 import { readNewTask, type NewTask } from './readNewTask';
@@ -48,7 +48,9 @@ function readChange(text: string, action: Action, asker: Asker): Change | null {
 /** Null for a question. */
 export function readRequest(question: string, asker: Asker): Request | null {
   const text = withoutPreamble(question);
-  if (after(text, ASKS) !== null) return null;
+  // "Que Nuria llame" is an order, though "que" opens most questions.
+  const isOrder = /^que /i.test(text) && findPeople(text, asker.people)[0]?.start === 'que '.length;
+  if (!isOrder && after(text, ASKS) !== null) return null;
   const actions = Object.keys(ACTIONS) as Action[];
   const [change = null] = actions.flatMap(action => readChange(text, action, asker) ?? []);
   const newTask = readNewTask(text, asker);

@@ -55,7 +55,7 @@ export const ASKS = phrase(
 /** Verbs that take a person and something for them to do. */
 export const HANDS_OFF = phrase(
   anyOf(
-    'ask, tell, have, get, remind, task, make, let, (?:pide|pedir|di|decir|recuerda|recordar|encarga|encargar)(?:le)?',
+    'ask, tell, have, get, remind, task, make, let, que, (?:pide|pedir|di|decir|recuerda|recordar|encarga|encargar)(?:le)?',
   ),
 );
 

@@ -52,7 +52,7 @@ export const TASKS: WordTable = {
   hear: 'hear, heard, hearing',
   update: `update, updates, updated, news, (any|a) word, reply, replies, replied, replying, respond, responded, responding,
     response, responses, answered, answering, activity, movement, moved, moving, budged, touched, any changes, changed, progress, progressed, progressing, (got|gotten|get|getting|come) back to me, checked in, peep,
-    reported back, happen, happened, (sign|signs) of life, (given|give|sent|send|gave) (me|) (an|any) (update|updates),
+    reported back, happen, happened, (sign|signs) of life, (given|give|sent|send|gave) (me|) (an|any) (update|updates), an update,
     updated me,
     traction, headway`,
   about: `status, statuses, status (update|report|check), state, where (are|r) we (at|), where (do|does) (we|things|it) stand,

@@ -26,8 +26,8 @@ function expand(pattern: string): string[] {
   return [...new Set(choices.split('|').flatMap(choice => expand(before + choice + after)))];
 }
 
-export const lexiconOf = memoize((language: AppLanguage): Lexicon => {
-  const entries = TABLES[language]
+export function phrasesOf(language: AppLanguage): (readonly [phrase: string, senses: Sense[]])[] {
+  return TABLES[language]
     .flatMap(table => Object.entries(table))
     .flatMap(([key, patterns]) =>
       patterns
@@ -36,6 +36,10 @@ export const lexiconOf = memoize((language: AppLanguage): Lexicon => {
         .flatMap(expand)
         .map(phrase => [phrase, key.split(' ') as Sense[]] as const),
     );
+}
+
+export const lexiconOf = memoize((language: AppLanguage): Lexicon => {
+  const entries = phrasesOf(language);
   return {
     senses: new Map(entries),
     words: new Set(entries.flatMap(([phrase]) => phrase.split(' '))),

@@ -18,7 +18,8 @@ export const GRAMMAR: WordTable = {
   whether: 'si',
 
   I: 'yo, he, estoy, voy, sigo, ando',
-  me: 'me, (a|para|de|por) mi, conmigo, (a|para) mi mism@',
+  'for me': 'para mi',
+  me: 'me, (a|de|por) mi, conmigo, (a|para) mi mism@',
   my: 'mi, mis',
   mine: 'mi@',
   them: 'ella, ellos, ellas, su, sus, suy@',
@@ -55,10 +56,11 @@ export const GRAMMAR: WordTable = {
     pues, vale, ok, venga, a ver, o sea, entonces, buenos dias, buenas, buenas (tardes|noches), overto, siri, alexa,
     (me|) (puedes|podrias|podes|podria), ahora, ahorita, ahora mismo, actualmente, (en este|de|por el) momento, por ahora, hasta ahora,
     ya, aun, todavia, tambien, ademas, otra vez, de nuevo, en (total|general), exactamente, realmente, tod@, se, le, les, nos, ahi,
-    aqui, muy, mucho, tan, verdad, al final, por fin, rapido, una (pregunta|cosa|duda), por cierto, che, otra, otras, mism@`,
+    aqui, muy, mucho, tan, verdad, al final, por fin, rapido, una (pregunta|cosa|duda), por cierto, che, otra, otras, mism@,
+    (desde|) hace (dias|tiempo|mucho), estos dias, me refiero a, quiero decir`,
   soft: `actual, actuales, enter@, tema, asunto, detalles, informacion, contenido, marcad@ (como|), dia, dias, tiempo`,
   untracked: `prioridad, prioridades, prioritari@, importante, importantes, dificil, dificiles, facil, faciles, mejor,
     promedio, porcentaje, borrad@, reasignad@`,
-  elsewhere: `tu, tus, te, eres, como (se|puedo|hago), que (es|significa) (un|una), que (hora|dia) es, cerca de mi,
+  elsewhere: `tu, tus, te, eres, como (se|puedo|hago), que (es|significa) (un|una|el|la), que (hora|dia) es, cerca de mi,
     que tiempo, clima`,
 };

@@ -15,7 +15,18 @@ export function withPeople(
   meant: string[],
 ): Term[] {
   const spokenOf = remarks.flat().findLast(term => is(term, 'person'))?.named ?? (last && [last]);
-  return terms.flatMap((term, at): Term[] => {
+  // Spanish drops the pronoun: "tengo reunión con Íñigo, ¿qué tiene pendiente?"
+  const isImplied =
+    has(remarks.flat(), 'person') &&
+    terms.some(({ word }) => /^(?:tiene|lleva|debe)\b/.test(word)) &&
+    !has(terms, 'person', 'them', 'who', 'anyone');
+  const implied = isImplied
+    ? remarks
+        .flat()
+        .filter(term => is(term, 'person'))
+        .slice(-1)
+    : [];
+  return [...terms, ...implied].flatMap((term, at): Term[] => {
     if (is(term, 'person')) return [{ ...term, named: pickAmong(term.named ?? [], meant) }];
     if (!is(term, 'them')) return [term];
 
