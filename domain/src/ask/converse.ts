@@ -6,6 +6,7 @@ import { propose } from './propose';
 import type { Understood } from './read/reading';
 import { readRequest } from './read/requests/readRequest';
 import { languageOfQuestion } from './read/tables/lexicon';
+import { withoutHesitations } from './read/terms/tidy';
 import { openLibrary } from './run/library';
 import type { TaskSource } from './run/reach';
 import { runQuery } from './run/runQuery';
@@ -38,7 +39,8 @@ async function answer(
 
 async function respond(said: InWords, exchange: Exchange): Promise<Reply> {
   const { asker, thread, voice, fallback } = exchange;
-  const own = readRequest(said.question, asker) ?? (await understand(said, exchange));
+  const own =
+    readRequest(said.question, asker, voice.language) ?? (await understand(said, exchange));
   const reading =
     own.kind === 'puzzle' && fallback
       ? await fallback(said.question, {
@@ -74,5 +76,7 @@ export function converse(
   const language = languageOfQuestion('question' in turn ? turn.question : '', asker.locale);
   const voice = speakerOf(asker, language);
   const exchange = { asker, thread, voice, fallback, library: openLibrary(source, language) };
-  return 'query' in turn ? answer(turn, exchange) : respond(resumed(turn, thread, asker), exchange);
+  if ('query' in turn) return answer(turn, exchange);
+  const said = { ...turn, question: withoutHesitations(turn.question) };
+  return respond(resumed(said, thread, asker), exchange);
 }

@@ -1,6 +1,6 @@
 import { stemmer as english } from '@orama/stemmers/english';
 import { stemmer as spanish } from '@orama/stemmers/spanish';
-import { memoize, once, range } from 'es-toolkit';
+import { memoize, once, range, uniq } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 import type { Task } from '../tasks/task';
 import { fold } from '../text/fold';
@@ -20,9 +20,16 @@ export interface Topics {
   find(text: string, place: Place): string[];
   titleOf(id: string): string;
   titleWords(): string[];
+  /** Those of details and notes too. */
+  words(): string[];
 }
 
-export const NO_TOPICS: Topics = { find: () => [], titleOf: () => '', titleWords: () => [] };
+export const NO_TOPICS: Topics = {
+  find: () => [],
+  titleOf: () => '',
+  titleWords: () => [],
+  words: () => [],
+};
 
 const STOP_WORDS = wordSet(`
   a an the my our your his her their its s of to for in on at with from about and or up out off
@@ -84,6 +91,7 @@ export function indexTopics(tasks: TaskText[], language: AppLanguage): Topics {
         })
         .map(({ id }) => String(id)),
     titleOf: id => titles.get(id) ?? '',
-    titleWords: once(() => [...new Set(keywordsOf(allTitles()))]),
+    titleWords: once(() => uniq(keywordsOf(allTitles()))),
+    words: once(() => uniq(keywordsOf([allTitles(), ...tasks.map(bodyOf)].join(' ')))),
   };
 }

@@ -1,3 +1,4 @@
+import { holdUpOf } from '../../tasks/arrival';
 import type { TaskEvent } from '../../tasks/event';
 import { hasGoneQuiet, isOverdue, isSilent } from '../../tasks/quiet';
 import { isActive, isHandedOff, type Task } from '../../tasks/task';
@@ -79,8 +80,8 @@ const BY_TRAIT: Record<Trait, Rule<Asker>> = {
   wantsTime: { reads: ['request'], holds: task => task.request?.kind === 'time' },
   handedBack: { reads: ['lastEvent'], holds: task => task.lastEvent.type === 'handed_back' },
   undelivered: {
-    reads: ['delivery'],
-    holds: ({ delivery }) => delivery?.state === 'failed' || delivery?.state === 'unsent',
+    reads: ['delivery', 'openedAt', 'assigneeRev', 'creatorRev'],
+    holds: task => holdUpOf(task) !== null,
   },
   doneLate: {
     reads: [],

@@ -1,6 +1,6 @@
 import { compact, sumBy, upperFirst } from 'es-toolkit';
 import { isOverdue } from '../../tasks/quiet';
-import type { Task } from '../../tasks/task';
+import { isActive, type Task } from '../../tasks/task';
 import { isOfKind, namesTopic, requiredId, requirements, type Query, type Rank } from '../query';
 import { passes } from '../run/conditions';
 import { isOwner, sharesOf, type Owner } from '../run/rank';
@@ -113,7 +113,16 @@ function describeMany({ tasks, leading }: Findings, query: Query, voice: Speaker
   const opening =
     (!rank && headline(filters, tasks.length, voice)) ||
     upperFirst(voice.say('matches', voice.amount(tasks.length)));
-  return [`${opening}${breakdown(tasks, query, voice)}.`, verdict(tasks, query, voice) || lateness];
+  const closed = tasks.filter(task => !isActive(task)).length;
+  const mix =
+    closed > 0 && closed < tasks.length
+      ? upperFirst(voice.say('closed', voice.amount(closed)))
+      : '';
+  return [
+    `${opening}${breakdown(tasks, query, voice)}.`,
+    verdict(tasks, query, voice) || mix,
+    lateness,
+  ];
 }
 
 function describeOne(task: Task, query: Query, voice: Speaker): string[] {

@@ -1,7 +1,7 @@
+import { hasArrived } from '../../tasks/arrival';
 import { isOverdue, isSilent } from '../../tasks/quiet';
 import { isActive, isHandedOff, isMine, isSelfAssigned, type Task } from '../../tasks/task';
 import { DAY } from '../../time/durations';
-import { standingOf } from '../../writers/checkIn/standing';
 import { requiredId, type Query } from '../query';
 import { notesOf } from '../run/conditions';
 import { keywordsOf } from '../topics';
@@ -15,10 +15,7 @@ export function standing(task: Task, voice: Speaker): string {
   const at = task.closedAt ?? task.startedAt ?? task.openedAt;
   const about = { title: task.title, name: voice.short(task.assigneeName) };
   if (at === null && !isOwn)
-    return voice.say(
-      standingOf(task) === 'undelivered' ? 'task.undelivered' : 'task.unopened',
-      about,
-    );
+    return voice.say(hasArrived(task) ? 'task.unopened' : 'task.undelivered', about);
   const when = voice.on(voice.dayOf(at ?? task.assignedAt));
   return voice.say(`task.${task.status}${toYou(isOwn)}`, { ...about, when });
 }

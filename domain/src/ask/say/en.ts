@@ -114,6 +114,8 @@ export const en = {
   'share.each': 'with {{names}}',
   'share.all': 'all',
   'late.all': 'All are late.',
+  closed_one: 'One is already done or cancelled.',
+  closed_other: '{{number}} are already done or cancelled.',
   late_one: 'One is late.',
   late_other: '{{number}} are late.',
   'rank.highest_one': '{{names}} has the most: {{number}}.',

@@ -116,6 +116,8 @@ export const es: typeof en = {
   'share.each': 'con {{names}}',
   'share.all': 'todas',
   'late.all': 'Todas están atrasadas.',
+  closed_one: 'Una ya está hecha o cancelada.',
+  closed_other: '{{number}} ya están hechas o canceladas.',
   late_one: 'Una está atrasada.',
   late_other: '{{number}} están atrasadas.',
   'rank.highest_one': '{{names}} es quien más tiene: {{number}}.',

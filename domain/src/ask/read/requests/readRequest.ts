@@ -1,8 +1,12 @@
 import type { DueDate } from '../../../tasks/due';
+import type { AppLanguage } from '../../../text/language';
 import { findDue } from '../../../words/dates/findDue';
 import { findPeople, type Named } from '../../../words/findPeople';
 import { titleWithout } from '../../../words/title';
 import type { Asker } from '../../asker';
+import { NO_TOPICS } from '../../topics';
+import { lexiconOf } from '../tables/lexicon';
+import { tidyQuestion } from '../terms/tidy';
 import { readNewTask, type NewTask } from './readNewTask';
 import { after, findRecipient, without, withoutPreamble } from './requestText';
 import { ACTION_TAIL, ACTIONS, ASKS, ON_A_LIST, type Action } from './requestWords';
@@ -45,8 +49,7 @@ function readChange(text: string, action: Action, asker: Asker): Change | null {
     : null;
 }
 
-/** Null for a question. */
-export function readRequest(question: string, asker: Asker): Request | null {
+function readAsTyped(question: string, asker: Asker): Request | null {
   const text = withoutPreamble(question);
   // "Que Nuria llame" is an order, though "que" opens most questions.
   const isOrder = /^que /i.test(text) && findPeople(text, asker.people)[0]?.start === 'que '.length;
@@ -55,4 +58,16 @@ export function readRequest(question: string, asker: Asker): Request | null {
   const [change = null] = actions.flatMap(action => readChange(text, action, asker) ?? []);
   const newTask = readNewTask(text, asker);
   return change || newTask ? { kind: 'request', change, newTask } : null;
+}
+
+/** The verb and the name. What follows is the user's own title, and is never respelled. */
+const OPENING = /^(?:\S+ ){0,3}\S+/;
+
+/** Null for a question. */
+export function readRequest(question: string, asker: Asker, language: AppLanguage): Request | null {
+  const mended = (): string =>
+    question.replace(OPENING, opening =>
+      tidyQuestion(opening, asker, lexiconOf(language), NO_TOPICS),
+    );
+  return readAsTyped(question, asker) ?? readAsTyped(mended(), asker);
 }

@@ -23,7 +23,7 @@ export const ENTRY_REMAINS = phrase(
 /** What people say before a request, beyond a line's own preamble. */
 export const WISH = phrase(
   anyOf(`i (?:need|want|would like|wanna)(?: to)?, i'd like(?: to)?, id like(?: you)? to, (?:can|could) (?:i|we), let 's, lets,
-    go ahead and, hurry up and, you can, be sure to, (?:don't|dont) forget to, help me(?! to remember| remember), are you able to, olly, pda, now, then, actually,
+    (?:one )?(?:quick|small|more) (?:question|one|thing|favou?r), real quick, go ahead and, hurry up and, you can, be sure to, (?:don't|dont) forget to, help me(?! to remember| remember), are you able to, olly, pda, now, then, actually,
     quiero, necesito, hay que`),
 );
 

@@ -52,7 +52,7 @@ export const GRAMMAR: WordTable = {
   of: 'de, del',
   the: 'el, la, los, las, lo, un, una, unos, unas, algun, algun@, ningun, ningun@, nuestr@, cada',
 
-  filler: `por favor, porfa, porfavor, gracias, perdona, perdon, disculpa, hola, oye, oiga, mira, eh, em, este este, mmm, ah, bueno,
+  filler: `por favor, porfa, porfavor, gracias, perdona, perdon, disculpa, hola, oye, oiga, mira,  ah, bueno,
     pues, vale, ok, venga, a ver, o sea, entonces, buenos dias, buenas, buenas (tardes|noches), overto, siri, alexa,
     (me|) (puedes|podrias|podes|podria), ahora, ahorita, ahora mismo, actualmente, (en este|de|por el) momento, por ahora, hasta ahora,
     ya, aun, todavia, tambien, ademas, otra vez, de nuevo, en (total|general), exactamente, realmente, tod@, se, le, les, nos, ahi,

@@ -32,3 +32,11 @@ export function respell(typed: string, known: Iterable<string>): string | null {
   }
   return null;
 }
+
+/** "Nxt" for "next". Only for words that are likelier than any other of three letters. */
+export function restoreLetter(typed: string, likely: string[]): string | undefined {
+  if (typed.length !== 3) return undefined;
+  const isInnerSlip = (meant: string): boolean =>
+    meant[0] === typed[0] && meant[3] === typed[2] && meant.length === 4;
+  return likely.find(meant => isInnerSlip(meant) && distance(typed, meant) === 1);
+}

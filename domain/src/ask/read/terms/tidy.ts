@@ -7,14 +7,25 @@ import { isTaskVerb } from '../../../words/verbs';
 import type { Asker } from '../../asker';
 import type { Topics } from '../../topics';
 import { plain, type Lexicon } from '../tables/lexicon';
-import { STATES, type Sense } from '../tables/senses';
-import { respell } from './spelling';
+import type { Sense } from '../tables/senses';
+import { respell, restoreLetter } from './spelling';
 
-/** The date reader mends the others itself. */
-const DATE_WORDS = `yesterday week month weekend manana semana pasada proxima viene lunes martes
+/** The date reader mends the longer ones itself. */
+const DATE_WORDS =
+  `today yesterday monday friday sunday march april june july ayer week month weekend manana semana pasada proxima viene lunes martes
   miercoles jueves viernes sabado domingo`.split(/\s+/);
 
-const OWNED: Sense[] = [...STATES, 'task', 'thing', 'list', 'holder', 'group', 'say', 'next'];
+/** So common that three of their four letters are enough. */
+const SHORT_WORDS = `what when have does this that next last most late list with will dont over been
+  done week from hace`.split(/\s+/);
+
+const HESITATION =
+  /,? ?(?<![\p{L}\d'’-]|\d )(?:[uU]+[mh]+|e+[hm]+|erm?|[hH]?mm+|hm)(?![\p{L}'’-])[,.…]*|, (?:like|you know|o sea|este),/gu;
+
+/** Speech puts these anywhere, even inside a phrase: "next, uh, week". */
+export function withoutHesitations(text: string): string {
+  return text.replace(HESITATION, '').trim();
+}
 
 /** "Road map" for a title's "roadmap". */
 function withCompounds(text: string, topics: Topics): string {
@@ -44,30 +55,33 @@ export function tidyQuestion(
     lexicon.senses.get(token?.word ?? '')?.[0] ?? 'word';
 
   /** "Priyas list", but not "pay the bills". */
-  function lacksApostrophe(word: string, after: Token | undefined): boolean {
+  function lacksApostrophe(word: string, before: Token | undefined): boolean {
     const [name] = word.endsWith('s') ? findPeople(word.slice(0, -1), asker.people) : [];
-    return name !== undefined && (!name.everyday || OWNED.includes(senseOf(after)));
+    return (
+      name !== undefined &&
+      !(name.everyday && before && ['the', 'my', 'word', 'due'].includes(senseOf(before)))
+    );
   }
 
-  function mend(token: Token, before: Token | undefined, after: Token | undefined): string {
+  function mend(token: Token, before: Token | undefined): string {
     const word = plain(token.word);
     if (!/\p{L}/u.test(word) || dates.some(date => overlaps(date, token))) return token.text;
     if (word === before?.word && word !== 'do') return '';
     if (lexicon.words.has(word) || names.includes(token.word) || DATE_WORDS.includes(word))
       return token.text;
-    if (lacksApostrophe(word, after)) return `${word.slice(0, -1)}'s`;
-    if (isInTasks(word) || isTaskVerb(word)) return token.text;
+    if (lacksApostrophe(word, before)) return `${word.slice(0, -1)}'s`;
+    if (isInTasks(word)) return token.text;
+    // Any word with a Spanish verb's ending passes for one, so that alone proves nothing.
+    if (isTaskVerb(word) && !/[ai]r$/.test(word)) return token.text;
 
     const joined = word.replaceAll(' ', '');
     if (joined !== word) return isInTasks(joined) ? joined : token.text;
     // After an article stands a noun, which may well be one that nothing here knows.
     const isNoun = senseOf(before) === 'the' && word.length < 6;
-    const meant = respell(word, [
-      ...names,
-      ...(isNoun ? [] : lexicon.words),
-      ...DATE_WORDS,
-      ...topics.titleWords(),
-    ]);
+    const meant =
+      respell(word, [...names, ...SHORT_WORDS, ...(isNoun ? [] : lexicon.words), ...DATE_WORDS]) ??
+      respell(word, topics.words()) ??
+      restoreLetter(word, [...SHORT_WORDS, ...(isNoun ? [] : names)]);
     // Another form of a known word is no slip.
     const isInflected = word === `${meant}s` || meant === `${word}d`;
     return meant && !isInflected ? meant : token.text;
@@ -76,7 +90,7 @@ export function tidyQuestion(
   return tokenize(text)
     .map((token, at, tokens) => {
       const before = tokens[at - 1];
-      return text.slice(before?.end ?? 0, token.start) + mend(token, before, tokens[at + 1]);
+      return text.slice(before?.end ?? 0, token.start) + mend(token, before);
     })
     .join('');
 }
