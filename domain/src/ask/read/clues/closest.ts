@@ -1,4 +1,5 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, minBy } from 'es-toolkit';
+import { distance } from 'fastest-levenshtein';
 import { keywordsOf, type Topics } from '../../topics';
 import { is, type Term } from '../term';
 
@@ -15,7 +16,7 @@ export function completed(word: Term, topics: Topics): Term {
   const root = word.word.replace(NOUN_ENDING, '');
   const fits = (known: string): boolean =>
     root === word.word ? known.length > root.length + 2 : known.length <= root.length + 3;
-  const whole = topics.titleWords().find(known => known.startsWith(root) && fits(known));
+  const whole = minBy(topics.titleWords().filter(known => known.startsWith(root) && fits(known)), known => distance(known, word.word));
   return whole ? { ...word, text: whole } : word;
 }
 
