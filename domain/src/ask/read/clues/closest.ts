@@ -16,7 +16,10 @@ export function completed(word: Term, topics: Topics): Term {
   const root = word.word.replace(NOUN_ENDING, '');
   const fits = (known: string): boolean =>
     root === word.word ? known.length > root.length + 2 : known.length <= root.length + 3;
-  const whole = minBy(topics.titleWords().filter(known => known.startsWith(root) && fits(known)), known => distance(known, word.word));
+  const whole = minBy(
+    topics.titleWords().filter(known => known.startsWith(root) && fits(known)),
+    known => distance(known, word.word),
+  );
   return whole ? { ...word, text: whole } : word;
 }
 
