@@ -4,10 +4,15 @@ import type { Refusal } from '@overto/domain/tasks/decision';
 import type { DueDate } from '@overto/domain/tasks/due';
 import { firstName } from '@overto/domain/text/names';
 import type { InputProblem } from '@overto/domain/text/schemas';
-import { daysBetween, localDay, type ClockTime, type Day } from '@overto/domain/time/days';
+import {
+  daysBetween,
+  localDay,
+  localTime,
+  type ClockTime,
+  type Day,
+} from '@overto/domain/time/days';
 import { DAY, HOUR, MINUTE } from '@overto/domain/time/durations';
 import { foreignZoneLabel } from '@overto/domain/time/zoneLabel';
-import dayjs from 'dayjs';
 import { compact, mapValues, memoize, once, upperFirst } from 'es-toolkit';
 import type { i18n as I18n } from 'i18next';
 import type { DeviceLocale } from '../device/ports';
@@ -89,7 +94,7 @@ export function createWords(
   }
 
   function momentParts(instant: number): string[] {
-    const clock = time(dayjs(instant).format('HH:mm'));
+    const clock = time(localTime(instant));
     const then = localDay(instant);
     if (then >= today) return [clock];
     return daysBetween(then, today) < 7

@@ -24,6 +24,11 @@ export function startOfWeek(day: Day): Day {
   return addDays(day, -((dayjs.utc(day).day() + 6) % 7));
 }
 
+/** The time of an instant in this device's own zone. */
+export function localTime(instant: number): ClockTime {
+  return dayjs(instant).format('HH:mm');
+}
+
 /** The day of an instant in this device's own zone. */
 export function localDay(instant: number): Day {
   return dayjs(instant).format(DAY_FORMAT);

@@ -1,13 +1,14 @@
 import { LIMITS } from '@overto/domain/limits';
 import type { Acquaintance } from '@overto/domain/people/acquaintances';
 import { taskFieldsSchema, type AssigneeRef, type TaskFields } from '@overto/domain/tasks/commands';
+import { localTime } from '@overto/domain/time/days';
 import { readLine, type LineReading } from '@overto/domain/words/line/readLine';
 import { omit } from 'es-toolkit';
 import { useMemo } from 'react';
 import * as z from 'zod';
 import { useAcquaintances, useMyself } from '../../hooks/useAcquaintances';
 import { useDraft } from '../../hooks/useDraft';
-import { useToday } from '../../hooks/useSurroundings';
+import { useNow, useToday } from '../../hooks/useSurroundings';
 import { useWords } from '../../hooks/useWords';
 
 export interface TaskValues extends TaskFields {
@@ -40,6 +41,7 @@ export function useTaskForm(draftName: string, base: TaskValues, readsLine: bool
   const people = useAcquaintances();
   const myself = useMyself();
   const today = useToday();
+  const clock = localTime(useNow());
   const { tag } = useWords();
   const [touched, setTouched] = useDraft<Touched>(draftName, {});
   const { leave, ...chosen } = touched;
@@ -51,12 +53,13 @@ export function useTaskForm(draftName: string, base: TaskValues, readsLine: bool
     if (!readsLine || line.length > 4 * LIMITS.title) return { title: line, who: null, due: null };
     return readLine(line, {
       today,
+      clock,
       locale: tag,
       people,
       myName: myself.name,
       leave: { who: isForSomeone, ...leave },
     });
-  }, [readsLine, line, today, tag, people, myself, isForSomeone, leave]);
+  }, [readsLine, line, today, clock, tag, people, myself, isForSomeone, leave]);
 
   const { who, due, title } = reading;
   const values: TaskValues = {
