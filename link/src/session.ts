@@ -25,7 +25,12 @@ function likelyLanguage(): Language {
 }
 
 async function show(view: LinkView | null, failure: FailureReason | null = null): Promise<void> {
-  Object.assign(state, await loadVocabulary(view?.language ?? likelyLanguage()), { view, failure });
+  // A wrong guess at the language costs a round trip, which the task's own words needn't wait for.
+  const isAheadOfLabels = !state.view && view?.task && view.language !== likelyLanguage();
+  const vocabulary = loadVocabulary(view?.language ?? likelyLanguage());
+  Object.assign(state, { view, failure });
+  if (isAheadOfLabels) paint('unlabelled');
+  Object.assign(state, await vocabulary);
   paint();
 }
 

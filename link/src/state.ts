@@ -1,8 +1,7 @@
 import type { FailureReason } from '@overto/domain/api/failure';
 import type { LinkView } from '@overto/domain/links/linkView';
 import { firstName } from '@overto/domain/text/names';
-import type { Word } from './words/en';
-import { ENGLISH, type Vocabulary } from './words/vocabulary';
+import { ENGLISH, type Vocabulary, type Word } from './words/vocabulary';
 
 export interface State extends Vocabulary {
   view: LinkView | null;

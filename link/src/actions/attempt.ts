@@ -4,7 +4,7 @@ import { lengthOf } from '@overto/domain/text/length';
 import { send } from '../session';
 import { say } from '../state';
 import { byId, each, setText } from '../view/dom';
-import type { Word } from '../words/en';
+import type { Word } from '../words/vocabulary';
 
 const PROBLEMS: Partial<Record<string, Word>> = {
   outdated: 'outdated',

@@ -6,8 +6,7 @@ textarea {
   font: inherit;
 }
 
-:focus-visible,
-.switch:has(:focus-visible) {
+:is(:focus-visible, .switch:has(:focus-visible)) {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }

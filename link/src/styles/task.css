@@ -86,3 +86,7 @@ li .bubble {
   background: var(--tint);
   color: var(--on-tint);
 }
+
+.unlabelled :is(#switch, #task > :not(article), .due, .tags, footer) {
+  visibility: hidden;
+}

@@ -1,7 +1,7 @@
 import { directionOf } from '@overto/domain/links/direction';
 import { LANGUAGE_NAMES } from '@overto/domain/text/language';
 import { say, state } from '../state';
-import type { Word } from '../words/en';
+import type { Word } from '../words/vocabulary';
 import { byId, each, setText, setVisible } from './dom';
 import { paintTask } from './paintTask';
 
@@ -51,8 +51,9 @@ function paintFooter(): void {
 }
 
 /** Brings the page in line with the state. No field is ever replaced, so typing is never cut off. */
-export function paint(): void {
+export function paint(stage: 'unlabelled' | 'whole' = 'whole'): void {
   const { view } = state;
+  document.body.className = stage;
   paintLanguage();
   if (view?.task) paintTask(view.task, view.senderName);
   else paintNotice();
