@@ -1,3 +1,4 @@
+import { hasArrived } from '../tasks/arrival';
 import type { DueDate } from '../tasks/due';
 import type { TaskEvent } from '../tasks/event';
 import { assigneeIdOf, isActive, isByAssignee, isSelfAssigned, type Task } from '../tasks/task';
@@ -46,14 +47,8 @@ function toAssignee(task: Task, message: Message): Addressed[] {
   return [{ party: { id: assigneeIdOf(task), standing }, message }];
 }
 
-/** News of a hand-off that never arrived would only puzzle. A resend tells it all anyway. */
-function hasHeardOf({ delivery, openedAt }: Task): boolean {
-  const isStuck = delivery?.state === 'failed' || delivery?.state === 'unsent';
-  return !(isStuck && delivery.kind === 'handOff' && openedAt === null);
-}
-
 function farewell({ before, after, event }: Change): Addressed[] {
-  if (!before || !isActive(before) || !hasHeardOf(before)) return [];
+  if (!before || !isActive(before) || !hasArrived(before)) return [];
   if (event?.type === 'handed_back') return [];
   const say = (kind: MessageKind): Addressed[] =>
     toAssignee(before, { ...messageAbout(before, kind), rev: before.rev + 1 });
@@ -64,7 +59,8 @@ function farewell({ before, after, event }: Change): Addressed[] {
 function newsFromCreator(task: Task, event: TaskEvent): MessageKind | null {
   if (['created', 'reassigned', 'resent'].includes(event.type)) return 'handOff';
   if (event.type === 'checkin_sent') return 'checkIn';
-  if (!hasHeardOf(task) || task.status === 'Cancelled') return null;
+  // News of a hand-off that never arrived would only puzzle. A resend tells it all anyway.
+  if (!hasArrived(task) || task.status === 'Cancelled') return null;
   switch (event.type) {
     case 'note':
       return task.assigneeUserId === null ? 'note' : null;

@@ -1,16 +1,12 @@
 import type { DueDate } from '../tasks/due';
 import type { Language } from '../text/language';
+import { foreignZoneLabel } from '../time/zoneLabel';
 
 interface Reader {
   language: Language;
   now: number;
   /** Where it is known, a time in the reader's own zone needs no label. */
   zone?: string;
-}
-
-function zoneLabel(language: Language, zone: string, at: Date): string {
-  const format = new Intl.DateTimeFormat(language, { timeZone: zone, timeZoneName: 'short' });
-  return format.formatToParts(at).find(({ type }) => type === 'timeZoneName')?.value ?? zone;
 }
 
 /** A due date as it was written, so that every reader in every zone sees the same day. */
@@ -29,11 +25,6 @@ export function formatDue(
     ...(!isThisYear && { year: 'numeric' }),
     ...(time !== null && { hour: 'numeric', minute: '2-digit' }),
   });
-  if (time === null || zone === undefined) return text;
-
-  // Clocks change in the small hours, so the day's label is the one that holds at midday.
-  const midday = new Date(`${day}T12:00Z`);
-  const label = zoneLabel(reader.language, zone, midday);
-  const isReadersOwn = reader.zone && zoneLabel(reader.language, reader.zone, midday) === label;
-  return isReadersOwn ? text : `${text} ${label}`;
+  const label = time && foreignZoneLabel(zone, day, reader);
+  return label ? `${text} ${label}` : text;
 }

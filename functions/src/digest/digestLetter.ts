@@ -1,4 +1,5 @@
 import type { User } from '@overto/domain/accounts/user';
+import { hasArrived } from '@overto/domain/tasks/arrival';
 import { isOverdue } from '@overto/domain/tasks/quiet';
 import type { Task } from '@overto/domain/tasks/task';
 import { appLanguageOf } from '@overto/domain/text/language';
@@ -13,11 +14,11 @@ import { DIGEST_PHRASES, type Progress } from './phrases';
 
 const MOST_CARDS = 12;
 
-function progressOf({ isChore, status, openedAt, delivery }: Task): Progress {
-  if (isChore) return 'unfinished';
-  if (status === 'Working') return 'started';
-  if (openedAt !== null) return 'opened';
-  return delivery?.state === 'failed' || delivery?.state === 'unsent' ? 'undelivered' : 'unopened';
+function progressOf(task: Task): Progress {
+  if (task.isChore) return 'unfinished';
+  if (task.status === 'Working') return 'started';
+  if (task.openedAt !== null) return 'opened';
+  return hasArrived(task) ? 'unopened' : 'undelivered';
 }
 
 export function digestLetter(server: Server, user: User, quiet: Task[]): Letter {
