@@ -6,9 +6,11 @@ import Eye from 'lucide-react-native/icons/eye';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import { useView } from '../../hooks/useView';
 import { useWords } from '../../hooks/useWords';
+import { SIZE } from '../../theme/tokens';
 import { Message } from '../Message/Message';
 import { describeEvent, EVENT_ICONS } from './eventWords';
 
@@ -22,6 +24,8 @@ export function LatestNews({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
   const words = useWords();
   const { id } = useSession().account;
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForAge = width / fontScale >= SIZE.narrow;
   const { lastEvent, delivery, openedAt } = task;
   if (useView(view => view.pending.has(task.id))) return <PendingMark />;
 
@@ -52,7 +56,7 @@ export function LatestNews({ task }: { task: Task }): ReactElement {
       icon={EVENT_ICONS[lastEvent.type]}
       lines={1}
       text={what}
-      after={words.ago(lastEvent.at)}
+      after={hasRoomForAge ? words.ago(lastEvent.at) : undefined}
     />
   );
 }
