@@ -1,5 +1,5 @@
 import { HOUR } from '@overto/domain/time/durations';
-import type { BrowserContext, BrowserContextOptions } from '@playwright/test';
+import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 import { appSettingsFor, type EmulatorPorts } from '../../dev/addresses';
 import { callAuth } from './admin';
 import type { Account } from './makers';
@@ -27,8 +27,21 @@ export async function signedInState(
   return { cookies: [], origins: [{ origin, localStorage: [entry] }] };
 }
 
-/** Leaves each page first. A listener that a closed page abandons slows every later write. */
+const SILENCE = 250;
+
+/** A page that really leaves is gone before the SDK has sent this, so it is only told that it is. */
+export async function unsubscribe(page: Page): Promise<void> {
+  await page.evaluate(() => dispatchEvent(new PageTransitionEvent('pagehide')));
+  let isTalking = true;
+  while (isTalking) {
+    isTalking = await page
+      .waitForResponse(/\/Listen\//, { timeout: SILENCE })
+      .then(Boolean, () => false);
+  }
+}
+
+/** A listener that a closed page abandons slows every later write. */
 export async function closeSession(context: BrowserContext): Promise<void> {
-  await Promise.allSettled(context.pages().map(page => page.goto('about:blank')));
+  await Promise.allSettled(context.pages().map(unsubscribe));
   await context.close();
 }
