@@ -24,8 +24,9 @@ async function circumstancesOf(
   const group = groupId === null ? null : await work.get(groups(work.server.db).doc(groupId));
   const named = assigneeNamedBy(task, command);
   const holdsIt = named?.id === task?.assigneePersonId && named?.kind === task?.assigneeKind;
+  const isOnTask = holdsIt || command.type === 'handBack';
   const assignment =
-    named && (holdsIt || (await mayPick(work, actor.id, named, group)))
+    named && (isOnTask || (await mayPick(work, actor.id, named, group)))
       ? await resolveAssignee(work, task?.creatorId ?? actor.id, named)
       : null;
   return { actor, calendar, assignment, group };
