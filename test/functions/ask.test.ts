@@ -137,6 +137,9 @@ describe('Ask', () => {
     const inTokyo = await account('Kenji', { timeZone: 'Asia/Tokyo' });
     const task = await handOff(inTokyo, inTokyo, { due: on('2027-03-11') });
     expect((await say(inTokyo, 'what is due today')).cites).toEqual([task.id]);
+    expect((await say(inTokyo, 'remind me to stretch in two hours')).draft).toMatchObject({
+      due: { day: '2027-03-11', time: '02:00' },
+    });
     await act(inTokyo, task, { type: 'done' });
     expect((await say(inTokyo, 'what did I finish today')).cites).toEqual([task.id]);
     expect((await say(inTokyo, 'what did I finish yesterday')).cites).toEqual([]);

@@ -1,5 +1,5 @@
 import type { Calendar } from '../time/calendar';
-import type { Day } from '../time/days';
+import type { ClockTime, Day } from '../time/days';
 import type { Named } from '../words/findPeople';
 
 /** Who is asking, when, and whom they could mean. */
@@ -11,6 +11,8 @@ export interface Asker {
   locale: string;
   now: number;
   today: Day;
+  /** The time of day, for "remind me in two hours". */
+  clock?: ClockTime;
   timeZone: string;
   calendar: Calendar;
 }

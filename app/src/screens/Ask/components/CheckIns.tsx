@@ -1,3 +1,4 @@
+import { LIMITS } from '@overto/domain/limits';
 import { hasGoneQuiet } from '@overto/domain/tasks/quiet';
 import { assigneeIdOf, isHandedOff } from '@overto/domain/tasks/task';
 import { useNavigation } from '@react-navigation/native';
@@ -34,7 +35,9 @@ export function CheckIns({ taskIds, wasAskedFor }: Props): ReactElement | null {
   const handedOff = tasks.filter(task => isHandedOff(task, me.id));
   if (due.length === 0 || due.length < handedOff.length) return null;
 
-  const shares = Object.values(groupBy(due, assigneeIdOf));
+  const shares = Object.values(groupBy(due, assigneeIdOf)).map(share =>
+    share.slice(0, LIMITS.commandsPerCall),
+  );
   const isOne = shares.length === 1;
   return (
     <Row wrap gap="snug" style={styles.actions}>

@@ -1,6 +1,6 @@
 import { findDates } from '../../../words/dates/findDates';
 import { findPeople, nameAt, type Named, type NameMatch } from '../../../words/findPeople';
-import { overlaps, spanOf, tokenize, type Span, type Token } from '../../../words/tokens';
+import { overlaps, spanOf, tokenize, type Token } from '../../../words/tokens';
 import type { Asker } from '../../asker';
 import type { Topics } from '../../topics';
 import { phraseAt, type Lexicon } from '../tables/lexicon';
@@ -18,23 +18,17 @@ interface Match extends Pick<Term, 'named' | 'isPossessive' | 'dates'> {
 export function readTerms(text: string, asker: Asker, lexicon: Lexicon, topics: Topics): Term[] {
   const tokens = tokenize(text);
   const everyone = [asker.me, ...asker.people];
-  const ahead = findDates(text, asker).filter(date => !isInsideOtherWords(date));
+  // A group may be called "Year-End Audit".
+  const groups = findPeople(text, asker.groups);
+  const ahead = findDates(text, asker).filter(
+    date => !groups.some(group => overlaps(group, date) && group.end > date.end),
+  );
   const behind = findDates(text, { ...asker, direction: 'past' });
   const terms: Term[] = [];
 
   function tokenFrom(offset: number): number {
     const at = tokens.findIndex(({ start }) => start >= offset);
     return at < 0 ? tokens.length : at;
-  }
-
-  /** A group may be called "Year-End Audit", and "en marcha" is no slip for March. */
-  function isInsideOtherWords(date: Span): boolean {
-    const phrase = phraseAt(tokens, tokenFrom(date.start), tokens.length, lexicon);
-    if (phrase && phrase.next >= Math.max(tokenFrom(date.end), tokenFrom(date.start) + 2))
-      return true;
-    return findPeople(text, asker.groups).some(
-      group => overlaps(group, date) && group.end > date.end,
-    );
   }
 
   function dateAt({ start }: Token): Match | null {
