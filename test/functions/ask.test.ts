@@ -112,6 +112,12 @@ describe('Ask', () => {
     expect((await say(ben, { query })).cites).toHaveLength(1);
   });
 
+  it.each(['due', 'closed'])('takes any days at all as a period of the kind %s', async kind => {
+    const filters = [{ not: false, any: [{ kind, from: '0000-01-01', to: '9999-12-31' }] }];
+    const { cites } = await say(eve, { query: { filters, claims: [], rank: null, focus: 'list' } });
+    expect(cites).toHaveLength(1);
+  });
+
   it('stops citing a task as soon as the asker is taken off it', async () => {
     const [boss, helper] = await Promise.all([account('Bo'), account('Hal')]);
     const task = await handOff(boss, await contact(boss, 'Hal', { email: helper.email }), {

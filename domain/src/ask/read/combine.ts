@@ -28,7 +28,13 @@ function widens(last: Clue, clue: Clue, terms: Term[]): boolean {
   const between = terms.slice(last.at + 1, clue.at);
   const kinds = [last, clue].map(({ any }) => any[0]?.kind ?? '');
   if (has(between, 'not', 'except')) return false;
-  if (has(between, 'or')) return true;
+  // No task has two assignees.
+  const areHolders = kinds.every(kind => kind === 'assignee') && !last.not;
+  if (
+    has(between, 'or') ||
+    (areHolders && is(terms[last.at], 'person') && is(terms[clue.at], 'person'))
+  )
+    return true;
   if (between.some(({ word }) => /^(?:but|pero)$/.test(word))) return false;
   if (kinds[0] === kinds[1])
     return has(between, 'and', 'pause') || (between.length === 0 && kinds[0] !== 'status');

@@ -15,7 +15,7 @@ import { OFF_TOPIC, type Reading, type Setting } from './reading';
 import { isAboutTasks } from './subject';
 import { lexiconOf } from './tables/lexicon';
 import { AUXILIARIES, DEGREES } from './tables/senses';
-import { firstBut, has, is, placeOf, type Clue, type Term } from './term';
+import { firstBut, has, is, type Clue, type Term } from './term';
 import { withoutRemarks } from './terms/clauses';
 import { withPeople } from './terms/pronouns';
 import { readTerms } from './terms/readTerms';
@@ -42,15 +42,18 @@ function splitClaims(filters: Filter[], terms: Term[]): [Filter[], Filter[]] {
   );
 }
 
-/** Known words that no query can express: "the most important", "before the offsite". */
+/** Known words that no query can express: "the most important", "before the offsite", "at 5 pm". */
 function strayTerms(terms: Term[], clues: Clue[], { rank }: Query): Term[] {
-  const timing = placeOf(terms, 'timing');
+  const timing = terms.findIndex(
+    (term, at) => is(term, 'timing') || (is(term, 'when') && is(terms[at - 1], 'due')),
+  );
   if (timing >= 0 && is(terms[timing + 1], 'the', 'my', 'word', 'group', 'I', 'person', 'date'))
     return terms.slice(timing);
   const isUnread = (at: number): boolean => !clues.some(clue => clue.at === at);
   return terms.filter(
     (term, at) =>
       is(term, 'untracked') ||
+      (is(term, 'date') && Boolean(term.dates?.future.due?.time)) ||
       (is(term, 'later', 'earlier') && isUnread(at)) ||
       (is(term, 'most', 'least') && !rank),
   );

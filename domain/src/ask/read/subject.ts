@@ -36,7 +36,7 @@ export function isAboutTasks(terms: Term[], clues: Clue[], followsUp: boolean): 
   if (has(terms, 'it') && !has(terms, 'thing', 'what')) return false;
   if (has(terms, 'overdue', 'due', 'unstarted', 'await', 'needsMe', 'wantsTime')) return true;
 
-  const asks = has(terms, ...QUESTION_WORDS, 'thing', 'anyone');
+  const asks = has(terms, ...QUESTION_WORDS, 'thing', 'anyone', 'oldest', 'last');
   if (conditions.some(({ kind }) => kind !== 'assignee' && kind !== 'due')) {
     // By itself "cancelled" asks for a list, as "cancel" and "be quiet" don't.
     const isHeading =

@@ -1,8 +1,9 @@
+import { clamp } from 'es-toolkit';
 import { holdUpOf } from '../../tasks/arrival';
 import type { TaskEvent } from '../../tasks/event';
 import { hasGoneQuiet, isOverdue, isSilent } from '../../tasks/quiet';
 import { isActive, isHandedOff, type Task } from '../../tasks/task';
-import type { Day } from '../../time/days';
+import type { ClockTime, Day } from '../../time/days';
 import { idsOf, type Asker } from '../asker';
 import type { Condition, Filter, Kind, Moment, Role, Trait } from '../query';
 
@@ -19,15 +20,18 @@ export interface Interval {
   to: number;
 }
 
+/** Well within what the database can compare. */
 export const ALL_TIME: Interval = { from: 0, to: Date.UTC(9999, 0) };
 
 export function intervalOf(
   { from, to }: { from: Day | null; to: Day | null },
   { calendar, timeZone }: Asker,
 ): Interval {
+  const instantOf = (day: Day, time: ClockTime | null): number =>
+    clamp(calendar.instantOf(day, time, timeZone), ALL_TIME.from, ALL_TIME.to);
   return {
-    from: from === null ? ALL_TIME.from : calendar.instantOf(from, '00:00', timeZone),
-    to: to === null ? ALL_TIME.to : calendar.instantOf(to, null, timeZone),
+    from: from === null ? ALL_TIME.from : instantOf(from, '00:00'),
+    to: to === null ? ALL_TIME.to : instantOf(to, null),
   };
 }
 

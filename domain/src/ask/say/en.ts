@@ -81,6 +81,8 @@ export const en = {
   'are.quiet_other': 'have gone quiet',
   'are.due_one': 'is due {{period}}',
   'are.due_other': 'are due {{period}}',
+  'are.wasDue_one': 'was due {{period}}',
+  'are.wasDue_other': 'were due {{period}}',
   'are.Open_one': 'is still to be started',
   'are.Open_other': 'are still to be started',
   'are.Working_one': 'is under way',

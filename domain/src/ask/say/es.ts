@@ -83,6 +83,8 @@ export const es: typeof en = {
   'are.quiet_other': 'siguen sin noticias',
   'are.due_one': 'vence {{period}}',
   'are.due_other': 'vencen {{period}}',
+  'are.wasDue_one': 'venció {{period}}',
+  'are.wasDue_other': 'vencieron {{period}}',
   'are.Open_one': 'está sin empezar',
   'are.Open_other': 'están sin empezar',
   'are.Working_one': 'está en curso',

@@ -1,4 +1,4 @@
-import { isEqual, partition, upperFirst } from 'es-toolkit';
+import { isEqual, partition, uniqBy, upperFirst } from 'es-toolkit';
 import { ACTIVE_STATUSES } from '../../tasks/task';
 import {
   inStatus,
@@ -39,10 +39,15 @@ function predicate(
     );
     return voice.say(`are.${condition.status}`, { count, period }).trim();
   }
+  if (condition.kind === 'due') {
+    const isPast = condition.to !== null && condition.to < voice.today;
+    return voice.say(isPast ? 'are.wasDue' : 'are.due', {
+      count,
+      period: periodInWords(condition, voice),
+    });
+  }
   const { kind } = condition;
-  return kind === 'overdue' || kind === 'quiet' || kind === 'due'
-    ? voice.say(`are.${kind}`, { count, period: periodInWords(condition, voice) })
-    : null;
+  return kind === 'overdue' || kind === 'quiet' ? voice.say(`are.${kind}`, { count }) : null;
 }
 
 function subjectOf(filters: Filter[], myId: string): 'yours' | 'theirs' | 'handOffs' | 'some' {
@@ -65,7 +70,9 @@ export function headline(given: Filter[], count: number, voice: Speaker): string
   const predicates = standings.flatMap(
     condition => predicate(condition, conditions, Math.max(count, 1), voice) ?? [],
   );
-  if (scopes.length + predicates.length < filters.length) return null;
+  const isOwnDoing = requiredId(filters, 'creator') === voice.asker.me.id;
+  if (isOwnDoing || uniqBy(scopes, ({ kind }) => kind).length + predicates.length < filters.length)
+    return null;
   if (
     scopes.some(({ kind }) => kind === 'closed') &&
     !standings.some(({ kind }) => kind === 'status')

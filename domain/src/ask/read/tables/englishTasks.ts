@@ -109,6 +109,7 @@ export const TASKS: WordTable = {
     missing a deadline, unscheduled`,
   opened: 'opened, seen, viewed, looked at, acknowledged',
   'not opened': 'unopened, unseen, unread',
+  'I chased': 'did i (already|) (nudge|chase|ping|poke|remind)',
   chased: 'chased, nudged, pinged, poked, reminded, followed up, checked in (on|with)',
   wantsTime: `(ask|asked|asking|asks|need|needs|want|wants|requested|requesting|) (for|) (more time|extra time|an extension|extensions),
     (extension|time) (request|requests)`,
