@@ -7,19 +7,15 @@ import type { User } from '@overto/domain/accounts/user';
 import type { ResponseOf } from '@overto/domain/api/endpoint';
 import { Failure } from '@overto/domain/api/failure';
 import { SECOND } from '@overto/domain/time/durations';
-import type { Query } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
 import { groupsOf } from '../groups/store';
 import { kidsOf } from '../kids/store';
+import { countOf } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { transact } from '../platform/work';
 import { tasksBetween } from '../tasks/store';
 import { deleteAuthUser } from './authUsers';
 import { contactsOf, deletions, tasksAssignedTo, tasksMadeBy, users } from './store';
-
-async function countOf<T>(query: Query<T>): Promise<number> {
-  return (await query.count().get()).data().count;
-}
 
 export async function handlePreviewDeletion(
   { db }: Server,

@@ -3,11 +3,11 @@ import type { User } from '@overto/domain/accounts/user';
 import type { RequestOf, ResponseOf } from '@overto/domain/api/endpoint';
 import type { Task } from '@overto/domain/tasks/task';
 import { chunk, groupBy, range, sortBy, uniq } from 'es-toolkit';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import { stoppedSenders } from '../delivery/manageStops';
 import { groupsOf } from '../groups/store';
 import { kidsOf, stampsOfParent } from '../kids/store';
-import { all } from '../platform/collection';
+import { all, readEach } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { events, tasks } from '../tasks/store';
 import { exported } from './exportFields';
@@ -25,14 +25,6 @@ import {
 
 /** Firestore's limit for one `in` filter. */
 const IDS_PER_QUERY = 30;
-
-async function readEach<T extends object>(
-  db: Firestore,
-  refs: DocumentReference<T>[],
-): Promise<T[]> {
-  const snapshots = refs.length > 0 ? await db.getAll(...refs) : [];
-  return snapshots.flatMap(snapshot => (snapshot.data() as T | undefined) ?? []);
-}
 
 function byTask<T extends { taskId: string }>(records: T[]): Map<string, T[]> {
   return new Map(Object.entries(groupBy(records, ({ taskId }) => taskId)));

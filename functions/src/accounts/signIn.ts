@@ -8,6 +8,7 @@ import { renderLetter } from '../delivery/mail/renderLetter';
 import { post } from '../delivery/post';
 import { claimGroupPlaces } from '../groups/followAccount';
 import { callerAddress } from '../platform/callable';
+import { all } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { transact } from '../platform/work';
 import { hasAuthUser, replaceAuthUser } from './authUsers';
@@ -45,7 +46,7 @@ export async function handleVerifyCode(
   { email, code }: RequestOf<typeof verifyCode>,
 ): Promise<ResponseOf<typeof verifyCode>> {
   await redeemCode(server, email, code);
-  const user = (await userWithEmail(server.db, email).get()).docs[0]?.data();
+  const [user] = await all(userWithEmail(server.db, email));
   return user
     ? { account: 'existing', token: await admit(server, user) }
     : { account: 'none', ticket: issueTicket(server, email) };

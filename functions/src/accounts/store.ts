@@ -8,7 +8,7 @@ import { aiRuns, type AiRun } from '../assistant/store';
 import { deliveries, stops, type StoredDelivery } from '../delivery/store';
 import { linkTokens } from '../links/store';
 import { persons } from '../people/store';
-import { collectionOf, converter } from '../platform/collection';
+import { collectionGroupOf, collectionOf } from '../platform/collection';
 import { receipts, tasks } from '../tasks/store';
 
 export interface SignInCode {
@@ -64,31 +64,19 @@ export function tasksSeenBy(db: Firestore, userId: string): Query<Task> {
 }
 
 export function eventsBy(db: Firestore, actorId: string): Query<TaskEvent> {
-  return db
-    .collectionGroup('events')
-    .withConverter(converter<TaskEvent>())
-    .where('actorId', '==', actorId);
+  return collectionGroupOf<TaskEvent>(db, 'events').where('actorId', '==', actorId);
 }
 
 export function eventsHandingTo(db: Firestore, personId: string): Query<TaskEvent> {
-  return db
-    .collectionGroup('events')
-    .withConverter(converter<TaskEvent>())
-    .where('to.id', '==', personId);
+  return collectionGroupOf<TaskEvent>(db, 'events').where('to.id', '==', personId);
 }
 
 export function messagesBy(db: Firestore, authorId: string): Query<ChatMessage> {
-  return db
-    .collectionGroup('messages')
-    .withConverter(converter<ChatMessage>())
-    .where('authorId', '==', authorId);
+  return collectionGroupOf<ChatMessage>(db, 'messages').where('authorId', '==', authorId);
 }
 
 export function messagesOn(db: Firestore, ...taskIds: string[]): Query<ChatMessage> {
-  return db
-    .collectionGroup('messages')
-    .withConverter(converter<ChatMessage>())
-    .where('taskId', 'in', taskIds);
+  return collectionGroupOf<ChatMessage>(db, 'messages').where('taskId', 'in', taskIds);
 }
 
 export function aiRunsOf(db: Firestore, userId: string): Query<AiRun> {

@@ -27,8 +27,26 @@ export function collectionOf<T extends object>(
   return db.collection(path).withConverter(converter<T>());
 }
 
+/** Every subcollection with one name, such as the events of all tasks. */
+export function collectionGroupOf<T extends object>(db: Firestore, name: string): Query<T> {
+  return db.collectionGroup(name).withConverter(converter<T>());
+}
+
 export async function read<T>(ref: DocumentReference<T>): Promise<T | null> {
   return (await ref.get()).data() ?? null;
+}
+
+/** Those of the documents that exist, in one round trip. */
+export async function readEach<T extends object>(
+  db: Firestore,
+  refs: DocumentReference<T>[],
+): Promise<T[]> {
+  const snapshots = refs.length > 0 ? await db.getAll(...refs) : [];
+  return snapshots.flatMap(snapshot => (snapshot.data() as T | undefined) ?? []);
+}
+
+export async function countOf<T>(query: Query<T>): Promise<number> {
+  return (await query.count().get()).data().count;
 }
 
 export async function all<T>(query: Query<T>): Promise<T[]> {

@@ -6,6 +6,7 @@ import { DAY } from '@overto/domain/time/durations';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { savePerson } from '../people/savePerson';
 import { persons } from '../people/store';
+import { countOf } from '../platform/collection';
 import type { Work } from '../platform/work';
 import { applyCommand } from './applyCommand';
 import type { Batch } from './change';
@@ -33,8 +34,7 @@ export function documentsFor(
 }
 
 async function roomForTasks({ work, actor }: Batch): Promise<number> {
-  const active = await activeTasksMadeBy(work.server.db, actor.id).count().get();
-  return LIMITS.activeTasks - active.data().count;
+  return LIMITS.activeTasks - (await countOf(activeTasksMadeBy(work.server.db, actor.id)));
 }
 
 /** Runs commands in order, each at most once: a replay gets the answer on its receipt. */

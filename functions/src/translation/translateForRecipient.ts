@@ -7,6 +7,7 @@ import { foreignTexts, type Passage, type Translations } from '@overto/domain/tr
 import { withTimeout } from 'es-toolkit';
 import { warn } from 'firebase-functions/logger';
 import { users } from '../accounts/store';
+import { read } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { changedOnly, fillCache, readCache } from './cache';
 
@@ -25,7 +26,7 @@ export async function translateForRecipient(
   const cached = await readCache(server, job);
   if (!server.translator || cached.size === job.texts.length) return changedOnly(cached);
 
-  const creator = (await users(server.db).doc(task.creatorId).get()).data();
+  const creator = await read(users(server.db).doc(task.creatorId));
   if (!creator || !hasPro(creator, server.now())) return changedOnly(cached);
   try {
     return changedOnly(

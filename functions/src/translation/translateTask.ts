@@ -4,9 +4,9 @@ import { foreignTexts, passagesOf } from '@overto/domain/translation/passage';
 import type { translateTask } from '@overto/domain/translation/translateTask';
 import { all } from '../platform/collection';
 import type { Server } from '../platform/server';
+import { visibleTask } from '../tasks/visibleTask';
 import { changedOnly, fillCache, readCache } from './cache';
 import { latestEvents, latestMessages } from './store';
-import { visibleTask } from './visibleTask';
 
 export async function handleTranslateTask(
   server: Server,

@@ -17,9 +17,10 @@ import * as z from 'zod';
 import { users } from '../../accounts/store';
 import { persons } from '../../people/store';
 import { calendar } from '../../platform/calendar';
+import { read } from '../../platform/collection';
 import type { Server } from '../../platform/server';
+import { visibleTask } from '../../tasks/visibleTask';
 import { translateForRecipient } from '../../translation/translateForRecipient';
-import { visibleTask } from '../../translation/visibleTask';
 import { askModel } from '../model/askModel';
 import { checkInInstructions } from './prompts';
 import { withModel } from './withModel';
@@ -30,9 +31,9 @@ const replySchema = z.object({ message: requiredText(LIMITS.note) });
 
 async function recipientOf({ db }: Server, sender: User, task: Task): Promise<Recipient> {
   const { id } = counterpartOf(task, sender.id);
-  const account = (await users(db).doc(id).get()).data();
+  const account = await read(users(db).doc(id));
   if (account) return account;
-  const contact = (await persons(db).doc(id).get()).data();
+  const contact = await read(persons(db).doc(id));
   return { language: contact?.language ?? sender.language, timeZone: sender.timeZone };
 }
 

@@ -15,6 +15,7 @@ import type { ReportRequest } from '@overto/domain/writers/writeReport';
 import { uniqBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { groups } from '../../groups/store';
+import { read } from '../../platform/collection';
 import { visibleTasks } from '../ask/visibleTasks';
 
 /** Decoding documents is most of a report's time, so it reads only what the writers look at. */
@@ -45,7 +46,7 @@ const FIELDS_FOR_A_TALK: (keyof Task)[] = [
 ];
 
 async function groupLedBy(db: Firestore, user: User, groupId: string): Promise<Group> {
-  const group = (await groups(db).doc(groupId).get()).data();
+  const group = await read(groups(db).doc(groupId));
   if (!group?.participantIds.includes(user.id)) throw new Failure('notFound');
   if (!isLeader(group, user.id)) throw new Failure('notAllowed');
   return group;
