@@ -1,8 +1,9 @@
 import { passagesOf } from '@overto/domain/translation/passage';
 import { translateTask } from '@overto/domain/translation/translateTask';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { users } from '../../functions/src/accounts/store';
+import { aiRunsOf, users } from '../../functions/src/accounts/store';
 import { chatCompletionsModel } from '../../functions/src/assistant/model/chatCompletionsModel';
+import { all } from '../../functions/src/platform/collection';
 import { modelTranslator } from '../../functions/src/translation/modelTranslator';
 import { translateForRecipient } from '../../functions/src/translation/translateForRecipient';
 import { startModelServer } from '../fakes/modelServer';
@@ -52,6 +53,17 @@ test('translates what others wrote, once, and leaves the reader’s own language
   expect(await call(translateTask, ana, { taskId: task.id })).toEqual({
     translations: [['Voy mañana', '¡Voy mañana!']],
   });
+});
+
+test('reading what is already translated costs no run, but still needs Pro', async () => {
+  const { luis, task } = await handedToLuis();
+  const translate = () => call(translateTask, luis, { taskId: task.id });
+  await translate();
+  await translate();
+  expect(await all(aiRunsOf(db, luis.id))).toMatchObject([{ feature: 'translate', ok: true }]);
+
+  await users(db).doc(luis.id).update({ proUntil: null });
+  await expect(translate()).rejects.toThrow('proRequired');
 });
 
 test('a stranger finds no task to translate', async () => {

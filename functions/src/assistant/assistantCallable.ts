@@ -1,10 +1,10 @@
 import { hasPro, type User } from '@overto/domain/accounts/user';
-import type { Endpoint, RequestOf, ResponseOf } from '@overto/domain/api/endpoint';
+import type { Endpoint, RequestOf } from '@overto/domain/api/endpoint';
 import { Failure } from '@overto/domain/api/failure';
 import { LIMITS } from '@overto/domain/limits';
 import { DAY } from '@overto/domain/time/durations';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { userCallable, type Callable } from '../platform/callable';
+import { userCallable, type Callable, type Handler } from '../platform/callable';
 import { spend } from '../platform/quota';
 import type { GetServer, Server } from '../platform/server';
 import { transact } from '../platform/work';
@@ -30,23 +30,43 @@ function admit(
   });
 }
 
-/** The door to every assistant feature: sign-in, Pro, the daily limit and the run's record. */
+/** Does a job as one of the user's runs for the day, and records how it went. */
+export async function asRun<T>(
+  server: Server,
+  user: User,
+  feature: AssistantFeature,
+  job: () => Promise<T>,
+): Promise<T> {
+  const run = await admit(server, user.id, feature);
+  try {
+    return await job();
+  } catch (error) {
+    // Unlike `set`, this can't bring back the record of an account that was deleted meanwhile.
+    await run.update({ ok: false });
+    throw error;
+  }
+}
+
+export function proCallable<E extends Endpoint>(
+  getServer: GetServer,
+  endpoint: E,
+  handler: Handler<E, User>,
+): Callable<E> {
+  return userCallable(getServer, endpoint, async (server, user, request) => {
+    if (!hasPro(user, server.now())) throw new Failure('proRequired');
+    return handler(server, user, request);
+  });
+}
+
+/** A Pro feature where every call is a run. */
 export function assistantCallable<E extends Endpoint>(
   getServer: GetServer,
   endpoint: E,
   feature: AssistantFeature | ((request: RequestOf<E>) => AssistantFeature),
-  handler: (server: Server, user: User, request: RequestOf<E>) => Promise<ResponseOf<E>>,
+  handler: Handler<E, User>,
 ): Callable<E> {
-  return userCallable(getServer, endpoint, async (server, user, request) => {
-    if (!hasPro(user, server.now())) throw new Failure('proRequired');
+  return proCallable(getServer, endpoint, (server, user, request) => {
     const used = typeof feature === 'string' ? feature : feature(request);
-    const run = await admit(server, user.id, used);
-    try {
-      return await handler(server, user, request);
-    } catch (error) {
-      // Unlike `set`, this can't bring back the record of an account that was deleted meanwhile.
-      await run.update({ ok: false });
-      throw error;
-    }
+    return asRun(server, user, used, () => handler(server, user, request));
   });
 }

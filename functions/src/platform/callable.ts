@@ -17,7 +17,7 @@ export type Callable<E extends Endpoint = Endpoint> = CallableFunction<
   Promise<ResponseOf<E>>
 >;
 
-type Handler<E extends Endpoint, Caller> = (
+export type Handler<E extends Endpoint, Caller> = (
   server: Server,
   caller: Caller,
   request: RequestOf<E>,

@@ -28,6 +28,14 @@ export async function readCache({ db }: Server, { taskId, texts, to }: Job): Pro
   );
 }
 
+export function needsTranslator(
+  { translator }: Server,
+  { texts }: Job,
+  known: Translations,
+): boolean {
+  return translator !== null && known.size < texts.length;
+}
+
 /** Runs the translator on what `known` lacks, and keeps its results. */
 export async function fillCache(
   { db, translator }: Server,

@@ -9,7 +9,7 @@ import { warn } from 'firebase-functions/logger';
 import { users } from '../accounts/store';
 import { read } from '../platform/collection';
 import type { Server } from '../platform/server';
-import { changedOnly, fillCache, readCache } from './cache';
+import { changedOnly, fillCache, needsTranslator, readCache } from './cache';
 
 /**
  * Translations for a link page or a message. What is cached is served to anyone; the translator
@@ -24,7 +24,7 @@ export async function translateForRecipient(
 ): Promise<Translations> {
   const job = { taskId: task.id, texts: foreignTexts(passages, to), to };
   const cached = await readCache(server, job);
-  if (!server.translator || cached.size === job.texts.length) return changedOnly(cached);
+  if (!needsTranslator(server, job, cached)) return changedOnly(cached);
 
   const creator = await read(users(server.db).doc(task.creatorId));
   if (!creator || !hasPro(creator, server.now())) return changedOnly(cached);

@@ -2,10 +2,11 @@ import type { User } from '@overto/domain/accounts/user';
 import type { RequestOf, ResponseOf } from '@overto/domain/api/endpoint';
 import { foreignTexts, passagesOf } from '@overto/domain/translation/passage';
 import type { translateTask } from '@overto/domain/translation/translateTask';
+import { asRun } from '../assistant/assistantCallable';
 import { all } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { visibleTask } from '../tasks/visibleTask';
-import { changedOnly, fillCache, readCache } from './cache';
+import { changedOnly, fillCache, needsTranslator, readCache } from './cache';
 import { latestEvents, latestMessages } from './store';
 
 export async function handleTranslateTask(
@@ -24,6 +25,9 @@ export async function handleTranslateTask(
     to,
     texts: foreignTexts([...passagesOf(task), ...events, ...messages], to),
   };
-  const translations = await fillCache(server, job, await readCache(server, job), user.id);
+  const cached = await readCache(server, job);
+  const translations = needsTranslator(server, job, cached)
+    ? await asRun(server, user, 'translate', () => fillCache(server, job, cached, user.id))
+    : cached;
   return { translations: [...changedOnly(translations)] };
 }
