@@ -3,14 +3,14 @@ import { userActor } from '@overto/domain/tasks/actor';
 import { assigneeRefOf } from '@overto/domain/tasks/decide';
 import { placeDue } from '@overto/domain/tasks/rules/placement';
 import { union } from 'es-toolkit';
-import { contactsWithEmail } from '../groups/store';
+import { contactsWithEmail } from '../people/store';
 import { calendar } from '../platform/calendar';
 import { all } from '../platform/collection';
+import { inBatches, refsOf } from '../platform/inBatches';
 import type { Server } from '../platform/server';
 import { resolveAssignee } from '../tasks/resolveAssignee';
 import { amendTask } from '../tasks/saveTask';
 import { activeTasksOfPerson } from '../tasks/store';
-import { inBatches, refsOf } from './inBatches';
 
 /** Gives a new account the open tasks already sent to its address. Their links keep working. */
 export async function claimTasks(server: Server, user: User): Promise<void> {

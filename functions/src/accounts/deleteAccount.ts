@@ -10,12 +10,13 @@ import { SECOND } from '@overto/domain/time/durations';
 import type { CallableRequest } from 'firebase-functions/https';
 import { groupsOf } from '../groups/store';
 import { kidsOf } from '../kids/store';
+import { contactsOf } from '../people/store';
 import { countOf } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { transact } from '../platform/work';
-import { tasksBetween } from '../tasks/store';
+import { tasksAssignedTo, tasksBetween, tasksMadeBy } from '../tasks/store';
 import { deleteAuthUser } from './authUsers';
-import { contactsOf, deletions, tasksAssignedTo, tasksMadeBy, users } from './store';
+import { deletions, users } from './store';
 
 export async function handlePreviewDeletion(
   { db }: Server,

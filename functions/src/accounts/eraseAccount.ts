@@ -4,15 +4,15 @@ import { without } from 'es-toolkit';
 import { digests } from '../digest/store';
 import { leaveAllGroups } from '../groups/followAccount';
 import { removeKidsOf } from '../kids/removeKid';
+import { contactsMatchedTo, contactsOf } from '../people/store';
+import { deleteAll, inBatches, refsOf } from '../platform/inBatches';
 import type { Server } from '../platform/server';
 import { deleteTask } from '../tasks/saveTask';
+import { tasksMadeBy } from '../tasks/store';
 import { deleteAuthUser } from './authUsers';
-import { inBatches, refsOf } from './inBatches';
 import { rewriteHistory } from './rewriteHistory';
 import {
   aiRunsOf,
-  contactsMatchedTo,
-  contactsOf,
   deletions,
   deliveriesFrom,
   deliveriesTo,
@@ -20,7 +20,6 @@ import {
   linksTo,
   receiptsOf,
   stopsAgainst,
-  tasksMadeBy,
   translationsOf,
   users,
 } from './store';
@@ -46,9 +45,10 @@ async function deleteRecords({ db }: Server, userId: string, ids: string[]): Pro
     ...owned.map(query => query(db, userId)),
     ...naming.flatMap(query => ids.map(id => query(db, id))),
   );
-  const writer = db.bulkWriter();
-  const deleted = [...refs, digests(db).doc(userId)].map(ref => writer.delete(ref));
-  await Promise.all([...deleted, writer.close(), db.recursiveDelete(users(db).doc(userId))]);
+  await Promise.all([
+    deleteAll(db, [...refs, digests(db).doc(userId)]),
+    db.recursiveDelete(users(db).doc(userId)),
+  ]);
 }
 
 /** Erases what a deleted account left. Every step can be repeated, and the note goes last. */

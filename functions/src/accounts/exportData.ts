@@ -7,21 +7,13 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { stoppedSenders } from '../delivery/manageStops';
 import { groupsOf } from '../groups/store';
 import { kidsOf, stampsOfParent } from '../kids/store';
+import { contactsOf } from '../people/store';
 import { all, readEach } from '../platform/collection';
 import type { Server } from '../platform/server';
-import { events, tasks } from '../tasks/store';
+import { events, tasks, tasksSeenBy } from '../tasks/store';
 import { exported } from './exportFields';
 import { pageOf, readSlice, wholePage, type Slice } from './exportPages';
-import {
-  aiRunsOf,
-  contactsOf,
-  deliveriesOwnedBy,
-  eventsBy,
-  marks,
-  messagesBy,
-  messagesOn,
-  tasksSeenBy,
-} from './store';
+import { aiRunsOf, deliveriesOwnedBy, eventsBy, marks, messagesBy, messagesOn } from './store';
 
 /** Firestore's limit for one `in` filter. */
 const IDS_PER_QUERY = 30;

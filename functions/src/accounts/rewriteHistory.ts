@@ -8,12 +8,12 @@ import {
 import type { Task } from '@overto/domain/tasks/task';
 import { isEqual } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
+import { inBatches, refsOf } from '../platform/inBatches';
 import type { Server } from '../platform/server';
 import type { Work } from '../platform/work';
 import { amendTask } from '../tasks/saveTask';
-import { tasks } from '../tasks/store';
-import { inBatches, refsOf } from './inBatches';
-import { eventsBy, eventsHandingTo, messagesBy, tasksOfPerson, tasksSeenBy } from './store';
+import { tasks, tasksOfPerson, tasksSeenBy } from '../tasks/store';
+import { eventsBy, eventsHandingTo, messagesBy } from './store';
 
 export interface Rewrite {
   /** Every id under which the person appears. */

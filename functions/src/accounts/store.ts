@@ -1,15 +1,12 @@
 import type { User } from '@overto/domain/accounts/user';
-import type { Person } from '@overto/domain/people/person';
 import type { ChatMessage, TaskEvent } from '@overto/domain/tasks/event';
 import type { Mark } from '@overto/domain/tasks/mark';
-import type { Task } from '@overto/domain/tasks/task';
 import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
 import { aiRuns, type AiRun } from '../assistant/store';
 import { deliveries, stops, type StoredDelivery } from '../delivery/store';
 import { linkTokens } from '../links/store';
-import { persons } from '../people/store';
 import { collectionGroupOf, collectionOf } from '../platform/collection';
-import { receipts, tasks } from '../tasks/store';
+import { receipts } from '../tasks/store';
 
 export interface SignInCode {
   codeHash: string;
@@ -37,30 +34,6 @@ export function deletions(db: Firestore): CollectionReference<object> {
 
 export function userWithEmail(db: Firestore, email: string): Query<User> {
   return users(db).where('email', '==', email).limit(1);
-}
-
-export function contactsOf(db: Firestore, ownerId: string): Query<Person> {
-  return persons(db).where('ownerId', '==', ownerId);
-}
-
-export function contactsMatchedTo(db: Firestore, userId: string): Query<Person> {
-  return persons(db).where('userId', '==', userId);
-}
-
-export function tasksMadeBy(db: Firestore, userId: string): Query<Task> {
-  return tasks(db).where('creatorId', '==', userId);
-}
-
-export function tasksAssignedTo(db: Firestore, userId: string): Query<Task> {
-  return tasks(db).where('assigneeUserId', '==', userId);
-}
-
-export function tasksOfPerson(db: Firestore, personId: string): Query<Task> {
-  return tasks(db).where('assigneePersonId', '==', personId);
-}
-
-export function tasksSeenBy(db: Firestore, userId: string): Query<Task> {
-  return tasks(db).where('participantIds', 'array-contains', userId);
 }
 
 export function eventsBy(db: Firestore, actorId: string): Query<TaskEvent> {

@@ -1,7 +1,7 @@
 import { ACTIVE_STATUSES, type Task } from '@overto/domain/tasks/task';
 import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
 import { collectionOf } from '../platform/collection';
-import { tasks } from '../tasks/store';
+import { tasksSeenBy } from '../tasks/store';
 
 export type AssistantFeature =
   'ask' | 'notes' | 'checkIn' | 'review' | 'oneOnOne' | 'week' | 'summary' | 'plan' | 'translate';
@@ -20,9 +20,7 @@ export function aiRuns(db: Firestore): CollectionReference<AiRun> {
 }
 
 export function activeTasksSeenBy(db: Firestore, userId: string): Query<Task> {
-  return tasks(db)
-    .where('participantIds', 'array-contains', userId)
-    .where('status', 'in', ACTIVE_STATUSES);
+  return tasksSeenBy(db, userId).where('status', 'in', ACTIVE_STATUSES);
 }
 
 /** Done or cancelled between two instants, both included. Newest first. */
@@ -32,8 +30,7 @@ export function closedTasksSeenBy(
   from: number,
   to: number,
 ): Query<Task> {
-  return tasks(db)
-    .where('participantIds', 'array-contains', userId)
+  return tasksSeenBy(db, userId)
     .where('closedAt', '>=', new Date(from))
     .where('closedAt', '<=', new Date(to))
     .orderBy('closedAt', 'desc');

@@ -3,13 +3,14 @@ import type { Group } from '@overto/domain/groups/group';
 import { withMembers, withoutMember } from '@overto/domain/groups/membership';
 import type { Query } from 'firebase-admin/firestore';
 import { users } from '../accounts/store';
-import { persons } from '../people/store';
+import { contactsWithEmail, persons } from '../people/store';
 import { all } from '../platform/collection';
+import { refsOf } from '../platform/inBatches';
 import type { Server } from '../platform/server';
 import { transact, type Work } from '../platform/work';
 import { contactMember } from './resolveMember';
 import { finishGroupJob, saveGroup } from './saveGroup';
-import { contactsWithEmail, groups, groupsOf, groupsWithPerson, jobsOfGroup } from './store';
+import { groups, groupsOf, groupsWithPerson, jobsOfGroup } from './store';
 
 type Revision = (group: Group, work: Work) => Group | null | Promise<Group | null>;
 
@@ -66,7 +67,6 @@ export async function leaveAllGroups(server: Server, userId: string): Promise<vo
     withoutMember(group, userId),
   );
   for (const groupId of left) {
-    const { docs } = await jobsOfGroup(db, groupId).get();
-    for (const { id } of docs) await finishGroupJob(server, id);
+    for (const { id } of await refsOf(jobsOfGroup(db, groupId))) await finishGroupJob(server, id);
   }
 }

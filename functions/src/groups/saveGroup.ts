@@ -2,7 +2,8 @@ import type { Group } from '@overto/domain/groups/group';
 import { audienceOf } from '@overto/domain/tasks/rules/placement';
 import type { Task } from '@overto/domain/tasks/task';
 import { isEqual, xor } from 'es-toolkit';
-import { inBatches, refsOf } from '../accounts/inBatches';
+import { countOf, read } from '../platform/collection';
+import { inBatches, refsOf } from '../platform/inBatches';
 import type { Server } from '../platform/server';
 import type { Work } from '../platform/work';
 import { amendTask } from '../tasks/saveTask';
@@ -33,7 +34,7 @@ export async function saveGroup(work: Work, before: Group, after: Group | null):
 
   const movers = xor(before.participantIds, after?.participantIds ?? []).length;
   if (movers === 0 && before.name === after?.name) return;
-  const { count } = (await tasksOfGroup(db, groupId).count().get()).data();
+  const count = await countOf(tasksOfGroup(db, groupId));
   if (count > MOST_TASKS_AT_ONCE || count * movers > MOST_ACCESS_CHANGES_AT_ONCE) {
     work.set(groupJobs(db).doc(), { groupId });
     return;
@@ -49,7 +50,7 @@ export async function saveGroup(work: Work, before: Group, after: Group | null):
 export async function finishGroupJob(server: Server, jobId: string): Promise<void> {
   const { db } = server;
   const jobRef = groupJobs(db).doc(jobId);
-  const groupId = (await jobRef.get()).data()?.groupId;
+  const groupId = (await read(jobRef))?.groupId;
   if (!groupId) return;
   await inBatches(server, await refsOf(tasksOfGroup(db, groupId)), async (work, task) => {
     if (task.groupId === groupId) shareTask(work, task, await work.get(groups(db).doc(groupId)));

@@ -1,8 +1,6 @@
 import type { Group } from '@overto/domain/groups/group';
-import type { Person } from '@overto/domain/people/person';
 import type { Task } from '@overto/domain/tasks/task';
 import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
-import { persons } from '../people/store';
 import { collectionOf } from '../platform/collection';
 import { tasks } from '../tasks/store';
 
@@ -33,8 +31,4 @@ export function groupJobs(db: Firestore): CollectionReference<GroupJob> {
 
 export function jobsOfGroup(db: Firestore, groupId: string): Query<GroupJob> {
   return groupJobs(db).where('groupId', '==', groupId);
-}
-
-export function contactsWithEmail(db: Firestore, email: string): Query<Person> {
-  return persons(db).where('email', '==', email);
 }

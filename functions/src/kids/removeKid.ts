@@ -1,15 +1,15 @@
 import type { Kid } from '@overto/domain/kids/kid';
 import { without } from 'es-toolkit';
 import { deleteAuthUser } from '../accounts/authUsers';
-import { refsOf } from '../accounts/inBatches';
 import { receiptsOf } from '../accounts/store';
 import { all } from '../platform/collection';
+import { deleteAll, refsOf } from '../platform/inBatches';
 import type { Server } from '../platform/server';
 import { transact, type Work } from '../platform/work';
 import { deleteTask } from '../tasks/saveTask';
-import { removals } from '../tasks/store';
+import { removals, tasksOfPerson } from '../tasks/store';
 import { spendCodesOf } from './pairingCodes';
-import { choresOf, kids, kidsOf, pairingCodesOf, stampsOf } from './store';
+import { kids, kidsOf, pairingCodesOf, stampsOf } from './store';
 
 const CHORES_PER_TRANSACTION = 200;
 
@@ -23,10 +23,8 @@ export async function unpair(work: Work, kid: Kid): Promise<void> {
 async function deleteRecords({ db, auth }: Server, kidId: string): Promise<void> {
   const queries = [stampsOf, pairingCodesOf, receiptsOf].map(query => query(db, kidId));
   const refs = await refsOf<object>(...queries);
-  const writer = db.bulkWriter();
   await Promise.all([
-    ...refs.map(ref => writer.delete(ref)),
-    writer.close(),
+    deleteAll(db, refs),
     db.recursiveDelete(removals(db, kidId)),
     deleteAuthUser(auth, kidId),
   ]);
@@ -35,7 +33,7 @@ async function deleteRecords({ db, auth }: Server, kidId: string): Promise<void>
 /** The kid goes with the last of the chores, so that none can be given in between. */
 async function deleteChoresThenKid(server: Server, kidId: string): Promise<void> {
   const isDone = await transact(server, async work => {
-    const chores = await work.find(choresOf(server.db, kidId).limit(CHORES_PER_TRANSACTION));
+    const chores = await work.find(tasksOfPerson(server.db, kidId).limit(CHORES_PER_TRANSACTION));
     for (const chore of chores) {
       // The kid has no device left that would read a removal record.
       deleteTask(work, { ...chore, participantIds: without(chore.participantIds, kidId) });

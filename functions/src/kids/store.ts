@@ -1,9 +1,7 @@
 import type { Kid } from '@overto/domain/kids/kid';
 import type { Stamp } from '@overto/domain/kids/stamp';
-import type { Task } from '@overto/domain/tasks/task';
 import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
 import { collectionOf } from '../platform/collection';
-import { tasks } from '../tasks/store';
 
 export interface PairingCode {
   /** The keyed hash of its digits. */
@@ -40,8 +38,4 @@ export function stampsOfParent(db: Firestore, parentId: string): Query<Stamp> {
 
 export function pairingCodesOf(db: Firestore, kidId: string): Query<PairingCode> {
   return pairingCodes(db).where('kidId', '==', kidId);
-}
-
-export function choresOf(db: Firestore, kidId: string): Query<Task> {
-  return tasks(db).where('assigneePersonId', '==', kidId);
 }

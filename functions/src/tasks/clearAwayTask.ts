@@ -1,12 +1,11 @@
+import { deleteAll, refsOf } from '../platform/inBatches';
 import type { Server } from '../platform/server';
 import { leftoversOf, tasks } from './store';
 
 /** Deletes all that hung on a deleted task. Safe to run twice. */
 export async function clearAwayTask({ db }: Server, taskId: string): Promise<void> {
-  const writer = db.bulkWriter();
-  const found = await Promise.all(
-    ['linkTokens', 'translations', 'marks'].map(name => leftoversOf(db, name, taskId).get()),
+  const leftovers = await refsOf(
+    ...['linkTokens', 'translations', 'marks'].map(name => leftoversOf(db, name, taskId)),
   );
-  const deletions = found.flatMap(({ docs }) => docs.map(({ ref }) => writer.delete(ref)));
-  await Promise.all([...deletions, writer.close(), db.recursiveDelete(tasks(db).doc(taskId))]);
+  await Promise.all([deleteAll(db, leftovers), db.recursiveDelete(tasks(db).doc(taskId))]);
 }

@@ -36,25 +36,40 @@ export function receipts(db: Firestore): CollectionReference<Receipt> {
   return collectionOf(db, 'receipts');
 }
 
+export function tasksMadeBy(db: Firestore, userId: string): Query<Task> {
+  return tasks(db).where('creatorId', '==', userId);
+}
+
+export function tasksAssignedTo(db: Firestore, userId: string): Query<Task> {
+  return tasks(db).where('assigneeUserId', '==', userId);
+}
+
+export function tasksOfPerson(db: Firestore, personId: string): Query<Task> {
+  return tasks(db).where('assigneePersonId', '==', personId);
+}
+
+export function tasksSeenBy(db: Firestore, userId: string): Query<Task> {
+  return tasks(db).where('participantIds', 'array-contains', userId);
+}
+
 export function activeTasksMadeBy(db: Firestore, userId: string): Query<Task> {
-  return tasks(db).where('creatorId', '==', userId).where('status', 'in', ACTIVE_STATUSES);
+  return tasksMadeBy(db, userId).where('status', 'in', ACTIVE_STATUSES);
 }
 
 export function activeTasksOfPerson(db: Firestore, personId: string): Query<Task> {
-  return tasks(db).where('assigneePersonId', '==', personId).where('status', 'in', ACTIVE_STATUSES);
+  return tasksOfPerson(db, personId).where('status', 'in', ACTIVE_STATUSES);
 }
 
 export function tasksDoneByLink(db: Firestore, personId: string): Query<Task> {
-  return tasks(db)
-    .where('assigneePersonId', '==', personId)
+  return tasksOfPerson(db, personId)
     .where('assigneeUserId', '==', null)
     .where('status', '==', 'Done');
 }
 
 export function tasksBetween(db: Firestore, creatorId: string, assigneeId: string): Query<Task> {
-  return tasks(db).where('creatorId', '==', creatorId).where('assigneeUserId', '==', assigneeId);
+  return tasksMadeBy(db, creatorId).where('assigneeUserId', '==', assigneeId);
 }
 
 export function leftoversOf(db: Firestore, collectionId: string, taskId: string): Query {
-  return db.collectionGroup(collectionId).where('taskId', '==', taskId).select();
+  return db.collectionGroup(collectionId).where('taskId', '==', taskId);
 }

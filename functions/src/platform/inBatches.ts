@@ -1,9 +1,9 @@
 import { chunk, uniqBy } from 'es-toolkit';
-import type { DocumentReference, Query } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
 import pMap from 'p-map';
-import { converter } from '../platform/collection';
-import type { Server } from '../platform/server';
-import { transact, type Work } from '../platform/work';
+import { converter } from './collection';
+import type { Server } from './server';
+import { transact, type Work } from './work';
 
 // A task in a full group writes a hundred removal records as it goes.
 const DOCUMENTS_PER_TRANSACTION = 50;
@@ -15,6 +15,12 @@ export async function refsOf<T extends object>(
 ): Promise<DocumentReference<T>[]> {
   const found = await Promise.all(queries.map(query => query.select().get()));
   return found.flatMap(({ docs }) => docs.map(({ ref }) => ref.withConverter(converter<T>())));
+}
+
+/** Deletes any number of documents, outside a transaction. */
+export async function deleteAll(db: Firestore, refs: DocumentReference<unknown>[]): Promise<void> {
+  const writer = db.bulkWriter();
+  await Promise.all([...refs.map(ref => writer.delete(ref)), writer.close()]);
 }
 
 /** Visits each document that still exists, as it stands, in transactions of a safe size. */
