@@ -6,13 +6,12 @@ import { compact, orderBy } from 'es-toolkit';
 import { users } from '../accounts/store';
 import { all, read } from '../platform/collection';
 import type { Server } from '../platform/server';
-import { tasks } from '../tasks/store';
+import { visibleTask } from '../tasks/visibleTask';
 import { addressKeyOf, stopRef } from './stops';
 import { stopsMadeBy } from './store';
 
-async function senderOf({ db }: Server, user: User, taskId: string): Promise<string> {
-  const task = await read(tasks(db).doc(taskId));
-  if (!task?.participantIds.includes(user.id)) throw new Failure('notFound');
+async function senderOf(server: Server, user: User, taskId: string): Promise<string> {
+  const task = await visibleTask(server, user, taskId);
   if (task.creatorId === user.id) throw new Failure('notAllowed');
   return task.creatorId;
 }

@@ -1,6 +1,5 @@
-import { compact } from 'es-toolkit';
 import pMap from 'p-map';
-import { all, read } from '../platform/collection';
+import { all, readEach } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { claim } from './claim';
 import { compose } from './compose';
@@ -16,7 +15,7 @@ export async function sendEnvelope(server: Server, id: string): Promise<void> {
   const envelope = await claim(server, id);
   if (!envelope) return;
   const refs = envelope.deliveryIds.map(deliveryId => deliveries(server.db).doc(deliveryId));
-  const contents = compact(await Promise.all(refs.map(ref => read(ref))));
+  const contents = await readEach(server.db, refs);
   const news = await gatherNews(server, contents);
   const [first] = contents;
   if (!first || news.length === 0) return settle(server, envelope, [], null);

@@ -1,9 +1,9 @@
 import { isNewlyQuiet } from '@overto/domain/delivery/newlyQuiet';
 import { byUrgency, QUIET_AFTER } from '@overto/domain/tasks/quiet';
 import type { Task } from '@overto/domain/tasks/task';
-import { compact, keyBy, uniqBy } from 'es-toolkit';
+import { keyBy, uniqBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import { read, all } from '../platform/collection';
+import { all, readEach } from '../platform/collection';
 import { tasks } from '../tasks/store';
 import { snoozesOutlasting, tasksDueBetween, tasksLastHeardBetween } from './store';
 
@@ -20,11 +20,14 @@ export async function findNewlyQuiet(
     all(snoozesOutlasting(db, userId, since)),
   ]);
   const ended = snoozes.filter(({ snooze }) => snooze && snooze.hiddenUntil <= now);
-  const woken = await Promise.all(ended.map(({ taskId }) => read(tasks(db).doc(taskId))));
+  const woken = await readEach(
+    db,
+    ended.map(({ taskId }) => tasks(db).doc(taskId)),
+  );
   const marks = keyBy(snoozes, ({ taskId }) => taskId);
 
   return (
-    uniqBy(compact([...late, ...silent, ...woken]), ({ id }) => id)
+    uniqBy([...late, ...silent, ...woken], ({ id }) => id)
       // Owners write their own marks, and could name anyone's task in one.
       .filter(task => task.creatorId === userId && isNewlyQuiet(task, marks[task.id], since, now))
       .sort(byUrgency)

@@ -33,26 +33,26 @@ export function digestReaders(db: Firestore): Query<User> {
     .limit(USERS_PER_PAGE);
 }
 
+function between(query: Query<Task>, field: keyof Task, from: number, to: number): Query<Task> {
+  return query.where(field, '>=', new Date(from)).where(field, '<', new Date(to));
+}
+
 export function tasksDueBetween(
   db: Firestore,
-  creatorId: string,
+  userId: string,
   from: number,
   to: number,
 ): Query<Task> {
-  return activeTasksMadeBy(db, creatorId)
-    .where('dueAt', '>=', new Date(from))
-    .where('dueAt', '<', new Date(to));
+  return between(activeTasksMadeBy(db, userId), 'dueAt', from, to);
 }
 
 export function tasksLastHeardBetween(
   db: Firestore,
-  creatorId: string,
+  userId: string,
   from: number,
   to: number,
 ): Query<Task> {
-  return activeTasksMadeBy(db, creatorId)
-    .where('lastEventAt', '>=', new Date(from))
-    .where('lastEventAt', '<', new Date(to));
+  return between(activeTasksMadeBy(db, userId), 'lastEventAt', from, to);
 }
 
 export function snoozesOutlasting(db: Firestore, userId: string, instant: number): Query<Mark> {
