@@ -62,6 +62,15 @@ describe('an export', () => {
     await expect(exportOf(life.pip)).rejects.toThrow('signedOut');
   });
 
+  test.each([
+    ['marks', 'users/another/marks/a'],
+    ['tasks', 'persons/a'],
+    ['notesElsewhere', 'tasks/__reserved__'],
+  ])('of %s does not go on from %s', async (section, after) => {
+    const request = { wanted: [{ section, after }] };
+    await expect(call(exportData, life.zelda, request)).rejects.toThrow(/^invalid$/);
+  });
+
   test('comes whole, in small pages, when tasks are many and long', async () => {
     const busy = await account();
     const model = await act(busy, await handOff(busy, busy), { type: 'done' });

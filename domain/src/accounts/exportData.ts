@@ -25,7 +25,7 @@ export type ExportSection = z.infer<typeof sectionSchema>;
 const cursorSchema = z
   .string()
   .max(500)
-  .regex(/^[\w-]+\/[\w-]+(\/[\w-]+\/[\w-]+)?$/);
+  .regex(/^[a-z]+\/[a-z\d-]+(\/[a-z]+\/[a-z\d-]+)?$/i);
 
 // Records come as JSON text, so a phone only joins them and never holds them all as objects.
 const pageSchema = z.object({ records: z.array(z.string()), next: cursorSchema.nullable() });

@@ -1,4 +1,5 @@
 import type { ExportPage } from '@overto/domain/accounts/exportData';
+import { Failure } from '@overto/domain/api/failure';
 import { toDocument } from '@overto/domain/storage/documents';
 import { compact, omit, takeWhile } from 'es-toolkit';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
@@ -19,6 +20,15 @@ function within<T>(budget: number, items: T[], costOf: (item: T) => number): T[]
   return takeWhile(items, item => (spent += costOf(item)) <= budget || item === items[0]);
 }
 
+function resume<T>(query: Query<T>, after: string): Query<T> {
+  try {
+    return query.startAfter(query.firestore.doc(after));
+  } catch (cause) {
+    // The caller gives the path, and Firestore refuses one from another collection.
+    throw new Failure('invalid', { cause });
+  }
+}
+
 /** The next documents of a query. `readsFor` says how many more reads each one will lead to. */
 export async function readSlice<T>(
   query: Query<T>,
@@ -26,7 +36,7 @@ export async function readSlice<T>(
   readsFor: (record: T) => number = () => 0,
 ): Promise<Slice<T>> {
   const ordered = query.orderBy(FieldPath.documentId()).limit(DOCUMENTS_PER_PAGE);
-  const { docs } = await (after ? ordered.startAfter(query.firestore.doc(after)) : ordered).get();
+  const { docs } = await (after ? resume(ordered, after) : ordered).get();
   const found = docs.map(document => ({ path: document.ref.path, record: document.data() }));
   const documents = within(READS_PER_PAGE, found, ({ record }) => readsFor(record));
   return {
