@@ -25,4 +25,5 @@ export const LIMITS = {
   wrongPairingsOverall: 1_000,
   linkChangesPerDay: 100,
   assistantRunsPerDay: 300,
+  namesCarriedPerHour: 5,
 } as const;

@@ -1,5 +1,5 @@
 import { assembleExport, exportData } from '@overto/domain/accounts/exportData';
-import { DAY } from '@overto/domain/time/durations';
+import { DAY, HOUR } from '@overto/domain/time/durations';
 import { chunk, mapValues, range, sumBy, uniq } from 'es-toolkit';
 import { execa } from 'execa';
 import { describe, expect, test } from 'vitest';
@@ -100,15 +100,17 @@ describe('an export', () => {
   });
 });
 
+/** Gives the event that the change sets off. */
+async function rename({ id }, displayName: string) {
+  const ref = db.doc(`users/${id}`);
+  const before = await ref.get();
+  await ref.update({ displayName });
+  return { params: { userId: id }, data: { before, after: await ref.get() } };
+}
+
 test('a changed name reaches tasks, history, chat and groups', async () => {
   const { zelda, hers, inGroup, takenOff, groupId } = life;
-  const ref = db.doc(`users/${zelda.id}`);
-  const before = await ref.get();
-  await ref.update({ displayName: 'Zed Quimby' });
-  await fire('carryName', {
-    params: { userId: zelda.id },
-    data: { before, after: await ref.get() },
-  });
+  await fire('carryName', await rename(zelda, 'Zed Quimby'));
 
   expect(await task(hers.id)).toMatchObject({
     creatorName: 'Zed Quimby',
@@ -132,6 +134,20 @@ test('a changed name reaches tasks, history, chat and groups', async () => {
     expect(text).toContain('Zed Quimby');
     expect(text).not.toContain('Zelda');
   }
+});
+
+test('a name is carried five times an hour, and after that only the latest follows', async () => {
+  const maya = await account();
+  const { id } = await handOff(maya, maya);
+  for (const count of range(1, 6)) await fire('carryName', await rename(maya, `Maya ${count}`));
+  const [sixth, seventh] = [await rename(maya, 'Maya 6'), await rename(maya, 'Maya 7')];
+
+  await fire('carryName', sixth);
+  await expect(fire('carryName', seventh)).rejects.toThrow('too often');
+  expect((await task(id)).creatorName).toBe('Maya 5');
+  clock.advance(HOUR);
+  await fire('carryName', seventh);
+  expect((await task(id)).creatorName).toBe('Maya 7');
 });
 
 describe.concurrent("the operator's command", () => {

@@ -20,8 +20,9 @@ export const accountFunctions: Feature = getServer => ({
   carryName: onDocumentUpdated(
     { document: 'users/{userId}', retry: true, ...LONG_JOB },
     async ({ params, data }) => {
-      const isRenamed = data?.before.get('displayName') !== data?.after.get('displayName');
-      if (isRenamed) await carryName(getServer(), params.userId);
+      const name: string = data?.after.get('displayName');
+      if (name !== data?.before.get('displayName'))
+        await carryName(getServer(), params.userId, name);
     },
   ),
   exportData: userCallable(getServer, exportData, handleExportData),
