@@ -7,7 +7,11 @@ import { MINUTE } from '../time/durations';
 export const CODE_DIGITS = 6;
 export const CODE_LIFETIME = 10 * MINUTE;
 
-export const codeSchema = z.string().overwrite(digitsOf).length(CODE_DIGITS, 'code');
+export const codeSchema = z
+  .string()
+  .max(200, { error: 'code', abort: true })
+  .overwrite(digitsOf)
+  .length(CODE_DIGITS, 'code');
 
 /** The same shape that the security rules accept. */
 const timeZoneSchema = z.string().regex(/^[\w+:/-]{1,64}$/);

@@ -11,7 +11,7 @@ export const PAIRING_LOCKOUT = 10 * MINUTE;
 export const pairKid = {
   name: 'pairKid',
   request: z.object({
-    code: z.string().max(200).overwrite(digitsOf).length(PAIRING_CODE_LENGTH),
+    code: z.string().max(200, { abort: true }).overwrite(digitsOf).length(PAIRING_CODE_LENGTH),
     /** What the device calls itself. Wrong tries are counted by it, and nothing else trusts it. */
     installId: idSchema,
     timeZone: z.string().min(1).max(64),

@@ -10,10 +10,17 @@ export type InputProblem =
 // Control characters, lone surrogates and the invisible marks that pasting brings along.
 const INVISIBLE = /(?![\n\t])\p{Cc}|[\p{Cs}\u00ad\u200b\u202a-\u202e\u2066-\u2069\ufeff]/gu;
 
+// Normalizing takes quadratic time in a pile of accents. Unicode allows cutting one at 30.
+const PILED_MARKS = /(\p{M}{30})\p{M}+/gu;
+
+/** Room for the padding that tidying takes away. Longer text is refused unread. */
+const UNTIDY_ROOM = 100_000;
+
 function tidyParagraphs(text: string): string {
   return text
     .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
     .replace(INVISIBLE, '')
+    .replace(PILED_MARKS, '$1')
     .normalize()
     .trim();
 }
@@ -23,10 +30,12 @@ export function tidyLine(text: string): string {
 }
 
 function tidied(tidy: (text: string) => string, max: number): z.ZodString {
+  const tooLong = { error: 'tooLong', params: { max } };
   return z
     .string()
+    .refine(text => text.length <= max + UNTIDY_ROOM, { ...tooLong, abort: true })
     .overwrite(tidy)
-    .refine(text => lengthOf(text) <= max, { error: 'tooLong', params: { max } });
+    .refine(text => lengthOf(text) <= max, tooLong);
 }
 
 /** Text that may be empty and may hold line breaks. */
