@@ -106,3 +106,12 @@ test('it reaches users past the first page, whatever their zone is called', asyn
 
   expect(await check(ana, 4)).toHaveLength(1);
 });
+
+test('it keeps a title and a name as text', async () => {
+  const ana = await account();
+  await handOff(ana, await contact(ana, '<b>Sam</b>'), { title: 'Pay <img src=x>' });
+  const [{ subject, html }] = await check(ana, 4);
+  expect(subject).toBe('A task has gone quiet: Pay <img src=x>');
+  expect(html).toContain('Pay &lt;img src=x&gt;');
+  expect(html).not.toMatch(/<img|<b>/);
+});

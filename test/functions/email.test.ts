@@ -89,6 +89,24 @@ describe('a hand-off', () => {
     expect(letter.html).toContain('click&lt;/a&gt;<br>second line');
     expect(mail.to('spy@example.com')).toEqual([]);
   });
+
+  test('keeps notes as text both ways, and a name to its own header', async () => {
+    const eve = await account('Eve\r\nBcc: spy@example.com');
+    const sam = await contact(eve, '<b>Sam</b>');
+    const text = '<img src=x>\r\nBcc: spy@example.com';
+    const job = await handOff(eve, sam);
+    const token = await latestToken(sam.email);
+    await act(eve, job, { type: 'note', text });
+    const note = (await inbox(sam.email)).at(-1);
+    await tap(token, { type: 'handBack', text });
+    const [answer] = await inbox(eve.email);
+
+    for (const { html, headers } of [note, answer]) {
+      expect(html).toContain('&lt;img src=x&gt;<br>Bcc: spy@example.com');
+      expect(html).not.toMatch(/<img|<b>/);
+      expect(headers.filter(header => /^bcc/i.test(header))).toEqual([]);
+    }
+  });
 });
 
 describe('what happens next', () => {
