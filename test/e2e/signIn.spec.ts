@@ -95,3 +95,19 @@ test('someone who switches to Spanish gets their code in Spanish, and can ask fo
   await expect(page.getByText('Pro · quedan 60 días')).toBeVisible();
   await photograph(page, 'settings-es');
 });
+
+test('signing out before the sign-in has been restored still signs out', async ({ world }) => {
+  const page = await world.open(await world.account(), '/settings');
+  const signOut = page.getByRole('button', { name: 'Sign out' });
+  await expect(signOut).toBeVisible();
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  await page.route('**/accounts:lookup*', route => held.then(() => route.continue()));
+  await page.reload();
+  await signOut.click();
+  release();
+
+  const signIn = page.getByRole('button', { name: 'Use my password' });
+  await expect(signIn).toBeVisible();
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});

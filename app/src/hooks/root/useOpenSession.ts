@@ -34,6 +34,7 @@ export function useOpenSession(): Session | null {
     async function signOut(): Promise<void> {
       await sync.close();
       const { auth } = await ports.connect();
+      await auth.authStateReady();
       if (auth.currentUser?.uid === id) await auth.signOut();
       dispatch(accountChanged(null));
       await sync.replica.disk.clear();
