@@ -15,7 +15,7 @@ test('acceptance 1: a new task is in Handed off for its creator and in Mine for 
   await photograph(page, 'first-run');
 
   await button(page, 'Hand off a task').click();
-  await titleField(page).fill('Send the Q2 deck');
+  await titleField(page).fill('Maya send the Q2 deck');
   await button(page, 'Someone').click();
   await photograph(page, 'picker');
   await sheet(page).getByRole('button', { name: 'Someone new' }).click();
@@ -30,6 +30,7 @@ test('acceptance 1: a new task is in Handed off for its creator and in Mine for 
   await photograph(page, 'new-person');
   await address.fill(` Maya <${maya.email.toUpperCase()}> `);
   await button(page, 'Add person').click();
+  await expect(page.getByText('Saved as “Send the Q2 deck”')).toBeVisible();
   await expect(page.getByText('Maya gets an email, and needs no account')).toBeVisible();
   await button(page, 'Hand off to Maya').click();
 
@@ -125,6 +126,13 @@ test('one typed line hands off a dated task, and a half-written one survives a r
 
   await button(page, 'New task').click();
   await expect(titleField(page)).toHaveValue('');
+  const address = newAddress('Zed');
+  await titleField(page).fill(`${address} pay the invoice`);
+  await button(page, `Send to ${address}`).click();
+  await sheet(page).getByRole('textbox', { name: 'Name' }).fill('Zed');
+  await button(page, 'Add person').click();
+  await button(page, 'Hand off to Zed').click();
+  await inbox.waitFor(address, 'Pay the invoice');
 });
 
 test('a failed message says why, and a corrected address gets the task', async ({

@@ -1,15 +1,17 @@
 import type { DueDate } from '@overto/domain/tasks/due';
+import { deviceCalendar } from '@overto/domain/time/calendar';
 import { addDays, startOfWeek, type Day } from '@overto/domain/time/days';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useSurroundings';
+import { useNow, useToday } from '../../hooks/useSurroundings';
 import { useWords } from '../../hooks/useWords';
 import { Button } from '../Button/Button';
 import { IconButton } from '../Button/IconButton';
 import { Chip } from '../Chip/Chip';
 import { Column, Row } from '../Layout/Layout';
+import { Message } from '../Message/Message';
 import { DayField, TimeField } from './DateFields';
 
 const USUAL_TIME = '17:00';
@@ -40,6 +42,8 @@ export function DueChooser({ value, from = '', dayOnly, onChange }: Props): Reac
   const days =
     value && !suggested.includes(value.day) ? [...suggested.slice(0, -1), value.day] : suggested;
   const time = value?.time ?? null;
+  const now = useNow();
+  const isPast = value !== null && deviceCalendar.instantOf(value.day, time, '') < now;
 
   function togglePicker(): void {
     if (!value) onChange({ day: first, time });
@@ -92,6 +96,7 @@ export function DueChooser({ value, from = '', dayOnly, onChange }: Props): Reac
           )}
         </Row>
       )}
+      {isPast && <Message icon={Clock} ink="quiet" text={t('form.past')} />}
     </Column>
   );
 }

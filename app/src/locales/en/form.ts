@@ -5,6 +5,8 @@ export const form = {
   blank: 'Say what needs doing.',
   savedAs: 'Saved as “{{title}}”',
   giveBack: 'Put “{{words}}” back in the title',
+  sendTo: 'Send to {{address}}',
+  past: 'That’s already past, so it will show as late.',
   whichOne: 'Which one do you mean?',
   who: 'Who',
   morePeople: 'More',

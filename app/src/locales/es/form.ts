@@ -5,6 +5,8 @@ export const form = {
   blank: 'Escribe qué hay que hacer.',
   savedAs: 'Se guarda como «{{title}}»',
   giveBack: 'Devolver «{{words}}» al título',
+  sendTo: 'Enviar a {{address}}',
+  past: 'Ya ha pasado, así que saldrá como atrasada.',
   whichOne: '¿A quién te refieres?',
   who: 'Quién',
   morePeople: 'Más',

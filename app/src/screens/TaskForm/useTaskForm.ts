@@ -16,7 +16,11 @@ export interface TaskValues extends TaskFields {
 }
 
 /** Only what the user has touched, so an edit never undoes a change made elsewhere. */
-type Touched = Partial<TaskValues> & { leave?: { who?: boolean; due?: boolean } };
+interface Touched extends Partial<TaskValues> {
+  leave?: { who?: boolean; due?: boolean };
+  /** The assignee was picked by hand, so the line can name only them. */
+  isSettled?: boolean;
+}
 
 export interface TaskForm {
   /** The title field as typed. */
@@ -38,15 +42,19 @@ export interface TaskForm {
 
 /** The state of New and Edit task. It is kept on the device until it is saved or reset. */
 export function useTaskForm(draftName: string, base: TaskValues, readsLine: boolean): TaskForm {
-  const people = useAcquaintances();
+  const everyone = useAcquaintances();
   const myself = useMyself();
   const today = useToday();
   const clock = localTime(useNow());
   const { tag } = useWords();
   const [touched, setTouched] = useDraft<Touched>(draftName, {});
-  const { leave, ...chosen } = touched;
+  const { leave, isSettled = base.assignee.id !== myself.id, ...chosen } = touched;
   const line = chosen.title ?? base.title;
-  const isForSomeone = base.assignee.id !== myself.id;
+  const onlyId = isSettled ? (chosen.assignee ?? base.assignee).id : null;
+  const people = useMemo(
+    () => (onlyId ? everyone.filter(({ ids }) => ids.includes(onlyId)) : everyone),
+    [everyone, onlyId],
+  );
 
   const reading = useMemo(() => {
     // A paste far past the limit only needs its error.
@@ -57,9 +65,9 @@ export function useTaskForm(draftName: string, base: TaskValues, readsLine: bool
       locale: tag,
       people,
       myName: myself.name,
-      leave: { who: isForSomeone, ...leave },
+      leave,
     });
-  }, [readsLine, line, today, clock, tag, people, myself, isForSomeone, leave]);
+  }, [readsLine, line, today, clock, tag, people, myself, leave]);
 
   const { who, due, title } = reading;
   const values: TaskValues = {
@@ -81,15 +89,18 @@ export function useTaskForm(draftName: string, base: TaskValues, readsLine: bool
     isTouched: Object.keys(touched).length > 0,
     set(patch) {
       // What was picked by hand is not overruled by words typed afterwards.
-      const settled = {
-        ...('assignee' in patch && !who && { who: true }),
-        ...('due' in patch && !due && { due: true }),
-      };
-      setTouched({ ...chosen, ...patch, leave: { ...leave, ...settled } });
+      setTouched({
+        ...touched,
+        ...patch,
+        ...('assignee' in patch && !who && { isSettled: true }),
+        ...('due' in patch && !due && { leave: { ...leave, due: true } }),
+      });
     },
     giveBack(part) {
       setTouched({
-        ...omit(chosen, [part === 'who' ? 'assignee' : 'due']),
+        ...(part === 'who' && isSettled
+          ? touched
+          : omit(touched, [part === 'who' ? 'assignee' : 'due'])),
         leave: { ...leave, [part]: true },
       });
     },

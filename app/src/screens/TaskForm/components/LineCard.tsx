@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text/Text';
 import { GrowingField } from '../../../components/TextField/GrowingField';
 import { useWords } from '../../../hooks/useWords';
 import type { TaskForm } from '../useTaskForm';
+import { AddressOffer } from './AddressOffer';
 
 interface Props {
   form: TaskForm;
@@ -39,6 +40,7 @@ export function LineCard({ form, isNew, wasTried, onEnter }: Props): ReactElemen
         onChangeText={title => form.set({ title })}
         onEnter={onEnter}
       />
+      {isNew && <AddressOffer form={form} />}
       {(who ?? due) && (
         <Column gap="none" aria-live="polite">
           <Row wrap gap="snug">

@@ -1,0 +1,42 @@
+import type { PersonDetails } from '@overto/domain/people/person';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../components/Chip/Chip';
+import { Row } from '../../../components/Layout/Layout';
+import { PersonForm } from '../../../components/PersonPicker/PersonForm';
+import { Sheet } from '../../../components/Sheet/Sheet';
+import { useContacts } from '../../../hooks/useContacts';
+import { useMe } from '../../../hooks/useView';
+import type { TaskForm } from '../useTaskForm';
+
+const LEADING_ADDRESS = /^\s*([^\s@]+@[^\s@]+\.\w+)[:,]?\s+(?:to\s+)?(.*)$/s;
+
+/** A line that starts with an email address is probably meant for its owner. */
+export function AddressOffer({ form }: { form: TaskForm }): ReactElement | null {
+  const { t } = useTranslation();
+  const { language } = useMe();
+  const contacts = useContacts();
+  const [isAdding, setAdding] = useState(false);
+  const [, address, title] = LEADING_ADDRESS.exec(form.line) ?? [];
+  if (!address) return null;
+
+  function add(details: PersonDetails): undefined {
+    setAdding(false);
+    form.set({ title, assignee: contacts.add(details) });
+  }
+  return (
+    <Row>
+      <Chip icon={UserPlus} label={t('form.sendTo', { address })} onPress={() => setAdding(true)} />
+      {isAdding && (
+        <Sheet title={t('people.someoneNew')} onClose={() => setAdding(false)}>
+          <PersonForm
+            initial={{ name: '', address, language }}
+            saveLabel={t('people.add')}
+            onSave={add}
+          />
+        </Sheet>
+      )}
+    </Row>
+  );
+}
