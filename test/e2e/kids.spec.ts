@@ -7,7 +7,7 @@ const button = (within, name) => within.getByRole('button', { name, exact: true 
 const dayIn = days => new Date(Date.now() + days * DAY).toISOString().slice(0, 10);
 const due = days => ({ day: dayIn(days), time: null });
 
-test('a kid pairs with a code and earns a stamp, and the code works only once', async ({
+test('acceptance 8: a kid pairs with a code and earns a stamp, and the code works only once', async ({
   world,
 }) => {
   const parent = await world.open(await world.account('Ana Weber'), '/kids');

@@ -47,6 +47,23 @@ test('the banner moves with the clock alone', async ({ world }) => {
   await expect(banner(page)).toContainText('1 gone quiet');
 });
 
+test('a long list narrows to one person, and a double tap finishes one task', async ({ world }) => {
+  const ana = await world.account('Ana Weber');
+  const ben = await world.contact(ana, 'Ben Ortiz');
+  for (const n of [1, 2, 3, 4, 5, 6, 7, 8, 9]) await world.handOff(ana, ana, { title: `Own ${n}` });
+  await world.handOff(ana, ben, { title: 'Renew the lease', due: inDays(-1) });
+  const page = await world.open(ana, '/needs-you');
+
+  await button(row(page, 'Own 1'), 'Done').dblclick({ delay: 50 });
+  await expect(page.getByRole('alert')).toContainText('Done: Own 1');
+  await expect(page.getByRole('heading', { name: 'Waiting on you · 8' })).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(page.getByRole('heading', { name: 'Waiting on you · 9' })).toBeVisible();
+
+  await button(page, 'Ben 1 · 1 late').click();
+  await expect(row(page, '')).toHaveText([/Renew the lease/]);
+});
+
 async function aMorning(world) {
   const [ana, maya] = await Promise.all([world.account('Ana Weber'), world.account('Maya Chen')]);
   const toMaya = await world.contact(ana, 'Maya', { email: maya.email });

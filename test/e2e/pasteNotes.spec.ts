@@ -19,7 +19,7 @@ async function tasksMadeBy(world, user) {
     .sort();
 }
 
-test('pasted notes become tasks with their people and dates, in one email a person', async ({
+test('acceptance 6: pasted notes become tasks with their people and dates, in one email a person', async ({
   world,
   inbox,
 }) => {

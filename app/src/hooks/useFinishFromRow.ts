@@ -1,4 +1,5 @@
 import { isSelfAssigned, type Task } from '@overto/domain/tasks/task';
+import { clip } from '@overto/domain/text/length';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../services/toast';
 import { useSubmit } from './useSession';
@@ -11,7 +12,7 @@ export function useFinishFromRow(): (task: Task) => void {
     const taskId = task.id;
     const isOwn = isSelfAssigned(task);
     submit({ type: 'done', taskId });
-    toast(t('task.finished'), {
+    toast(t('task.finished', { title: clip(task.title, 40) }), {
       label: t(isOwn ? 'actions.undo' : 'actions.askReopen'),
       onPress: () => submit({ type: isOwn ? 'reopen' : 'askReopen', taskId }),
     });

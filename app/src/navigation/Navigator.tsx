@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Arrival } from '../components/Layout/Arrival';
 import { InSight } from '../hooks/inSight';
 import { AREAS } from '../routes';
 import { useTheme } from '../theme/theme';
@@ -24,9 +24,7 @@ const documentTitle = {
 function Page({ children }: PropsWithChildren): ReactElement {
   return (
     <InSight value={useIsFocused()}>
-      <View role="main" style={{ flex: 1 }}>
-        {children}
-      </View>
+      <Arrival role="main">{children}</Arrival>
     </InSight>
   );
 }

@@ -96,6 +96,11 @@ export function isByAssignee(task: Task, { actorId }: Pick<TaskEvent, 'actorId'>
   return actorId === task.assigneeUserId || actorId === task.assigneePersonId;
 }
 
+/** A user's ids in a task's history. Before signing up, they acted under their contact's. */
+export function idsOnTask(task: Task, userId: string): string[] {
+  return isMine(task, userId) ? [userId, task.assigneePersonId] : [userId];
+}
+
 /** The person at the other end of a task from `userId`. */
 export function counterpartOf(task: Task, userId: string): { id: string; name: string | null } {
   return isMine(task, userId)

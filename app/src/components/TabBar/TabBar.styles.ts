@@ -33,7 +33,7 @@ export const useStyles = makeStyles(({ colors, shadows }) => {
       gap: SPACE.row,
       marginRight: SPACE.xs,
     },
-    ask: { ...floating, minHeight: 48, paddingHorizontal: SPACE.gutter },
+    ask: { ...floating, borderColor: colors.tint, minHeight: 48, paddingHorizontal: SPACE.gutter },
     add: { width: 56, height: 56, boxShadow: shadows.glow },
     capsule: {
       ...floating,

@@ -23,6 +23,7 @@ export function TaskButtons({ task, names, quiet }: Props): ReactElement | null 
         return (
           <Button
             key={name}
+            decisive
             kind={quiet ? 'quiet' : kind}
             icon={name === 'checkIn' ? ACTION_ICONS.checkIn : undefined}
             label={label}

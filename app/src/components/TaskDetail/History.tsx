@@ -1,5 +1,6 @@
 import type { TaskEvent } from '@overto/domain/tasks/event';
-import { memo, type ReactElement } from 'react';
+import { idsOnTask, type Task } from '@overto/domain/tasks/task';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
@@ -13,16 +14,18 @@ import { Latest } from './Latest';
 import { Moment } from './Moment';
 import { useStyles } from './TaskDetail.styles';
 
-const Entry = memo(function Entry({
+function Entry({
+  task,
   event,
   text,
 }: {
+  task: Task;
   event: TaskEvent;
   text?: string;
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [who, what] = describeEvent(event, useSession().account.id, t, useWords());
+  const [who, what] = describeEvent(event, idsOnTask(task, useSession().account.id), t, useWords());
   return (
     <Row top gap="m">
       <View style={styles.eventIcon}>
@@ -45,19 +48,23 @@ const Entry = memo(function Entry({
       </Column>
     </Row>
   );
-});
+}
 
 export function History({
+  task,
   events,
   read,
 }: {
+  task: Task;
   events: TaskEvent[];
   read(text: string): string;
 }): ReactElement {
   return (
     <Card gap="m" testID="history">
       <Latest items={events}>
-        {event => <Entry key={event.id} event={event} text={event.text && read(event.text)} />}
+        {event => (
+          <Entry key={event.id} task={task} event={event} text={event.text && read(event.text)} />
+        )}
       </Latest>
     </Card>
   );

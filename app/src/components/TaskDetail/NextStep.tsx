@@ -109,6 +109,7 @@ function ForAssignee({ task }: { task: Task }): ReactElement {
         {STEPS[task.status].map((step, index) => (
           <Button
             key={step}
+            decisive
             main
             kind={index === 0 ? 'primary' : 'secondary'}
             icon={ACTION_ICONS[step]}

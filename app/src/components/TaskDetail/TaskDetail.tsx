@@ -1,7 +1,7 @@
 import type { Task } from '@overto/domain/tasks/task';
 import { passagesOf } from '@overto/domain/translation/passage';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { use, useEffect, useRef, useState, type ReactElement } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useChat, useHistory } from '../../hooks/useHistory';
@@ -23,6 +23,8 @@ import { Parties } from './Parties';
 import { Progress } from './Progress';
 import { TranslationToggle } from './TranslationToggle';
 import { WithTask } from './WithTask';
+
+const LONG_TITLE = 60;
 
 function Detail({ task, onClose }: { task: Task; onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +60,7 @@ function Detail({ task, onClose }: { task: Task; onClose(): void }): ReactElemen
         />
       }
     >
-      <Text selectable variant="title" heading={1}>
+      <Text selectable variant={task.title.length > LONG_TITLE ? 'section' : 'title'} heading={1}>
         {translation.read(task.title)}
       </Text>
       <Parties task={task} />
@@ -81,7 +83,7 @@ function Detail({ task, onClose }: { task: Task; onClose(): void }): ReactElemen
         />
       )}
       {thread === 'note' ? (
-        <History events={events} read={translation.read} />
+        <History task={task} events={events} read={translation.read} />
       ) : (
         <Chat messages={messages} read={translation.read} />
       )}
@@ -99,9 +101,10 @@ export function TaskDetail({ taskId, onClose }: { taskId: string; onClose(): voi
         change.taskId === taskId,
     ),
   );
+  const close = useEffectEvent(onClose);
   useEffect(() => {
-    if (wasLetGo) onClose();
-  }, [wasLetGo, onClose]);
+    if (wasLetGo) close();
+  }, [wasLetGo]);
   return (
     <WithTask taskId={taskId} onExit={onClose}>
       {task => <Detail task={task} onClose={onClose} />}

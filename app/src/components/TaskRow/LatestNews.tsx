@@ -1,5 +1,12 @@
 import { holdUpOf } from '@overto/domain/tasks/arrival';
-import { counterpartOf, isActive, isHandedOff, type Task } from '@overto/domain/tasks/task';
+import {
+  counterpartOf,
+  idsOnTask,
+  isActive,
+  isHandedOff,
+  isMine,
+  type Task,
+} from '@overto/domain/tasks/task';
 import { upperFirst } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
@@ -45,7 +52,16 @@ export function LatestNews({ task }: { task: Task }): ReactElement {
       return <Message icon={EVENT_ICONS.created} lines={1} text={text} />;
     }
   }
-  const [who, deed] = describeEvent(lastEvent, id, t, words);
+  if (isMine(task, id) && lastEvent.to && lastEvent.actorId !== id) {
+    return (
+      <Message
+        icon={EVENT_ICONS.created}
+        lines={1}
+        text={t('lists.sent', { ago: words.ago(lastEvent.at) })}
+      />
+    );
+  }
+  const [who, deed] = describeEvent(lastEvent, idsOnTask(task, id), t, words);
   const isNamedAbove = lastEvent.actorId !== id && lastEvent.actorId === counterpartOf(task, id).id;
   const what =
     lastEvent.type === 'note'

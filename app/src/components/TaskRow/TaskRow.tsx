@@ -16,6 +16,7 @@ function DoneShortcut({ task }: { task: Task }): ReactElement {
   const finish = useFinishFromRow();
   return (
     <IconButton
+      decisive
       kind="bare"
       icon={CircleCheck}
       label={t('lists.markDone', { title: task.title })}

@@ -48,11 +48,11 @@ function phraseOf({
 /** An event as who did it and what they did: "Maya", "started". */
 export function describeEvent(
   event: TaskEvent,
-  userId: string,
+  myIds: string[],
   t: TFunction,
   words: Words,
 ): [string, string] {
-  const isMine = event.actorId === userId;
+  const isMine = myIds.includes(event.actorId);
   const phrase = phraseOf(event);
   const values = {
     name: words.firstName(event.to?.name ?? null),
@@ -61,6 +61,6 @@ export function describeEvent(
   if (isMine) return [t('common.you'), t(`events.mine.${phrase}`, values)];
   return [
     words.firstName(event.actorName),
-    t(event.to?.id === userId ? 'events.toYou' : `events.theirs.${phrase}`, values),
+    t(myIds.includes(event.to?.id ?? '') ? 'events.toYou' : `events.theirs.${phrase}`, values),
   ];
 }

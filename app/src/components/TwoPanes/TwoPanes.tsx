@@ -8,6 +8,7 @@ import { PaneContext, SelectedTask } from '../../hooks/useOpenTask';
 import { useLayout } from '../../hooks/useSurroundings';
 import type { ScreenProps } from '../../routes';
 import { EmptyState } from '../EmptyState/EmptyState';
+import { Arrival } from '../Layout/Arrival';
 import { Centre } from '../Layout/Layout';
 import { onDemand } from '../OnDemand/onDemand';
 import { useStyles } from './TwoPanes.styles';
@@ -42,7 +43,7 @@ export function TwoPanes({ children }: PropsWithChildren): ReactElement {
         </PaneContext>
       </View>
       {hasTwoPanes && (
-        <View style={[styles.pane, styles.detail]}>
+        <Arrival subject={taskId ?? null} style={styles.detail}>
           <PaneContext value="detail">
             {taskId ? (
               <TaskDetail key={taskId} taskId={taskId} onClose={close} />
@@ -56,7 +57,7 @@ export function TwoPanes({ children }: PropsWithChildren): ReactElement {
               </Centre>
             )}
           </PaneContext>
-        </View>
+        </Arrival>
       )}
     </View>
   );

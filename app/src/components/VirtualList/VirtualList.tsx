@@ -3,6 +3,7 @@ import { use, useCallback, useMemo, useRef, type ReactElement, type ReactNode } 
 import { Platform, StyleSheet, View } from 'react-native';
 import { InSight } from '../../hooks/inSight';
 import { SIZE, SPACE } from '../../theme/tokens';
+import { Cell } from './Cell';
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
@@ -64,6 +65,7 @@ export function VirtualList<Item>({
       ref={list}
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={Cell}
       ListHeaderComponent={cell(header)}
       ListFooterComponent={cell(footer)}
       ListEmptyComponent={cell(empty)}

@@ -72,6 +72,7 @@ export const needs = {
     started: '{{name}} started, hasn’t finished',
     chore: '{{name}} hasn’t done it yet',
   },
+  byPerson: 'Show one person',
   wrote: '{{name}} wrote',
   abandoned: 'The person who had this has left Overto',
   late_zero: 'Late',

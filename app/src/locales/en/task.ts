@@ -5,7 +5,7 @@ export const task = {
     title: 'Not on this device',
     body: 'This task will open once you have a connection.',
   },
-  finished: 'Marked done.',
+  finished: 'Done: {{title}}',
   moreActions: 'More actions',
   progress: 'Progress',
   steps: {

@@ -75,6 +75,7 @@ export const needs = {
     started: '{{name}} empezó, pero no ha terminado',
     chore: '{{name}} aún no la ha hecho',
   },
+  byPerson: 'Ver a una persona',
   wrote: '{{name}} ha escrito',
   abandoned: 'Quien la tenía ha dejado Overto',
   late_zero: 'Atrasada',

@@ -8,7 +8,7 @@ export const task = {
     title: 'No está en este dispositivo',
     body: 'La tarea se abrirá cuando tengas conexión.',
   },
-  finished: 'Marcada como hecha.',
+  finished: 'Hecha: {{title}}',
   moreActions: 'Más acciones',
   progress: 'Progreso',
   steps: {

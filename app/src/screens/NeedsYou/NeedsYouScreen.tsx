@@ -4,14 +4,16 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
+import { ChipStrip } from '../../components/Chip/ChipStrip';
 import { EmptyState, Loading } from '../../components/EmptyState/EmptyState';
 import { Screen } from '../../components/Screen/Screen';
 import { Eyebrow } from '../../components/Section/Section';
+import { PeopleChips } from '../../components/TaskList/PeopleChips';
 import { TwoPanes } from '../../components/TwoPanes/TwoPanes';
 import { VirtualList } from '../../components/VirtualList/VirtualList';
-import { useNeeds } from '../../hooks/useNeeds';
 import { useView } from '../../hooks/useView';
 import { NeedRow } from './components/NeedRow';
+import { useNeedsByPerson } from './useNeedsByPerson';
 
 type Item = Need | { section: keyof Needs; heading: string };
 
@@ -22,7 +24,7 @@ const render = (item: Item): ReactElement =>
 
 export function NeedsYouScreen(): ReactElement {
   const { t } = useTranslation();
-  const needs = useNeeds();
+  const { needs, people, personId, toggle } = useNeedsByPerson();
   const isComplete = useView(view => view.isComplete);
   const [wantsSnoozed, setWantsSnoozed] = useState(false);
   const showsSnoozed = wantsSnoozed && needs.snoozed.length > 0;
@@ -40,6 +42,11 @@ export function NeedsYouScreen(): ReactElement {
   return (
     <TwoPanes>
       <Screen fixed title={t('needs.title')}>
+        {people.length > 0 && (
+          <ChipStrip label={t('needs.byPerson')}>
+            <PeopleChips groups={people} selectedId={personId} onPress={toggle} />
+          </ChipStrip>
+        )}
         {needs.snoozed.length > 0 && (
           <Button
             kind="quiet"
@@ -53,7 +60,7 @@ export function NeedsYouScreen(): ReactElement {
           />
         )}
         <VirtualList
-          key={String(showsSnoozed)}
+          key={`${showsSnoozed}${personId}`}
           items={items}
           render={render}
           keyExtractor={keyOf}

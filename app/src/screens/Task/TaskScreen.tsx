@@ -4,6 +4,7 @@ import { use, useEffect, type ReactElement } from 'react';
 import { TaskDetail } from '../../components/TaskDetail/TaskDetail';
 import { InSight } from '../../hooks/inSight';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useGoToArea } from '../../hooks/useGoToArea';
 import { useSession } from '../../hooks/useSession';
 import { useLayout } from '../../hooks/useSurroundings';
 import { useTask } from '../../hooks/useView';
@@ -24,5 +25,10 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
     navigation.dispatch(StackActions.popTo(host, { task: taskId }, { merge: true }));
   }, [isUnfolded, isTheirs, navigation, taskId]);
 
-  return <TaskDetail key={taskId} taskId={taskId} onClose={useGoBack()} />;
+  // Opened by its address, a task has Mine behind it whichever list it is on.
+  const goBack = useGoBack();
+  const goToArea = useGoToArea();
+  const isOverMine = navigation.getState().routes.at(-2)?.name === 'Mine';
+  const close = (): void => (isOverMine && isTheirs ? goToArea('HandedOff') : goBack());
+  return <TaskDetail key={taskId} taskId={taskId} onClose={close} />;
 }

@@ -10,6 +10,7 @@ import { AreaScreen } from '../../components/AreaScreen/AreaScreen';
 import { IconButton } from '../../components/Button/IconButton';
 import { Gutters } from '../../components/Screen/Screen';
 import { OlderTasks } from '../../components/TaskList/OlderTasks';
+import { LONG_LIST } from '../../components/TaskList/PeopleChips';
 import { TaskList } from '../../components/TaskList/TaskList';
 import { TextField } from '../../components/TextField/TextField';
 import { TwoPanes } from '../../components/TwoPanes/TwoPanes';
@@ -19,6 +20,7 @@ import { useView } from '../../hooks/useView';
 import type { ScreenProps } from '../../routes';
 import { SIZE } from '../../theme/tokens';
 import { EmptyList } from './components/EmptyList';
+import { Everyone } from './components/Everyone';
 import { NoticeOffer } from './components/NoticeOffer';
 import { StatusFilters } from './components/StatusFilters';
 import { useSections } from './useSections';
@@ -39,10 +41,8 @@ export function TaskListScreen({
     [all, belongs, id],
   );
   const found = useMemo(() => search(inArea, typed ?? ''), [inArea, typed]);
-  const sections = useSections(
-    useMemo(() => found.filter(task => passes(task, filter)), [found, filter]),
-    grouping,
-  );
+  const shown = useMemo(() => found.filter(task => passes(task, filter)), [found, filter]);
+  const sections = useSections(shown, grouping);
 
   const otherGrouping = grouping === 'due' ? 'person' : 'due';
   const actions = (
@@ -75,6 +75,7 @@ export function TaskListScreen({
               autoCapitalize="none"
               value={typed}
               onChangeText={setTyped}
+              onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && setTyped(null)}
             />
           </Gutters>
         )}
@@ -83,6 +84,7 @@ export function TaskListScreen({
           key={filter + grouping}
           sections={sections}
           clearance={SIZE.dock}
+          header={grouping === 'person' && shown.length > LONG_LIST && <Everyone tasks={shown} />}
           empty={
             <EmptyList
               area={area}

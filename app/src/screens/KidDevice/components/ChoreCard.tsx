@@ -40,6 +40,7 @@ export const ChoreCard = memo(function ChoreCard({ chore }: { chore: Task }): Re
       {closedAt === null ? (
         <Button
           main
+          decisive
           icon={Check}
           label={t('kids.page.done')}
           aria-label={t('kids.page.doneWith', { title })}

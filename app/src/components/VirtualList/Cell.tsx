@@ -1,0 +1,14 @@
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+/**
+ * A browser reports a layout a moment late. By then the list may have shrunk, and FlashList's old
+ * handler would throw on its old index, so the report goes to the newest handler.
+ */
+export function Cell({ onLayout, ...rest }: ViewProps): ReactElement {
+  const newest = useRef(onLayout);
+  useLayoutEffect(() => {
+    newest.current = onLayout;
+  });
+  return <View {...rest} onLayout={event => newest.current?.(event)} />;
+}
