@@ -1,6 +1,6 @@
 import { assembleExport, exportData } from '@overto/domain/accounts/exportData';
 import { failureReasonSchema } from '@overto/domain/api/failure';
-import { without } from 'es-toolkit';
+import { differenceBy, without } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterEach, expect, test } from 'vitest';
 import * as z from 'zod';
@@ -107,7 +107,15 @@ afterEach(async () => {
   expect(secretsIn([letters, others], [THEIR_MARK, ...theirAddresses])).toEqual([]);
   expect(contentsOf(documents.filter(isTheirs))).toEqual(contentsOf(theirDocuments));
   expect(await theirExport()).toBe(exportAtFirst);
-  await db.recursiveDelete(db.collection('stops'));
+
+  // A caller picks ids, so a task of ours can share one with their group and look like a leak.
+  const added = differenceBy(
+    documents,
+    [...theirDocuments, ...ourDocuments],
+    ({ ref }) => ref.path,
+  );
+  const inTheWay = added.filter(({ ref }) => ['tasks', 'groups', 'stops'].includes(ref.parent.id));
+  await Promise.all(inTheWay.map(({ ref }) => ref.delete()));
 });
 
 const callables = Object.entries(createFunctions(() => world.server))
