@@ -6,15 +6,17 @@ import {
   type Reply,
   type Turn,
 } from '@overto/domain/ask/ask';
+import { continued, restored, type DraftFate, type Entry } from '@overto/domain/ask/conversation';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { newId } from '../services/newId';
 import { useAcquaintances } from './useAcquaintances';
 import { useCaller } from './useCall';
+import { usePorts } from './usePorts';
 import { useSession } from './useSession';
 import { useView } from './useView';
 import { useWords } from './useWords';
 
-const MOST_KEPT = 30;
+const DRAFT_NAME = 'conversation';
 
 /** What was said or tapped, and the words that stand for it in the conversation. */
 export interface Utterance {
@@ -22,18 +24,8 @@ export interface Utterance {
   turn: Turn;
 }
 
-export type DraftFate = 'confirmed' | 'dismissed' | 'movedOn';
-
-export interface Exchange {
-  id: string;
-  asked: string;
-  reply: Reply;
-  /** What became of the reply's draft, which can be acted on only once. */
-  fate?: DraftFate;
-}
-
 interface Conversation {
-  exchanges: Exchange[];
+  exchanges: Entry[];
   /** The words that wait for their reply. */
   pending: string | null;
   error: Error | null;
@@ -42,17 +34,29 @@ interface Conversation {
   clear(): void;
 }
 
-/** It lasts while the app is open and is never stored, as its answers go stale. */
+/** It is kept with the device's drafts, so it outlasts a restart. */
 export function useConversation(): Conversation {
   const cache = useQueryClient();
   const caller = useCaller();
   const people = useAcquaintances();
   const groups = useView(view => view.groups);
   const { tag } = useWords();
-  const queryKey = [useSession().account.id, 'conversation'];
-  const { data: exchanges = [] } = useQuery<Exchange[]>({ queryKey, queryFn: skipToken });
-  const change = (next: (earlier: Exchange[]) => Exchange[]): void =>
-    void cache.setQueryData<Exchange[]>(queryKey, (earlier = []) => next(earlier));
+  const { now } = usePorts();
+  const { account, drafts } = useSession();
+  const queryKey = [account.id, 'conversation'];
+  // In the cache, so that a reply finds its way to a screen that was left and opened again.
+  const { data: exchanges = [] } = useQuery<Entry[]>({
+    queryKey,
+    queryFn: skipToken,
+    initialData: () => restored(drafts.get(DRAFT_NAME), now()),
+  });
+
+  function change(next: (earlier: Entry[]) => Entry[]): void {
+    drafts.set(
+      DRAFT_NAME,
+      cache.setQueryData<Entry[]>(queryKey, (earlier = []) => next(earlier)),
+    );
+  }
 
   const asking = useMutation({
     mutationFn: ({ turn }: Utterance) =>
@@ -66,7 +70,7 @@ export function useConversation(): Conversation {
         groups: groups.slice(0, MOST_NAMES).map(({ id, name }) => ({ id, name })),
       }),
     onSuccess: (reply, { text }) =>
-      change(earlier => [...earlier, { id: newId(), asked: text, reply }].slice(-MOST_KEPT)),
+      change(earlier => continued(earlier, { id: newId(), at: now(), asked: text, reply })),
   });
 
   return {

@@ -55,7 +55,7 @@ const offerSchema = z.object({ label: z.string(), turn: turnSchema });
 
 export type Offer = z.infer<typeof offerSchema>;
 
-const replySchema = z.object({
+export const replySchema = z.object({
   outcome: z.enum(['answer', 'clarify', 'draft', 'unsupported']),
   text: z.string(),
   /** The language of the question, and so of the reply. */

@@ -1,4 +1,5 @@
 import type { Draft } from '@overto/domain/ask/ask';
+import type { DraftFate } from '@overto/domain/ask/conversation';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
@@ -10,7 +11,6 @@ import { Button } from '../../../components/Button/Button';
 import { Column, Row } from '../../../components/Layout/Layout';
 import { Message } from '../../../components/Message/Message';
 import { Text } from '../../../components/Text/Text';
-import type { DraftFate } from '../../../hooks/useConversation';
 import { useWords } from '../../../hooks/useWords';
 import { useStyles } from '../Ask.styles';
 import { useConfirmation } from '../useConfirmation';

@@ -1,3 +1,4 @@
+import type { Entry } from '@overto/domain/ask/conversation';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
@@ -5,7 +6,6 @@ import { Bubble } from '../../../components/Bubble/Bubble';
 import { RemovableChip } from '../../../components/Chip/RemovableChip';
 import { Column, Row } from '../../../components/Layout/Layout';
 import { Text } from '../../../components/Text/Text';
-import type { Exchange } from '../../../hooks/useConversation';
 import { useStyles } from '../Ask.styles';
 import type { Asking } from '../useAsking';
 import { CheckIns } from './CheckIns';
@@ -15,7 +15,7 @@ import { DraftView } from './DraftView';
 import { Question } from './Question';
 
 interface Props {
-  exchange: Exchange;
+  exchange: Entry;
   isLatest: boolean;
   asking: Asking;
   onAppear(event: LayoutChangeEvent): void;
