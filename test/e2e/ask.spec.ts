@@ -177,7 +177,7 @@ test('a spoken question is answered aloud', async ({ world }) => {
   await photograph(page, 'ask-spanish');
 });
 
-test('with Pro lapsed, Ask shows the upgrade prompt and the lists still work', async ({
+test('acceptance 7: with Pro lapsed, Ask shows the upgrade prompt and the lists still work', async ({
   world,
 }) => {
   const ana = await world.account('Ana Weber', { proUntil: Date.now() - DAY });
