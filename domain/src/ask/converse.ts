@@ -3,6 +3,7 @@ import type { InWords, Reply, Thread, Turn } from './ask';
 import type { Asker } from './asker';
 import { clarify, decline, reply, type Exchange, type FallbackReader } from './exchange';
 import { propose } from './propose';
+import { readCourtesy } from './read/courtesy';
 import type { Understood } from './read/reading';
 import { readRequest } from './read/requests/readRequest';
 import { languageOfQuestion } from './read/tables/lexicon';
@@ -17,7 +18,7 @@ import { resumed, threadAfter } from './thread';
 import { understand } from './understand';
 
 async function answer(
-  { query, skipped = [], remarks = [] }: Omit<Understood, 'kind'>,
+  { query, skipped = [], remarks = [], taken }: Omit<Understood, 'kind'>,
   exchange: Exchange,
 ): Promise<Reply> {
   const { asker, library, voice } = exchange;
@@ -25,6 +26,7 @@ async function answer(
   const quoted = (texts: string[]): string[] => texts.map(text => voice.say('quote', { text }));
   const lines = [
     describe(findings, query, voice),
+    taken && voice.say('taken', taken),
     skipped.length > 0 && voice.say('skipped', { words: voice.either(quoted(skipped)) }),
     remarks.length > 0 && voice.say('remarks', { words: voice.list(quoted(remarks)) }),
   ];
@@ -32,13 +34,15 @@ async function answer(
     outcome: 'answer',
     text: compact(lines).join('\n'),
     cites: query.focus === 'idle' ? [] : findings.tasks.map(({ id }) => id),
-    chips: chipsOf(query, voice),
+    chips: chipsOf(query, findings.tasks, voice),
     thread: threadAfter(query, findings, asker.me.id),
   });
 }
 
 async function respond(said: InWords, exchange: Exchange): Promise<Reply> {
   const { asker, thread, voice, fallback } = exchange;
+  const courtesy = readCourtesy(said.question);
+  if (courtesy) return reply(exchange, { outcome: 'unsupported', text: voice.say(courtesy) });
   const own =
     readRequest(said.question, asker, voice.language) ?? (await understand(said, exchange));
   const reading =

@@ -80,8 +80,20 @@ export const rankSchema = z.object({
 
 export type Rank = z.infer<typeof rankSchema>;
 
-/** What the answer leads with. `idle` asks for the people who have no such task. */
-export const focusSchema = z.enum(['list', 'count', 'who', 'when', 'notes', 'idle']);
+/**
+ * What the answer leads with. `origin` is who handed a task off and when, `doing` is what is
+ * started, and `idle` is the people who have no such task.
+ */
+export const focusSchema = z.enum([
+  'list',
+  'count',
+  'who',
+  'when',
+  'origin',
+  'notes',
+  'doing',
+  'idle',
+]);
 
 export type Focus = z.infer<typeof focusSchema>;
 

@@ -2,7 +2,8 @@ import type { InWords } from './ask';
 import type { Exchange } from './exchange';
 import { namesTopic } from './query';
 import type { Reading } from './read/reading';
-import { mayNameTopic, readQuestion } from './read/readQuestion';
+import { mayNameTopic } from './read/readQuestion';
+import { readWithShortName } from './read/shortName';
 import { intervalOf } from './run/conditions';
 import { recentPeriod } from './run/reach';
 import { runQuery } from './run/runQuery';
@@ -21,13 +22,13 @@ export async function understand(
   const topics = mayNameTopic(question, setting)
     ? await library.topics(intervalOf(recentPeriod(asker.today), asker))
     : NO_TOPICS;
-  const reading = readQuestion(question, setting, topics);
+  const reading = readWithShortName(question, setting, topics);
   if (reading.kind !== 'namesakes' || reading.among.length > MOST_GUESSES) return reading;
 
   // "Daniel's note on the contract" needs no asking if only one Daniel has to do with it.
   const fitting: Reading[] = [];
   for (const { id } of reading.among) {
-    const guess = readQuestion(question, { ...setting, meant: [...meant, id] }, topics);
+    const guess = readWithShortName(question, { ...setting, meant: [...meant, id] }, topics);
     if (guess.kind !== 'query' || !namesTopic(guess.query.filters)) return reading;
     if ((await runQuery(guess.query, asker, library)).tasks.length > 0) fitting.push(guess);
   }

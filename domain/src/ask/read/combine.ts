@@ -1,6 +1,14 @@
 import { isEqual, sortBy, uniqWith } from 'es-toolkit';
 import { ACTIVE_STATUSES } from '../../tasks/task';
-import { inStatus, only, requiredId, requirements, type Condition, type Filter } from '../query';
+import {
+  inStatus,
+  isOfKind,
+  only,
+  requiredId,
+  requirements,
+  type Condition,
+  type Filter,
+} from '../query';
 import { has, is, type Clue, type Term } from './term';
 
 /** The clue that each "not" or "except" bears on. Null if one bears on nothing. */
@@ -71,6 +79,15 @@ export function combine(found: Clue[], terms: Term[]): Filter[] | null {
   return filters.map(withoutNegatedStatus);
 }
 
+const notMine = (id: string): Filter => ({ any: [{ kind: 'assignee', id }], not: true });
+
+/** Whether a task was opened is asked of other people's, unless the question says whose or which. */
+export function withOpeners(filters: Filter[], myId: string): Filter[] {
+  const isAsked = filters.some(filter => isOfKind(filter, 'opened'));
+  const isScoped = filters.some(filter => !filter.not && isOfKind(filter, 'assignee', 'topic'));
+  return isAsked && !isScoped ? [...filters, notMine(myId)] : filters;
+}
+
 /** Says each thing once, so that every chip matters. */
 export function simplify(given: Filter[], myId: string): Filter[] {
   const isMine = requiredId(given, 'assignee') === myId;
@@ -84,9 +101,7 @@ export function simplify(given: Filter[], myId: string): Filter[] {
     ...(kinds.includes('quiet') ? [only({ kind: 'handedOff' })] : []),
     ...(kinds.includes('author') ? [only({ kind: 'hasNotes' })] : []),
     ...(kinds.includes('status') ? [only(...inStatus(...ACTIVE_STATUSES))] : []),
-    ...(kinds.includes('handedOff')
-      ? [{ ...only({ kind: 'assignee', id: myId }), not: true }]
-      : []),
+    ...(kinds.includes('handedOff') ? [notMine(myId)] : []),
   ];
   return uniqWith(filters, isEqual).filter(
     filter => !implied.some(other => isEqual(other, filter)),

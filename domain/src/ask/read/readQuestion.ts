@@ -9,7 +9,7 @@ import { placeOfLack, readFocus, readRank } from './clues/ranking';
 import { readStates } from './clues/states';
 import { readTopic } from './clues/topic';
 import { isTurnOfPhrase } from './clues/unknownWords';
-import { combine, simplify } from './combine';
+import { combine, simplify, withOpeners } from './combine';
 import { carryOver, leanOf, momentOf, readShift } from './followUp';
 import { OFF_TOPIC, type Reading, type Setting } from './reading';
 import { isAboutTasks } from './subject';
@@ -64,7 +64,8 @@ function quote(terms: Term[], text: string): string {
 }
 
 function queryOf(given: Filter[], terms: Term[], last: Query | null, { me, today }: Asker): Query {
-  const all = simplify(last ? carryOver(last, given, terms, me.id) : given, me.id);
+  const said = last ? carryOver(last, given, terms, me.id) : given;
+  const all = simplify(withOpeners(said, me.id), me.id);
   const [filters, claims] = splitClaims(all, terms);
   const focus = readFocus(terms);
   return {

@@ -20,6 +20,8 @@ export interface Understood {
   skipped?: string[];
   /** Words that were taken as no part of the question. */
   remarks?: string[];
+  /** A short name, and whom it was taken for. */
+  taken?: { typed: string; name: string };
 }
 
 interface Puzzle {

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import { holdUpOf } from '../../tasks/arrival';
 import type { TaskEvent } from '../../tasks/event';
 import { hasGoneQuiet, isOverdue, isSilent } from '../../tasks/quiet';
-import { isActive, isHandedOff, type Task } from '../../tasks/task';
+import { isActive, isHandedOff, isSelfAssigned, type Task } from '../../tasks/task';
 import type { ClockTime, Day } from '../../time/days';
 import { idsOf, type Asker } from '../asker';
 import type { Condition, Filter, Kind, Moment, Role, Trait } from '../query';
@@ -78,7 +78,7 @@ const BY_TRAIT: Record<Trait, Rule<Asker>> = {
   quiet: { reads: ['lastEventAt'], holds: (task, { me, now }) => hasGoneQuiet(task, me.id, now) },
   silent: { reads: ['lastEventAt'], holds: (task, { now }) => isSilent(task, now) },
   dated: { reads: [], holds: task => task.dueAt !== null },
-  opened: { reads: ['openedAt'], holds: task => task.openedAt !== null },
+  opened: { reads: ['openedAt'], holds: task => task.openedAt !== null || isSelfAssigned(task) },
   chased: { reads: ['chasedAt'], holds: task => task.chasedAt !== null },
   hasNotes: { reads: ['recentNotes'], holds: task => notesOf(task).length > 0 },
   wantsTime: { reads: ['request'], holds: task => task.request?.kind === 'time' },

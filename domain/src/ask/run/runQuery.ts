@@ -20,7 +20,7 @@ const SUMMARY_FIELDS: Field[] = [
 ];
 
 /** An answer tells of this many tasks at most by their titles or notes. */
-export const MOST_TOLD = 3;
+const MOST_TOLD = 3;
 
 export interface Findings {
   /** Every match, most pressing first, with the summary's fields and those the query reads. */
@@ -74,6 +74,10 @@ function byPressure(a: Task, b: Task): number {
   return Number(isActive(b)) - Number(isActive(a)) || placeOf(a) - placeOf(b);
 }
 
+function startedFirst(a: Task, b: Task): number {
+  return Number(b.status === 'Working') - Number(a.status === 'Working');
+}
+
 export async function runQuery(query: Query, asker: Asker, library: Library): Promise<Findings> {
   const { filters, rank } = query;
   const hasWords = filters.some(({ any }) => any.some(condition => 'words' in condition));
@@ -82,6 +86,7 @@ export async function runQuery(query: Query, asker: Asker, library: Library): Pr
     : (await scan(query, asker, library)).filter(passes(filters, asker));
 
   matches.sort(byPressure);
+  if (query.focus === 'doing') matches.sort(startedFirst);
   const tasks = rank ? applyRank(matches, rank, asker.now) : matches;
   const first = tasks.slice(0, MOST_TOLD);
   const leading = namesTopic(filters) ? first : await library.get(first.map(({ id }) => id));

@@ -1,8 +1,8 @@
 import { isEqual, without } from 'es-toolkit';
-import { ACTIVE_STATUSES } from '../../tasks/task';
+import { ACTIVE_STATUSES, isActive, type Task } from '../../tasks/task';
 import { daysBetween, type Day } from '../../time/days';
 import type { Offer } from '../ask';
-import { inStatus, type Condition, type Filter, type Query } from '../query';
+import { inStatus, isOfKind, type Condition, type Filter, type Query } from '../query';
 import { isOwner } from '../run/rank';
 import { coversActive, withRecency } from '../run/reach';
 import type { Speaker } from './speaker';
@@ -45,11 +45,14 @@ function labelOf({ any, not }: Filter, query: Query, voice: Speaker): string {
 }
 
 /** Each part of a query, with the query that is left when it is taken away. */
-export function chipsOf(query: Query, voice: Speaker): Offer[] {
-  const chips = query.filters.map((filter): Offer => {
+export function chipsOf(query: Query, found: Task[], voice: Speaker): Offer[] {
+  // The limit on finished work says nothing about an answer that is all active tasks.
+  const isAllActive = found.length > 0 && found.every(isActive);
+  const shown = query.filters.filter(filter => !(isAllActive && isOfKind(filter, 'recent')));
+  const chips = shown.map((filter): Offer => {
     const rest = without(query.filters, filter);
     // Only its own chip lifts the limit on finished work.
-    const filters = filter.any[0]?.kind === 'recent' ? rest : withRecency(rest, voice.today);
+    const filters = isOfKind(filter, 'recent') ? rest : withRecency(rest, voice.today);
     return { label: labelOf(filter, query, voice), turn: { query: { ...query, filters } } };
   });
   if (!query.rank) return chips;

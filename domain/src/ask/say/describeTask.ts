@@ -20,7 +20,7 @@ export function standing(task: Task, voice: Speaker): string {
   return voice.say(`task.${task.status}${toYou(isOwn)}`, { ...about, when });
 }
 
-function deadline(task: Task, voice: Speaker, form: '' | '.titled' = ''): string {
+export function deadline(task: Task, voice: Speaker, form: '' | '.titled' = ''): string {
   const { due, title } = task;
   if (!due) return form && voice.say('task.undated.titled', { title });
   const day = voice.day(due.day);
@@ -57,10 +57,35 @@ export function quoteNote(task: Task, query: Query, voice: Speaker, form: '' | '
   });
 }
 
+function withReason(sentence: string, text: string | undefined, voice: Speaker): string {
+  return text ? `${sentence}: ${voice.say('quote', { text })}` : `${sentence}.`;
+}
+
+export function tellRequest(task: Task, voice: Speaker, form: '' | '.titled'): string {
+  const { request, title } = task;
+  if (request?.kind !== 'time') return '';
+  const about = { title, name: voice.short(task.assigneeName), day: voice.day(request.due.day) };
+  const sentence = voice.say(
+    `task.wantsTime${form}${toYou(isMine(task, voice.asker.me.id))}`,
+    about,
+  );
+  return withReason(sentence, request.text, voice);
+}
+
+export function tellHandBack({ title, lastEvent }: Task, voice: Speaker): string {
+  const { type, actorId, actorName, at, text } = lastEvent;
+  if (type !== 'handed_back') return '';
+  const about = { title, name: voice.short(actorName), when: voice.on(voice.dayOf(at)) };
+  const sentence = voice.say(`task.handedBack${toYou(actorId === voice.asker.me.id)}`, about);
+  return withReason(sentence, text, voice);
+}
+
 function origin(task: Task, voice: Speaker): string {
   if (isSelfAssigned(task)) return '';
-  return voice.say(`task.from${toYou(task.creatorId === voice.asker.me.id)}`, {
-    name: voice.short(task.creatorName),
+  const isMineToSteer = task.creatorId === voice.asker.me.id;
+  return voice.say(`task.from${toYou(isMineToSteer)}`, {
+    title: task.title,
+    name: voice.short(isMineToSteer ? task.assigneeName : task.creatorName),
     when: voice.on(voice.dayOf(task.assignedAt)),
   });
 }
@@ -68,12 +93,9 @@ function origin(task: Task, voice: Speaker): string {
 /** The one further thing that is most worth knowing. */
 function news(task: Task, query: Query, voice: Speaker): string {
   const isTheirs = isHandedOff(task, voice.asker.me.id);
-  if (isTheirs && task.request?.kind === 'time') {
-    const day = voice.day(task.request.due.day);
-    return voice.say('task.wantsTime', { name: voice.short(task.assigneeName), day });
-  }
   const silence = voice.amount(Math.floor((voice.now - task.lastEventAt) / DAY));
   return (
+    tellRequest(task, voice, '') ||
     quoteNote(task, query, voice, '') ||
     (isTheirs && isSilent(task, voice.now) ? voice.say('task.silent', silence) : '')
   );
@@ -82,18 +104,17 @@ function news(task: Task, query: Query, voice: Speaker): string {
 /** One task in a few sentences, led by what was asked. Some may be empty. */
 export function describeTask(task: Task, query: Query, voice: Speaker): string[] {
   const { focus, rank } = query;
-  if (focus === 'notes') {
-    const note = quoteNote(task, query, voice, '.titled');
-    return note ? [note] : [standing(task, voice), voice.say('task.noNotes')];
-  }
   if (focus === 'when' && isActive(task)) {
     const holder = { name: voice.short(task.assigneeName) };
     const isOwn = isMine(task, voice.asker.me.id);
     return [deadline(task, voice, '.titled'), voice.say(`task.with${toYou(isOwn)}`, holder)];
   }
+  const due = isActive(task) ? deadline(task, voice) : '';
+  if (focus === 'origin' || rank?.by === 'assigned')
+    return [origin(task, voice), standing(task, voice), due];
   return [
     standing(task, voice),
-    isActive(task) ? deadline(task, voice) : '',
-    focus === 'who' || rank?.by === 'assigned' ? origin(task, voice) : news(task, query, voice),
+    due,
+    focus === 'notes' ? voice.say('task.noNotes') : news(task, query, voice),
   ];
 }

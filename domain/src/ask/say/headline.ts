@@ -1,4 +1,4 @@
-import { isEqual, partition, uniqBy, upperFirst } from 'es-toolkit';
+import { compact, isEqual, upperFirst } from 'es-toolkit';
 import { ACTIVE_STATUSES } from '../../tasks/task';
 import {
   inStatus,
@@ -25,29 +25,61 @@ function periodInWords(condition: Condition | undefined, voice: Speaker): string
   return voice.say('period.between', { first, last });
 }
 
-/** "are late", or null for a condition that only its chip can tell. */
-function predicate(
+/** "are late". Empty for a condition that only its chip can tell. */
+function stateOf(
   condition: Condition,
-  all: Condition[],
+  closed: Condition | undefined,
   count: number,
   voice: Speaker,
-): string | null {
-  if ('status' in condition) {
-    const period = periodInWords(
-      all.find(({ kind }) => kind === 'closed'),
-      voice,
-    );
-    return voice.say(`are.${condition.status}`, { count, period }).trim();
+): string {
+  const about = { count, period: periodInWords('from' in condition ? condition : closed, voice) };
+  switch (condition.kind) {
+    case 'status':
+      return voice.say(`are.${condition.status}`, about).trim();
+    case 'due':
+      return voice.say(
+        condition.to && condition.to < voice.today ? 'are.wasDue' : 'are.due',
+        about,
+      );
+    case 'overdue':
+    case 'quiet':
+    case 'assigned':
+    case 'updated':
+    case 'chased':
+    case 'undelivered':
+    case 'doneLate':
+      return voice.say(`are.${condition.kind}`, about);
+    default:
+      return '';
   }
-  if (condition.kind === 'due') {
-    const isPast = condition.to !== null && condition.to < voice.today;
-    return voice.say(isPast ? 'are.wasDue' : 'are.due', {
-      count,
-      period: periodInWords(condition, voice),
-    });
-  }
-  const { kind } = condition;
-  return kind === 'overdue' || kind === 'quiet' ? voice.say(`are.${kind}`, { count }) : null;
+}
+
+function predicateOf(
+  filter: Filter,
+  closed: Condition | undefined,
+  count: number,
+  voice: Speaker,
+): string {
+  if (filter.not && isOfKind(filter, 'opened')) return voice.say('are.unopened', { count });
+  if (filter.not) return isOfKind(filter, 'dated') ? voice.say('are.undated', { count }) : '';
+  const states = filter.any.map(condition => stateOf(condition, closed, count, voice));
+  return states.includes('') ? '' : voice.either(states);
+}
+
+/** "in Platform", "from Gretchen". */
+function scopeOf(filter: Filter, voice: Speaker): string {
+  const [scope] = requirements([filter]);
+  if (scope?.kind === 'chore') return voice.say('within.chore');
+  if (scope?.kind !== 'group' && scope?.kind !== 'creator') return '';
+  const name = voice.nameOf(scope.id);
+  return scope.id === voice.asker.me.id ? '' : voice.say(`within.${scope.kind}`, { name });
+}
+
+/** "not counting Maya's". */
+function exceptionOf({ any: [whose, ...others], not }: Filter, voice: Speaker): string {
+  if (!not || whose?.kind !== 'assignee' || others.length > 0) return '';
+  const name = voice.short(voice.nameOf(whose.id));
+  return voice.say(whose.id === voice.asker.me.id ? 'except.you' : 'except', { name });
 }
 
 function subjectOf(filters: Filter[], myId: string): 'yours' | 'theirs' | 'handOffs' | 'some' {
@@ -62,38 +94,34 @@ function subjectOf(filters: Filter[], myId: string): 'yours' | 'theirs' | 'handO
  */
 export function headline(given: Filter[], count: number, voice: Speaker): string | null {
   const active = only(...inStatus(...ACTIVE_STATUSES));
-  const filters = given.filter(filter => !isEqual(filter, active) && !isOfKind(filter, 'recent'));
-  const conditions = requirements(filters);
-  const [scopes, standings] = partition(conditions, ({ kind }) =>
-    ['assignee', 'handedOff', 'creator', 'group', 'closed'].includes(kind),
+  const conditions = requirements(given);
+  const assigneeId = requiredId(given, 'assignee') ?? '';
+  const closed = conditions.find(({ kind }) => kind === 'closed');
+  const toldAnyway = compact([
+    active,
+    only({ kind: 'handedOff' }),
+    only({ kind: 'assignee', id: assigneeId }),
+    closed && conditions.some(({ kind }) => kind === 'status') && only(closed),
+  ]);
+  const filters = given.filter(
+    filter => !isOfKind(filter, 'recent') && !toldAnyway.some(told => isEqual(told, filter)),
   );
-  const predicates = standings.flatMap(
-    condition => predicate(condition, conditions, Math.max(count, 1), voice) ?? [],
-  );
-  const isOwnDoing = requiredId(filters, 'creator') === voice.asker.me.id;
-  if (isOwnDoing || uniqBy(scopes, ({ kind }) => kind).length + predicates.length < filters.length)
-    return null;
-  if (
-    scopes.some(({ kind }) => kind === 'closed') &&
-    !standings.some(({ kind }) => kind === 'status')
-  )
-    return null;
+  const tell = (part: (filter: Filter) => string): string[] => compact(filters.map(part));
+  const scopes = tell(filter => scopeOf(filter, voice));
+  const predicates = tell(filter => predicateOf(filter, closed, Math.max(count, 1), voice));
+  const exceptions = tell(filter => exceptionOf(filter, voice));
+  if (scopes.length + predicates.length + exceptions.length < filters.length) return null;
 
-  const subject = subjectOf(filters, voice.asker.me.id);
+  const subject = subjectOf(given, voice.asker.me.id);
   const amount = voice.amount(count);
-  const about = {
-    ...amount,
-    name: voice.short(voice.nameOf(requiredId(filters, 'assignee') ?? '')),
-    total: voice.say('total', amount),
-  };
   const opening = voice.say(
     `${predicates.length > 0 ? '' : 'has.'}${subject}${count === 0 ? '.none' : ''}`,
-    about,
+    {
+      ...amount,
+      name: voice.short(voice.nameOf(assigneeId)),
+      total: voice.say('total', amount),
+    },
   );
-  const within = scopes.flatMap(scope =>
-    scope.kind === 'group' || scope.kind === 'creator'
-      ? voice.say(`within.${scope.kind}`, { name: voice.nameOf(scope.id) })
-      : [],
-  );
-  return upperFirst([opening, ...within, voice.list(predicates)].join(' ').trim());
+  const sentence = [opening, ...scopes, voice.list(predicates)].join(' ').trim();
+  return upperFirst([sentence, ...exceptions].join(', '));
 }

@@ -16,7 +16,7 @@ A task must pass every one of "filters". A filter passes when any of its conditi
 - With an empty value: handedOff (the asker gave it to someone), overdue, quiet (handed off and needs a nudge), silent (no recent activity), dated (has a due date), opened, chased (a check-in was sent), hasNotes, wantsTime (more time was asked for), handedBack, undelivered, doneLate, grouped (in any group), chore (a kid's).
 
 "rank" is null unless the question asks for the most, least, first or last. By assignee, creator or group it counts tasks; by anything else it compares dates.
-"focus" is what is wanted: list, count, who, when, notes, or idle (the people with no such task).
+"focus" is what is wanted: list, count, who, when, origin (who handed it off, and when), notes, doing (started tasks first), or idle (the people with no such task).
 "followsUp" is true if the question makes sense only after an earlier one. Then give only what it adds.
 
 Example: "what has Maya let slide?" gives

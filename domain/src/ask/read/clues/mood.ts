@@ -1,4 +1,4 @@
-import { has, is, type Term } from '../term';
+import { is, type Term } from '../term';
 
 export function isNegated(terms: Term[], at: number): boolean {
   const lead = terms
@@ -19,8 +19,8 @@ export function isStillToCome(terms: Term[], at: number): boolean {
 function isPastDoing(terms: Term[], at: number): boolean {
   return (
     terms[at]?.word === 'do' &&
-    has(terms.slice(0, at), 'past') &&
-    is(terms[at - 1], 'I', 'person', 'others', 'anyone', 'past')
+    terms.slice(0, at).some(term => is(term, 'past') || /^didn'?t$/.test(term.word)) &&
+    is(terms[at - 1], 'I', 'person', 'others', 'anyone', 'kids', 'group', 'team', 'past')
   );
 }
 

@@ -21,6 +21,8 @@ function orderOf(terms: Term[], filters: Filter[]): Order | null {
     if (kinds.includes('overdue') || has(terms, 'number')) return { by: 'due', end: opposite };
     if (has(terms, 'due')) return { by: 'due', end };
   }
+  if (has(terms, 'swamped') && has(terms, 'who', 'anyone'))
+    return { by: 'assignee', end: 'highest' };
   if (has(terms, 'oldest')) {
     if (isQuiet) return { by: 'updated', end: 'lowest' };
     if (isClosed) return { by: 'closed', end: 'lowest' };
@@ -74,9 +76,23 @@ export function placeOfLack(terms: Term[]): number {
   });
 }
 
+const ONGOING = /^(?:work|doing|up to|busy|focus|tackling|trabaja|haciendo|entre manos|metid)/;
+
 export function readFocus(terms: Term[]): Focus {
   if (has(terms, 'howMany')) return 'count';
   if (has(terms, 'say', 'mention')) return 'notes';
-  if (has(terms, 'when')) return 'when';
-  return has(terms, 'who') ? 'who' : 'list';
+  const isOfOneTask = has(terms, 'word', 'it');
+  if (isOfOneTask && has(terms, 'why')) return 'notes';
+  if (
+    isOfOneTask &&
+    has(terms, 'who', 'when') &&
+    has(terms, 'give', 'handOffs') &&
+    !has(terms, 'due', 'finish', 'started')
+  )
+    return 'origin';
+  const asksHowLate = terms.some((term, at) => is(term, 'how') && is(terms[at + 1], 'overdue'));
+  if (asksHowLate || (has(terms, 'when') && !has(terms, 'started', 'opened'))) return 'when';
+  if (has(terms, 'who')) return 'who';
+  const isOngoing = terms.some(term => is(term, 'handle') && ONGOING.test(term.word));
+  return isOngoing && !has(terms, 'must') ? 'doing' : 'list';
 }

@@ -41,7 +41,14 @@ type Noun = 'task' | 'thing' | 'list' | 'holder' | 'team' | 'group' | 'kids' | '
 type Verb = 'handle' | 'must' | 'put' | 'say' | 'mention' | 'hear' | 'update' | 'about' | 'planned';
 
 type Trait =
-  'anyStatus' | 'needsMe' | 'chased' | 'wantsTime' | 'handedBack' | 'undelivered' | 'idle';
+  | 'anyStatus'
+  | 'needsMe'
+  | 'chased'
+  | 'wantsTime'
+  | 'handedBack'
+  | 'undelivered'
+  | 'idle'
+  | 'swamped';
 
 /** An `age` is "3 days". `timing` is a "before" that no date follows. */
 type Time = 'date' | 'age' | 'soon' | 'lately' | 'later' | 'earlier' | 'timing';

@@ -1,10 +1,11 @@
+import { fold } from '../../../text/fold';
 import { findDates } from '../../../words/dates/findDates';
 import { findPeople, nameAt, type Named, type NameMatch } from '../../../words/findPeople';
 import { overlaps, spanOf, tokenize, type Token } from '../../../words/tokens';
 import type { Asker } from '../../asker';
 import type { Topics } from '../../topics';
 import { phraseAt, type Lexicon } from '../tables/lexicon';
-import type { Sense } from '../tables/senses';
+import { QUESTION_WORDS, STATES, type Sense } from '../tables/senses';
 import { is, type Term } from '../term';
 import { ageAt } from './age';
 import { isGroup, isPerson, type Place } from './names';
@@ -14,16 +15,28 @@ interface Match extends Pick<Term, 'named' | 'isPossessive' | 'dates'> {
   next: number;
 }
 
+/** Tells the date reader, by a comma in place of the space, that no noun follows "the 15th". */
+function withDatesEnded(text: string, { senses }: Lexicon): string {
+  return text.replace(
+    /(?<=\d(?:st|nd|rd|th)?) (?=(\p{L}+)( \p{L}+)?)/giu,
+    (space, word: string, next = '') => {
+      const [sense = 'word'] = senses.get(fold(word + next)) ?? senses.get(fold(word)) ?? [];
+      return is({ sense }, 'except', 'not', 'only', ...STATES, ...QUESTION_WORDS) ? ',' : space;
+    },
+  );
+}
+
 /** Gives every stretch of a question its sense: a date, a name, a phrase of the table, or none. */
 export function readTerms(text: string, asker: Asker, lexicon: Lexicon, topics: Topics): Term[] {
   const tokens = tokenize(text);
   const everyone = [asker.me, ...asker.people];
   // A group may be called "Year-End Audit".
   const groups = findPeople(text, asker.groups);
-  const ahead = findDates(text, asker).filter(
+  const dated = withDatesEnded(text, lexicon);
+  const ahead = findDates(dated, asker).filter(
     date => !groups.some(group => overlaps(group, date) && group.end > date.end),
   );
-  const behind = findDates(text, { ...asker, direction: 'past' });
+  const behind = findDates(dated, { ...asker, direction: 'past' });
   const terms: Term[] = [];
 
   function tokenFrom(offset: number): number {
