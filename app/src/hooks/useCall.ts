@@ -23,7 +23,7 @@ export function useCaller(): Caller {
       if (!isOnline) throw new Failure('offline');
       const [backend, { call }] = await Promise.all([
         ports.connect(),
-        import('../services/call'),
+        import('../services/online'),
         sync?.drained(),
       ]);
       return call(backend, endpoint, request);

@@ -3,7 +3,6 @@ import { LIMITS } from '@overto/domain/limits';
 import { holdUpOf } from '@overto/domain/tasks/arrival';
 import type { Task } from '@overto/domain/tasks/task';
 import { useTranslation } from 'react-i18next';
-import { ownDelivery } from '../services/queries/account';
 import { useLive } from './useLive';
 import { useWords } from './useWords';
 
@@ -16,7 +15,7 @@ export function useDeliveryError(task: Task): string | undefined {
   const hasFailed = holdUpOf(task) === 'failed';
   const found = useLive<Delivery>(
     `${id}/delivery/${deliveryId}`,
-    db => ownDelivery(db, creatorId, deliveryId),
+    (db, { ownDelivery }) => ownDelivery(db, creatorId, deliveryId),
     hasFailed,
   );
   return hasFailed

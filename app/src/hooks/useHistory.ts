@@ -2,7 +2,6 @@ import type { ChatMessage, TaskEvent } from '@overto/domain/tasks/event';
 import type { Task } from '@overto/domain/tasks/task';
 import { sortBy, uniqBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
-import { chatOf, historyOf } from '../services/queries/tasks';
 import { useLive } from './useLive';
 import { useView } from './useView';
 
@@ -15,7 +14,11 @@ function useIsOnServer(taskId: string): boolean {
 
 /** A task's events, queued ones too. Offline and never seen, it is what the task itself carries. */
 export function useHistory({ id, lastEvent, recentNotes }: Task): TaskEvent[] {
-  const stored = useLive<TaskEvent>(`${id}/events`, db => historyOf(db, id), useIsOnServer(id));
+  const stored = useLive<TaskEvent>(
+    `${id}/events`,
+    (db, { historyOf }) => historyOf(db, id),
+    useIsOnServer(id),
+  );
   const queued = useView(view => view.queuedEvents);
   return useMemo(() => {
     const events = [
@@ -34,7 +37,7 @@ export function useHistory({ id, lastEvent, recentNotes }: Task): TaskEvent[] {
 export function useChat({ id, groupId }: Task): ChatMessage[] {
   const stored = useLive<ChatMessage>(
     `${id}/chat`,
-    db => chatOf(db, id),
+    (db, { chatOf }) => chatOf(db, id),
     useIsOnServer(id) && groupId !== null,
   );
   const queued = useView(view => view.queuedMessages);

@@ -3,7 +3,8 @@ import type { Firestore, Query } from 'firebase/firestore';
 import { useEffect, useEffectEvent } from 'react';
 import { accountKey } from '../repositories/keys';
 import { keepRecord, readRecord } from '../repositories/records';
-import { keepListening } from '../services/listen';
+import type * as Online from '../services/online';
+import { useFirebase } from './useFirebase';
 import { usePorts } from './usePorts';
 import { useSession } from './useSession';
 import { useIsOnline } from './useSurroundings';
@@ -14,10 +15,11 @@ import { useIsOnline } from './useSurroundings';
  */
 export function useLive<T>(
   name: string,
-  queryOf: (db: Firestore) => Query,
+  queryOf: (db: Firestore, queries: typeof Online) => Query,
   isReadable = true,
 ): T[] | null {
   const ports = usePorts();
+  const firebase = useFirebase();
   const cache = useQueryClient();
   const { id } = useSession().account;
   const key = accountKey(id, 'seen', name);
@@ -25,16 +27,16 @@ export function useLive<T>(
   const buildQuery = useEffectEvent(queryOf);
 
   useEffect(() => {
-    if (!isListening) return;
-    return keepListening<T>(
-      ports,
-      db => buildQuery(db),
+    if (!firebase || !isListening) return;
+    return firebase.keepListening<T>(
+      ports.lifecycle,
+      buildQuery(firebase.backend.db, firebase),
       records => {
         cache.setQueryData([id, key], records);
         keepRecord(ports.storage, key, records);
       },
     );
-  }, [ports, cache, id, key, isListening]);
+  }, [ports, firebase, cache, id, key, isListening]);
 
   const { data } = useQuery({
     queryKey: [id, key],

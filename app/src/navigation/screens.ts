@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { onDemand } from '../components/OnDemand/onDemand';
 import type { Routes, ScreenProps } from '../routes';
+import { TaskScreen } from '../screens/Task/TaskScreen';
 import { TaskListScreen } from '../screens/TaskList/TaskListScreen';
 
 export type Audience = 'guest' | 'kid' | 'user';
@@ -25,7 +26,7 @@ export const SCREENS: Record<Audience, Screens> = {
   user: {
     Mine: { path: '', component: TaskListScreen },
     HandedOff: { path: 'handed-off', component: TaskListScreen },
-    Task: later('tasks/:taskId', 'TaskScreen', () => import('../screens/Task/TaskScreen')),
+    Task: { path: 'tasks/:taskId', component: TaskScreen },
     NewTask: later('new', 'NewTaskScreen', () => import('../screens/TaskForm/NewTaskScreen')),
     NeedsYou: later(
       'needs-you',

@@ -1,12 +1,11 @@
 import { fromDocument } from '@overto/domain/storage/documents';
 import {
   onSnapshot,
-  type Firestore,
   type Query,
   type QueryDocumentSnapshot,
   type QuerySnapshot,
 } from 'firebase/firestore';
-import type { Ports, Unsubscribe } from '../device/ports';
+import type { Lifecycle, Unsubscribe } from '../device/ports';
 import { Backoff } from './sync/backoff';
 
 export function recordsOf<T>(documents: QueryDocumentSnapshot[]): T[] {
@@ -30,21 +29,19 @@ export function listen<T>(
 
 /** Listens until told to stop or the page goes, and starts again after an error. */
 export function keepListening<T>(
-  ports: Pick<Ports, 'connect' | 'lifecycle'>,
-  queryOf: (db: Firestore) => Query,
+  lifecycle: Lifecycle,
+  query: Query,
   onRecords: (records: T[]) => void,
 ): Unsubscribe {
   const backoff = new Backoff();
-  let isStopped = false;
+
   let unsubscribe: Unsubscribe | undefined;
 
-  async function start(): Promise<void> {
-    const { db } = await ports.connect();
-    if (!isStopped)
-      unsubscribe ??= listen(queryOf(db), onRecords, () => {
-        pause();
-        backoff.schedule(start);
-      });
+  function start(): void {
+    unsubscribe ??= listen(query, onRecords, () => {
+      pause();
+      backoff.schedule(start);
+    });
   }
 
   function pause(): void {
@@ -52,10 +49,9 @@ export function keepListening<T>(
     unsubscribe = undefined;
   }
 
-  void start();
-  const stops = [ports.lifecycle.onLeave(pause), ports.lifecycle.onForeground(start), pause];
+  start();
+  const stops = [lifecycle.onLeave(pause), lifecycle.onForeground(start), pause];
   return () => {
-    isStopped = true;
     backoff.reset();
     stops.forEach(stop => stop());
   };

@@ -10,10 +10,8 @@ import type { ScreenProps } from '../../routes';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { Arrival } from '../Layout/Arrival';
 import { Centre } from '../Layout/Layout';
-import { onDemand } from '../OnDemand/onDemand';
+import { TaskDetail } from '../TaskDetail/TaskDetail';
 import { useStyles } from './TwoPanes.styles';
-
-const TaskDetail = onDemand(async () => (await import('../TaskDetail/TaskDetail')).TaskDetail);
 
 /** Puts the task that the route names beside a list, on an unfolded phone or in a wide browser. */
 export function TwoPanes({ children }: PropsWithChildren): ReactElement {

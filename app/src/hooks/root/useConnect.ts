@@ -1,13 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { toast } from '../../services/toast';
 import { accountChanged } from '../../store/session';
 import type { AppState } from '../../store/store';
+import { useFirebase } from '../useFirebase';
 import { usePorts } from '../usePorts';
 import type { Session } from '../useSession';
 import { useIsOnline } from '../useSurroundings';
+
+// Starting the SDK holds the main thread for longer than drawing a list from the copy does.
+const TIME_TO_DRAW = 200;
 
 /** Brings in Firebase once the first screen has drawn, and joins the session to it. */
 export function useConnect(session: Session | null, isReady: boolean): void {
@@ -15,20 +18,13 @@ export function useConnect(session: Session | null, isReady: boolean): void {
   const ports = usePorts();
   const store = useStore<AppState>();
   const isOnline = useIsOnline();
-  const { data: firebase } = useQuery({
-    queryKey: ['firebase'],
-    enabled: isReady,
-    retry: true,
-    async queryFn() {
-      const [backend, { firebaseRemote }, { watchSignIn }] = await Promise.all([
-        ports.connect(),
-        import('../../services/sync/firebaseRemote'),
-        import('../../services/watchSignIn'),
-      ]);
-      await backend.auth.authStateReady();
-      return { backend, firebaseRemote, watchSignIn };
-    },
-  });
+  const [hasDrawn, setDrawn] = useState(false);
+  const firebase = useFirebase(hasDrawn || (isReady && !session?.sync.view.isComplete));
+
+  useEffect(() => {
+    const timer = isReady ? setTimeout(setDrawn, TIME_TO_DRAW, true) : undefined;
+    return () => clearTimeout(timer);
+  }, [isReady]);
 
   useEffect(() => {
     return firebase?.watchSignIn(
