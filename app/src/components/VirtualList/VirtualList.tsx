@@ -1,5 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { use, useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  use,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { InSight } from '../../hooks/inSight';
 import { SIZE, SPACE } from '../../theme/tokens';
@@ -50,6 +58,8 @@ export function VirtualList<Item>({
   // A browser measures a covered screen's rows as empty, and FlashList would then mount them all.
   const isMounted = use(InSight) || Platform.OS !== 'web';
   const resumeAt = useMemo(() => (isMounted ? place.current : null), [isMounted]);
+  // Rows beyond the edges wait until those in sight have been painted.
+  const drawsAhead = useDeferredValue(isMounted, false);
   if (!isMounted) return null;
 
   function rememberPlace(offset: number): void {
@@ -66,6 +76,7 @@ export function VirtualList<Item>({
       data={items}
       renderItem={renderItem}
       CellRendererComponent={Cell}
+      drawDistance={drawsAhead ? undefined : 0}
       ListHeaderComponent={cell(header)}
       ListFooterComponent={cell(footer)}
       ListEmptyComponent={cell(empty)}
