@@ -91,3 +91,24 @@ test('a tab sends what another tab queued and left behind', async ({ world }) =>
     .poll(async () => (await world.task(task.id)).recentNotes.map(({ text }) => text))
     .toEqual(['From one tab', 'From the other']);
 });
+
+test('when only the database is out of reach, the SDK’s empty results remove nothing', async ({
+  world,
+}) => {
+  const { maya, task } = await aTaskForMaya(world);
+  const page = await world.open(maya, `/tasks/${task.id}`);
+  await world.act(maya, task, { type: 'start' });
+  await expect(history(page)).toContainText(/Ana handed it to you.*You started/);
+
+  await page.route('**/google.firestore.v1.Firestore/**', route =>
+    route.abort('internetdisconnected'),
+  );
+  for (const start of ['from the copy', 'from what that start left on disk']) {
+    const gaveUp = page.waitForEvent('console', message =>
+      message.text().includes('Could not reach Cloud Firestore'),
+    );
+    await page.reload();
+    await gaveUp;
+    await expect(history(page), start).toContainText(/Ana handed it to you.*You started/);
+  }
+});

@@ -6,6 +6,13 @@ import { launch, press, resize } from '../support/phone';
 
 const tab = (name: string) => screen.queryByRole('tab', { name });
 
+const card = (displayName: string, number: string) => ({
+  recordID: number,
+  displayName,
+  emailAddresses: [],
+  phoneNumbers: [{ label: 'mobile', number }],
+});
+
 beforeEach(async () => {
   await storeCopy();
   await storeSignIn();
@@ -36,12 +43,6 @@ test('words from Siri become a draft at a cold start, and nothing is saved until
 });
 
 test('a task goes to a device contact, and no other contact leaves the address book', async () => {
-  const card = (displayName: string, number: string) => ({
-    recordID: number,
-    displayName,
-    emailAddresses: [],
-    phoneNumbers: [{ label: 'mobile', number }],
-  });
   jest
     .spyOn(AddressBook, 'getAllWithoutPhotos')
     .mockResolvedValue([card('Luis Ramos', '(415) 555-0132'), card('Priya Shah', '415 555 0199')]);
@@ -57,6 +58,23 @@ test('a task goes to a device contact, and no other contact leaves the address b
       { type: 'create', fields: { title: 'Fix the sink' } },
     ]),
   );
+});
+
+test.each([
+  ['never answers', () => new Promise(() => {}), 'Reading your contacts…'],
+  [
+    'holds 20,000 people',
+    async () => Array.from({ length: 20_000 }, (_, n) => card(`Person ${n}`, String(n))),
+    /19,980 more/,
+  ],
+])('recent people and typing someone in work while the address book %s', async (_, read, sign) => {
+  jest.spyOn(AddressBook, 'getAllWithoutPhotos').mockImplementation(read);
+  launch({ link: 'overto://new' });
+  await press('More');
+  expect(await screen.findByText(sign)).toBeVisible();
+  expect(screen.getByText('Maya Chen')).toBeVisible();
+  await press(/Someone new/);
+  expect(screen.getByLabelText('Email or mobile number')).toBeVisible();
 });
 
 test('a foldable shows two panes, and folding keeps the task and the typed note', async () => {
