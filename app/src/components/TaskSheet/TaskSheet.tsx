@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowSheet } from '../../hooks/useSheet';
 import { useTask } from '../../hooks/useView';
@@ -35,6 +35,12 @@ export function TaskSheet({ sheet }: { sheet: NonNullable<OpenSheet> }): ReactEl
   const showSheet = useShowSheet();
   const task = useTask(sheet.kind === 'text' ? '' : sheet.taskId);
   const close = (): void => showSheet(null);
+
+  // Otherwise the sheet would come back by itself if the task ever did.
+  const isOrphaned = sheet.kind !== 'text' && !task;
+  useEffect(() => {
+    if (isOrphaned) showSheet(null);
+  }, [isOrphaned, showSheet]);
 
   if (sheet.kind === 'text') {
     return (
