@@ -2,7 +2,7 @@ import { addDays } from '@overto/domain/time/days';
 import { DAY } from '@overto/domain/time/durations';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 
 const inDays = (count: number) => ({
   day: addDays(new Date().toISOString().slice(0, 10), count),
@@ -40,15 +40,14 @@ test('a lead asks where things stand, narrows it, and acts on the answers', asyn
   const page = await world.open(ana, '/handed-off');
   await page.getByRole('button', { name: 'Ask', exact: true }).click();
   await expect(page.getByRole('heading', { name: 'What would you like to know?' })).toBeVisible();
-  await photograph(page, 'ask-welcome');
+  await checkScreen(page, 'ask-welcome');
 
   await ask(page, 'What am I waiting on?');
   await expect(latest(page)).toContainText('You’re waiting on three active tasks');
   await ask(page, 'Which of those is late?');
   await expect(latest(page)).toContainText('One of your hand-offs is late.');
   await expect(button(page, 'Draft check-in')).toBeInViewport();
-  await expectAccessible(page);
-  await photograph(page, 'ask-answers');
+  await checkScreen(page, 'ask-answers');
 
   await test.step('a cited task opens, and the conversation waits', async () => {
     await button(page, /Renew the lease/).click();
@@ -64,15 +63,14 @@ test('a lead asks where things stand, narrows it, and acts on the answers', asyn
 
   await test.step('a shared name is asked about', async () => {
     await ask(page, 'what does ben have');
-    await photograph(page, 'ask-which');
+    await checkScreen(page, 'ask-which');
     await button(page, 'Ben Adler').click();
     await expect(button(page, /Order the banners/)).toBeVisible();
   });
 
   await test.step('a request is only a draft until it is confirmed', async () => {
     await ask(page, 'ask Maya to book the venue tomorrow');
-    await expectAccessible(page);
-    await photograph(page, 'ask-draft');
+    await checkScreen(page, 'ask-draft');
     const made = world.db.collection('tasks').where('creatorId', '==', ana.id);
     expect((await made.get()).size).toBe(3);
     await button(page, 'Hand off to Maya').click();
@@ -92,7 +90,7 @@ test('a lead asks where things stand, narrows it, and acts on the answers', asyn
   await test.step('anything else gets an honest no, with a way on', async () => {
     await ask(page, 'what is the capital of Peru');
     await expect(latest(page)).toContainText('I can’t answer that');
-    await photograph(page, 'ask-unsupported');
+    await checkScreen(page, 'ask-unsupported');
     await button(page, 'Who needs a nudge?').click();
     await expect(latest(page)).toContainText('One task has gone quiet.');
   });
@@ -103,7 +101,7 @@ test('a lead asks where things stand, narrows it, and acts on the answers', asyn
     await field(page).fill('what did Maya say about the deck');
     await field(page).press('Enter');
     await expect(field(page)).toHaveValue('what did Maya say about the deck');
-    await photograph(page, 'ask-offline');
+    await checkScreen(page, 'ask-offline');
     await page.context().setOffline(false);
     await expect(page.getByText('Ask needs a connection.')).toBeHidden();
     await field(page).press('Enter');
@@ -111,7 +109,7 @@ test('a lead asks where things stand, narrows it, and acts on the answers', asyn
   });
 
   await page.getByRole('button', { name: 'More from the assistant' }).click();
-  await photograph(page, 'ask-tools');
+  await checkScreen(page, 'ask-tools');
   await page.getByRole('button', { name: 'Start a new conversation' }).click();
   await expect(page.getByTestId('exchange')).toHaveCount(0);
 });
@@ -174,7 +172,7 @@ test('a spoken question is answered aloud', async ({ world }) => {
     'data-spoken',
     'Tienes dos tareas activas. Regar las plantas. Pagar la luz.',
   );
-  await photograph(page, 'ask-spanish');
+  await checkScreen(page, 'ask-spanish');
 });
 
 test('acceptance 7: with Pro lapsed, Ask shows the upgrade prompt and the lists still work', async ({
@@ -187,8 +185,7 @@ test('acceptance 7: with Pro lapsed, Ask shows the upgrade prompt and the lists 
   await page.getByRole('button', { name: 'Ask', exact: true }).click();
   await expect(page.getByRole('heading', { name: 'This is part of Pro' })).toBeVisible();
   await expect(field(page)).toHaveCount(0);
-  await expectAccessible(page);
-  await photograph(page, 'ask-lapsed');
+  await checkScreen(page, 'ask-lapsed');
 
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByText('Water the plants').click();

@@ -1,13 +1,13 @@
 import { field, signInByPassword, storedText } from './support/account';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 import { button, history, row } from './support/tasks';
 
 async function confirmAndDelete(page, { password }) {
   await field(page, 'Current password').fill(password);
   await button(page, 'Confirm').click();
   await expect(button(page, 'Delete my account')).toBeInViewport();
-  await photograph(page, 'delete-account-confirmed');
+  await checkScreen(page, 'delete-account-confirmed');
   await button(page, 'Delete my account').click();
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
 }
@@ -28,8 +28,7 @@ test("acceptance 11: after deletion, sign-in fails, the user's tasks are gone an
   await button(page, 'Confirm').click();
   await expect(page.getByRole('alert')).toContainText('don’t match');
   await expect(button(page, 'Delete my account')).toHaveCount(0);
-  await expectAccessible(page);
-  await photograph(page, 'delete-account');
+  await checkScreen(page, 'delete-account');
   await confirmAndDelete(page, maya);
 
   await signInByPassword(page, maya);
@@ -40,7 +39,7 @@ test("acceptance 11: after deletion, sign-in fails, the user's tasks are gone an
   await expect(history(other)).toContainText('I asked two places');
   await expect(history(other)).not.toContainText('Maya');
   await expect(button(other, 'Reassign')).toBeVisible();
-  await photograph(other, 'former-member');
+  await checkScreen(other, 'former-member');
 });
 
 test('a device that queued a task while the account was deleted elsewhere is refused and signed out', async ({

@@ -3,7 +3,7 @@ import { urlAt } from '../../dev/addresses';
 import logins from '../../dev/logins.json' with { type: 'json' };
 import { freeEmulatorPorts, freePort } from '../../dev/network';
 import { expect, test as base } from './support/fixtures';
-import { photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 import { banner, button, row } from './support/tasks';
 
 const test = base.extend<{ dev: { web: string; inbox: string } }>({
@@ -46,7 +46,7 @@ test('the dev stack has a demo week, mail whose links work, and a purchase that 
   const page = await signIn(logins[0], `${dev.web}/handed-off`);
   await expect(row(page, 'Renew the lease')).toContainText('Opened 4 days ago');
   await expect(banner(page)).toContainText('2 gone quiet');
-  await photograph(page, 'demo');
+  await checkScreen(page, 'demo');
 
   const linkPage = await world.open(null, linkTo('luis@example.com'));
   await expect(linkPage.getByRole('heading', { name: 'Arreglar el fregadero' })).toBeVisible();

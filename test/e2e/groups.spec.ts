@@ -1,7 +1,7 @@
 import { DAY } from '@overto/domain/time/durations';
 import { groupMakers } from '../functions/groupMakers';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 
 const button = (within, name) => within.getByRole('button', { name, exact: true });
 const row = (within, title) => within.getByTestId('task-row').filter({ hasText: title });
@@ -16,7 +16,7 @@ test('a leader makes a group, its members share a board and a chat, and one is r
     world.open(ben, '/groups'),
   ]);
   await expect(leader.getByText('Work on things together')).toBeVisible();
-  await photograph(leader, 'groups-empty');
+  await checkScreen(leader, 'groups-empty');
 
   await button(leader, 'New group').click();
   await button(leader, 'Create group').click();
@@ -30,12 +30,11 @@ test('a leader makes a group, its members share a board and a chat, and one is r
   await leader.getByLabel(/^Email/).fill(ben.email);
   await leader.getByLabel(/^Email/).press('Enter');
   await expect(button(leader, 'Leave out Benny')).toBeVisible();
-  await expectAccessible(leader);
-  await photograph(leader, 'group-form');
+  await checkScreen(leader, 'group-form');
   await button(leader, 'Create group').click();
 
   await expect(button(leader, 'Summarize')).toBeVisible();
-  await photograph(leader, 'board-empty');
+  await checkScreen(leader, 'board-empty');
   await button(leader, 'New task').click();
   await leader.getByLabel('What needs doing?').fill('Book the venue');
   await button(leader, 'Add to my list').click();
@@ -62,10 +61,9 @@ test('a leader makes a group, its members share a board and a chat, and one is r
   await button(leader, 'Back').click();
   await button(leader, '3 people').click();
   await expect(leader.getByText('Gets links to their own tasks', { exact: true })).toBeVisible();
-  await expectAccessible(leader);
-  await photograph(leader, 'members');
+  await checkScreen(leader, 'members');
   await leader.getByRole('button', { name: /^Ben Ortiz/ }).click();
-  await photograph(leader, 'member');
+  await checkScreen(leader, 'member');
   await button(leader, 'Remove from group').click();
   await expect(leader.getByText('Remove Ben Ortiz?')).toBeVisible();
   await button(leader, 'Remove from group').click();
@@ -87,14 +85,12 @@ test('a wide board shows three columns, and a leader who leaves is succeeded', a
   const page = await world.open(ana, '/groups', { viewport: { width: 1280, height: 800 } });
   const card = page.getByRole('button', { name: /Launch.*3 to do.*1 late/ });
   await expect(card).toBeVisible();
-  await expectAccessible(page);
-  await photograph(page, 'groups');
+  await checkScreen(page, 'groups');
   await card.click();
   const rowsIn = name => page.getByRole('group', { name, exact: true }).getByTestId('task-row');
   await expect(rowsIn('Open')).toContainText(['Renew the lease', 'Approve the hiring plan']);
   await expect(rowsIn('Done')).toContainText(['Order the banners']);
-  await expectAccessible(page);
-  await photograph(page, 'board');
+  await checkScreen(page, 'board');
 
   await rowsIn('Working').click();
   await expect(page.getByRole('heading', { name: 'Send the Q2 deck' })).toBeVisible();

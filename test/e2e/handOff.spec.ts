@@ -1,6 +1,6 @@
 import { newAddress } from '../support/makers';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 import { button, history, inDays, row, sheet } from './support/tasks';
 
 const titleField = page => page.getByRole('textbox', { name: 'What needs doing?' });
@@ -11,13 +11,12 @@ test('acceptance 1: a new task is in Handed off for its creator and in Mine for 
   const [ana, maya] = await Promise.all([world.account('Ana Weber'), world.account('Maya Chen')]);
   const [page, theirs] = await Promise.all([world.open(ana, '/'), world.open(maya, '/')]);
   await expect(page.getByText('Hand off your first task')).toBeVisible();
-  await expectAccessible(page);
-  await photograph(page, 'first-run');
+  await checkScreen(page, 'first-run');
 
   await button(page, 'Hand off a task').click();
   await titleField(page).fill('Maya send the Q2 deck');
   await button(page, 'Someone').click();
-  await photograph(page, 'picker');
+  await checkScreen(page, 'picker');
   await sheet(page).getByRole('button', { name: 'Someone new' }).click();
   await sheet(page).getByRole('textbox', { name: 'Name' }).fill('Maya');
   const address = sheet(page).getByRole('textbox', { name: 'Email or mobile number' });
@@ -26,8 +25,7 @@ test('acceptance 1: a new task is in Handed off for its creator and in Mine for 
   await expect(sheet(page).getByRole('alert')).toHaveText(
     'That doesn’t look like an email address.',
   );
-  await expectAccessible(page);
-  await photograph(page, 'new-person');
+  await checkScreen(page, 'new-person');
   await address.fill(` Maya <${maya.email.toUpperCase()}> `);
   await button(page, 'Add person').click();
   await expect(page.getByText('Saved as “Send the Q2 deck”')).toBeVisible();
@@ -54,8 +52,7 @@ test('acceptance 2: the assigner sees the task opened, started, noted and done',
 
   await row(theirs, title).click();
   await expect(row(page, title)).toContainText('Opened just now');
-  await expectAccessible(theirs);
-  await photograph(theirs, 'detail-assignee');
+  await checkScreen(theirs, 'detail-assignee');
   await button(theirs, 'Start').click();
   await expect(row(page, title)).toContainText('Working');
 
@@ -116,8 +113,7 @@ test('one typed line hands off a dated task, and a half-written one survives a r
   await button(page, 'Start over').click();
 
   await titleField(page).fill('Maya send the Q2 deck tomorrow');
-  await expectAccessible(page);
-  await photograph(page, 'new-task');
+  await checkScreen(page, 'new-task');
   await page.reload();
   await expect(page.getByText('Saved as “Send the Q2 deck”')).toBeVisible();
   await button(page, 'Hand off to Maya').click();
@@ -148,7 +144,7 @@ test('a failed message says why, and a corrected address gets the task', async (
 
   await row(page, 'Fix the sink').click();
   await expect(page.getByText('That address or number doesn’t seem to exist.')).toBeVisible();
-  await photograph(page, 'detail-undelivered');
+  await checkScreen(page, 'detail-undelivered');
   await button(page, 'Resend').click();
   await button(page, 'Correct the address').click();
   const corrected = newAddress('Luis');
@@ -169,7 +165,7 @@ test('with no gateway, the text is handed to the assigner to send', async ({ wor
   await expect(page.getByText('Next, you text Sam the link yourself')).toBeVisible();
   await button(page, 'Hand off to Sam').click();
   await expect(sheet(page)).toContainText('Order the banners');
-  await photograph(page, 'own-text');
+  await checkScreen(page, 'own-text');
 
   await button(sheet(page), 'Close').click();
   await page.goto('/needs-you');

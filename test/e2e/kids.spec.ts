@@ -1,7 +1,8 @@
 import { DAY } from '@overto/domain/time/durations';
 import { kidMakers } from '../functions/kidMakers';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph, untilSavedForOffline } from './support/pages';
+import { untilSavedForOffline } from './support/savedForOffline';
+import { checkScreen } from './support/screens';
 
 const button = (within, name) => within.getByRole('button', { name, exact: true });
 const dayIn = days => new Date(Date.now() + days * DAY).toISOString().slice(0, 10);
@@ -12,23 +13,22 @@ test('acceptance 8: a kid pairs with a code and earns a stamp, and the code work
 }) => {
   const parent = await world.open(await world.account('Ana Weber'), '/kids');
   await expect(parent.getByText('Chores, with a stamp card')).toBeVisible();
-  await photograph(parent, 'kids-empty');
+  await checkScreen(parent, 'kids-empty');
   await button(parent, 'Add kid').click();
   await parent.getByLabel('Kid’s name').fill('Leo');
   await button(parent, 'Add and get a code').click();
   const code = await parent.getByTestId('pairing-code').innerText();
-  await expectAccessible(parent);
-  await photograph(parent, 'kid-code');
+  await checkScreen(parent, 'kid-code');
 
   const kid = await world.open(null, '/');
   await kid.getByRole('button', { name: /kid/ }).click();
   await kid.getByLabel('Your code').fill(code);
   await expect(kid.getByText('No chores right now')).toBeVisible();
-  await photograph(kid, 'chores-empty');
-  await photograph(parent, 'kid-paired');
+  await checkScreen(kid, 'chores-empty');
+  await checkScreen(parent, 'kid-paired');
 
   await button(parent, 'See chores').click();
-  await photograph(parent, 'kid-new');
+  await checkScreen(parent, 'kid-new');
   await button(parent, 'New chore').click();
   await parent.getByLabel('What needs doing?').fill('Feed the cat');
   await button(parent, 'Tomorrow').click();
@@ -41,8 +41,7 @@ test('acceptance 8: a kid pairs with a code and earns a stamp, and the code work
   const sibling = await world.open(null, '/kid');
   await sibling.getByLabel('Your code').fill(code);
   await expect(sibling.getByRole('alert')).toContainText('Ask your grown-up for a new one');
-  await expectAccessible(sibling);
-  await photograph(sibling, 'kid-entry');
+  await checkScreen(sibling, 'kid-entry');
 
   await button(parent, 'Give again: Feed the cat').click();
   await expect(button(kid, 'Done: Feed the cat')).toBeVisible();
@@ -80,8 +79,7 @@ test('a paired device restarts offline, fills a card there and reaches nothing e
   const kid = await world.open(null, '/kid', { serviceWorkers: 'allow' });
   await kid.getByLabel('Your code').fill(code);
   await expect(kid.getByText('You have 3 chores to do')).toBeVisible();
-  await expectAccessible(kid);
-  await photograph(kid, 'chores');
+  await checkScreen(kid, 'chores');
   await untilSavedForOffline(kid);
 
   await kid.context().setOffline(true);
@@ -92,18 +90,16 @@ test('a paired device restarts offline, fills a card there and reaches nothing e
   await expect(kid.getByText('9 of 10 stamps')).toBeVisible();
   await button(kid, 'Done: Feed the cat').click();
   await expect(kid.getByText('Full card! Show your grown-up.')).toBeVisible();
-  await photograph(kid, 'chores-full');
+  await checkScreen(kid, 'chores-full');
   expect((await kidOf(leo)).onTimeStamps).toBe(19);
 
   await kid.context().setOffline(false);
   const parent = await world.open(ana, '/kids');
   await expect(parent.getByText('10 of 10 stamps')).toBeVisible();
-  await expectAccessible(parent);
-  await photograph(parent, 'kids');
+  await checkScreen(parent, 'kids');
   await parent.getByRole('button', { name: /^Leo/ }).click();
   await expect(parent.getByText('2 full cards')).toBeVisible();
-  await expectAccessible(parent);
-  await photograph(parent, 'kid');
+  await checkScreen(parent, 'kid');
 
   await button(parent, 'Actions for Feed the cat').click();
   await button(parent, 'Reopen').click();

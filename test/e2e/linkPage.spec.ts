@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 import { button, inDays } from './support/tasks';
 
 const SINK = { title: 'Fix the sink', details: 'It drips underneath. The key is at reception.' };
@@ -52,8 +52,7 @@ test('a recipient starts, writes, asks for time, finishes and owns up to a slip'
   const note = page.getByRole('textbox', { name: 'Add a note' });
   await page.goto(link);
   await expect(page.getByText('Ana Weber asks you')).toBeVisible();
-  await expectAccessible(page);
-  await photograph(page, 'link');
+  await checkScreen(page, 'link');
 
   await note.fill('Ordered the <b>washer</b>');
   await button(page, 'Working').tap();
@@ -67,15 +66,14 @@ test('a recipient starts, writes, asks for time, finishes and owns up to a slip'
   await expect(page.getByRole('alert')).toHaveText('Choose a later date.');
   await page.getByLabel('When can you have it done?').fill(inDays(6).day);
   await page.getByRole('textbox', { name: 'Reason' }).fill('The part comes late');
-  await expectAccessible(page);
-  await photograph(page, 'link-more-time');
+  await checkScreen(page, 'link-more-time');
   await button(page, 'Send request').tap();
   await expect(page.getByText('Ana hasn’t answered yet.')).toBeFocused();
 
   await world.act(ana, task, { type: 'note', text: 'No rush, thank you!' });
   await page.reload();
   await expect(page.getByRole('listitem').first()).toHaveText(/^Ana Weber.*No rush/);
-  await photograph(page, 'link-working');
+  await checkScreen(page, 'link-working');
   expect((await world.task(task.id)).request).toMatchObject({
     due: inDays(6),
     text: 'The part comes late',
@@ -84,8 +82,7 @@ test('a recipient starts, writes, asks for time, finishes and owns up to a slip'
   await button(page, 'Done').tap();
   await expect(page.getByText('Ana can see that it’s done.')).toBeVisible();
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expectAccessible(page);
-  await photograph(page, 'link-done');
+  await checkScreen(page, 'link-done');
   await button(page, 'Marked by mistake?').tap();
   await expect(page.getByText('You asked Ana to reopen it.')).toBeVisible();
   await expect(page.locator('body')).not.toContainText('plumber');
@@ -115,7 +112,7 @@ test('a tap that fails keeps its note, and a retry saves it once', async ({
   await button(page, 'Done').tap();
   await expect(page.getByRole('alert')).toContainText('That didn’t go through.');
   await expect(note).toHaveValue('All dry now');
-  await photograph(page, 'link-failed');
+  await checkScreen(page, 'link-failed');
   await button(page, 'Done').tap();
   await expect(page.getByText('Ana can see that it’s done.')).toBeVisible();
   await expect(page.getByRole('listitem')).toHaveCount(1);
@@ -125,8 +122,7 @@ test('a tap that fails keeps its note, and a retry saves it once', async ({
   await button(page, 'Send note').tap();
   await expect(page.getByRole('heading', { name: 'This link is no longer active.' })).toBeFocused();
   await expect(page.getByText('Invoice to follow')).toBeVisible();
-  await expectAccessible(page);
-  await photograph(page, 'link-inactive');
+  await checkScreen(page, 'link-inactive');
 
   await page.goto(link.slice(0, -5));
   await expect(page.getByRole('heading', { name: 'This link is incomplete.' })).toBeVisible();
@@ -142,7 +138,7 @@ test('a recipient hands a task back and stops its sender, right to left too', as
   await page.goto(`${link}).`);
   await expect(button(page, 'تمّت')).toBeVisible();
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
-  await photograph(page, 'link-arabic');
+  await checkScreen(page, 'link-arabic');
   await page.getByRole('combobox').selectOption('English');
   await expect(button(page, 'Done')).toBeVisible();
   await page.reload();
@@ -154,7 +150,7 @@ test('a recipient hands a task back and stops its sender, right to left too', as
   await inbox.waitFor(ana.email, 'I’m away all month');
 
   await button(page, 'Stop messages from Ana').tap();
-  await photograph(page, 'link-stop');
+  await checkScreen(page, 'link-stop');
   await button(page, 'Stop messages').tap();
   await expect(button(page, 'Allow them again')).toBeFocused();
   expect((await world.handOff(ana, luis)).delivery.state).toBe('failed');

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { newAddress } from '../support/makers';
 import { expect, test } from './support/fixtures';
-import { photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 import { button, choose, history, row, sheet } from './support/tasks';
 
 const TITLE = 'Fix the sink';
@@ -85,7 +85,7 @@ test('acceptance 12: a recipient who reads Spanish gets an English task in Spani
   expect(model.requests.map(({ body }) => body.messages.map(({ content }) => content))).toEqual([
     [expect.stringContaining('Spanish'), TITLE],
   ]);
-  await photograph(luis, 'link-translated');
+  await checkScreen(luis, 'link-translated');
 
   await button(luis, 'Ver original').tap();
   await expect(heading).toHaveText(TITLE);

@@ -1,6 +1,6 @@
 import { DAY } from '@overto/domain/time/durations';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph } from './support/pages';
+import { checkScreen, expectAccessible } from './support/screens';
 import { banner, button, history, inDays, row, sheet } from './support/tasks';
 
 test('acceptance 5: a task with no event for four days has gone quiet, and is chased in two taps', async ({
@@ -24,8 +24,7 @@ test('acceptance 5: a task with no event for four days has gone quiet, and is ch
   await expect(page.getByRole('textbox', { name: 'Your message' })).toHaveValue(
     /Sam.*Order the banners/s,
   );
-  await expectAccessible(page);
-  await photograph(page, 'check-in');
+  await checkScreen(page, 'check-in');
   await button(page, 'Send to Sam').click();
   await expect(page.getByText('Nothing needs you')).toBeVisible();
   const { links } = await inbox.waitFor(sam.email, /check/i);
@@ -85,8 +84,7 @@ test('Needs you is cleared without opening a task', async ({ world }) => {
   const page = await world.open(await aMorning(world), '/needs-you');
   await expect(row(page, '').first()).toContainText('Finance closes late');
   await expect(page.getByRole('heading', { name: 'Waiting on you · 3' })).toBeVisible();
-  await expectAccessible(page);
-  await photograph(page, 'needs-you');
+  await checkScreen(page, 'needs-you');
 
   await button(page, 'Keep tomorrow').click();
   await button(row(page, 'Does this include the refit?'), 'Add note').click();
@@ -117,8 +115,7 @@ test('the list is searched, filtered and grouped, and a person’s tasks move at
   const page = await world.open(await aMorning(world), '/handed-off');
   await expect(row(page, '')).toHaveCount(4);
   await expect(page.getByRole('heading', { name: 'Overdue · 1' })).toBeVisible();
-  await expectAccessible(page);
-  await photograph(page, 'handed-off');
+  await checkScreen(page, 'handed-off');
 
   await button(page, 'Working 1').click();
   await expect(row(page, '')).toHaveText(/Send the Q2 deck/);
@@ -129,11 +126,10 @@ test('the list is searched, filtered and grouped, and a person’s tasks move at
   await button(page, 'End search').click();
 
   await button(page, 'Group by person').click();
-  await photograph(page, 'by-person');
+  await checkScreen(page, 'by-person');
   await button(page, 'Ben Ortiz 1 late 2 open').click();
   await expect(page.getByRole('heading', { name: 'Waiting on Ben · 1' })).toBeVisible();
-  await expectAccessible(page);
-  await photograph(page, 'person');
+  await checkScreen(page, 'person');
   await button(page, 'Reassign all').click();
   await sheet(page).getByRole('button', { name: 'Maya Chen' }).click();
   await button(page, 'Move 2 tasks to Maya').click();

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { urlAt } from '../../dev/addresses';
 import { listen } from '../../dev/network';
 import { expect, test } from './support/fixtures';
-import { untilSavedForOffline } from './support/pages';
+import { untilSavedForOffline } from './support/savedForOffline';
 
 /** Hosting behind an address of this test's own, where it can publish a second version. */
 async function privateHosting(appUrl: string) {

@@ -1,6 +1,7 @@
 import { newAddress } from '../support/makers';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph, untilSavedForOffline } from './support/pages';
+import { untilSavedForOffline } from './support/savedForOffline';
+import { checkScreen, expectAccessible } from './support/screens';
 import { button, history, row, sheet } from './support/tasks';
 
 async function aTaskForMaya(world) {
@@ -37,7 +38,7 @@ test('acceptance 10: an offline Done is pending, outlasts a reload, and syncs on
   await expect(page.getByRole('status')).toHaveText('You’re offline. 3 changes are waiting.');
   await button(page, 'Done 1').click();
   await expect(row(page, task.title)).toContainText('Pending');
-  await photograph(page, 'offline');
+  await checkScreen(page, 'offline');
   expect((await world.task(task.id)).status).toBe('Open');
 
   await page.context().setOffline(false);
@@ -65,7 +66,7 @@ test('a change to a task deleted meanwhile rolls back, says why, and keeps the t
   await expect(page.getByText(/The task was deleted.*What you wrote is kept/)).toBeVisible();
   await page.getByRole('button', { name: '1 change didn’t go through' }).click();
   await expect(page.getByText('The figures are attached')).toBeVisible();
-  await photograph(page, 'unsent');
+  await checkScreen(page, 'unsent');
   await button(page, 'Discard').click();
   await expect(page.getByText('Nothing is held up')).toBeVisible();
 });

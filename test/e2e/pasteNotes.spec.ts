@@ -1,7 +1,7 @@
 import { addDays } from '@overto/domain/time/days';
 import { range } from 'es-toolkit';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 
 const notesField = page => page.getByRole('textbox', { name: 'Meeting notes' });
 const button = (within, name) => within.getByRole('button', { name, exact: true });
@@ -31,8 +31,7 @@ test('acceptance 6: pasted notes become tasks with their people and dates, in on
   const [soon, later] = [9, 20].map(days => addDays(new Date().toISOString().slice(0, 10), days));
   const page = await world.open(ana, '/paste-notes');
   await expect(button(page, 'Find tasks')).toBeDisabled();
-  await expectAccessible(page);
-  await photograph(page, 'notes-empty');
+  await checkScreen(page, 'notes-empty');
 
   await findTasks(
     page,
@@ -47,8 +46,7 @@ test('acceptance 6: pasted notes become tasks with their people and dates, in on
   );
   await button(page, 'Create all 5 tasks').tap();
   await expect(page.getByRole('alert')).toContainText('Choose who “Order the banners” is for');
-  await expectAccessible(page);
-  await photograph(page, 'notes-drafts');
+  await checkScreen(page, 'notes-drafts');
   expect(await tasksMadeBy(world, ana)).toEqual([]);
 
   await button(page, 'Sam Iwasaki').tap();
@@ -92,7 +90,7 @@ test('of 40 drafts, only the one that was unticked and edited changes', async ({
   await button(page, 'Edit “Pack box 2”').tap();
   await page.getByRole('textbox', { name: 'What needs doing?' }).fill('Recycle box 2');
   await button(page, 'Tomorrow').tap();
-  await photograph(page, 'notes-edit');
+  await checkScreen(page, 'notes-edit');
   await button(page, 'Done').tap();
 
   await scrollTo('Pack box 40', 10_000);
@@ -124,7 +122,7 @@ test('the notes are kept when they can’t be read', async ({ world }) => {
   model.reply('Sure! Here are your tasks.');
   await findTasks(page, notes);
   await expect(page.getByRole('alert')).toHaveText("Couldn't read that, try again");
-  await photograph(page, 'notes-unreadable');
+  await checkScreen(page, 'notes-unreadable');
 
   model.reply({ tasks: [] });
   await button(page, 'Find tasks').tap();

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 
 const NEXT_JUNE = `${new Date().getFullYear() + 1}-06-10`;
 
@@ -18,14 +18,12 @@ test('a plan is edited, outlasts a reload, and becomes a group with its tasks', 
   await page.getByLabel('What’s the event?').fill('Leo’s birthday in the park, about 12 kids');
   await page.getByLabel('When is it?').fill(NEXT_JUNE);
   await page.getByLabel('Where is it?').fill('chicago');
-  await expectAccessible(page);
-  await photograph(page, 'plan-form');
+  await checkScreen(page, 'plan-form');
   await page.getByRole('button', { name: 'Make a plan' }).click();
 
   await expect(page.getByText('Typical for June in Chicago')).toBeVisible();
   await expect(page.getByText('Highs of 81°F')).toBeVisible();
-  await expectAccessible(page);
-  await photograph(page, 'plan-proposal');
+  await checkScreen(page, 'plan-proposal');
 
   const draft = title => page.getByTestId('task-draft').filter({ hasText: title });
   await draft('Make the guest list').getByRole('checkbox').click();
@@ -38,7 +36,7 @@ test('a plan is edited, outlasts a reload, and becomes a group with its tasks', 
   await page.getByRole('button', { name: 'Create group and 12 tasks' }).click();
   await expect(page).toHaveURL(/\/groups\/\w+/);
   await inbox.waitFor(sam.email, 'Choose and book the place');
-  await photograph(page, 'plan-created');
+  await checkScreen(page, 'plan-created');
   const [group] = await saved('groups');
   expect(group).toMatchObject({
     name: 'Leo’s birthday in the park',
@@ -65,7 +63,7 @@ test('what was typed outlasts being offline, and the device can say where', asyn
   await page.context().setOffline(true);
   await makePlan.click();
   await expect(page.getByText('This needs a connection')).toBeVisible();
-  await photograph(page, 'plan-offline');
+  await checkScreen(page, 'plan-offline');
 
   await page.context().setOffline(false);
   await page.reload();

@@ -3,12 +3,11 @@ import { manageStops } from '@overto/domain/delivery/manageStops';
 import { DAY } from '@overto/domain/time/durations';
 import { field, openSetting, signInByPassword, storedText } from './support/account';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph } from './support/pages';
+import { checkScreen, expectAccessible } from './support/screens';
 import { button, sheet } from './support/tasks';
 
 async function inspect(page, name) {
-  await expectAccessible(page);
-  await photograph(page, name);
+  await checkScreen(page, name);
 }
 
 test('preferences are saved, and a new name reaches the tasks that others hold', async ({
@@ -44,7 +43,7 @@ test('preferences are saved, and a new name reaches the tasks that others hold',
   await button(page, 'Back').click();
 
   await openSetting(page, 'Appearance');
-  await photograph(page, 'settings-appearance');
+  await checkScreen(page, 'settings-appearance');
   await button(page, 'Dark').click();
   await button(page, 'Plum').click();
   await expectAccessible(page);
@@ -129,7 +128,7 @@ test('a forgotten password is replaced after a code, and signing out asks about 
   await button(page, 'Save').click();
   await button(page, 'Sign out').click();
   await expect(sheet(page)).toContainText('1 change hasn’t been sent yet.');
-  await photograph(page, 'settings-sign-out');
+  await checkScreen(page, 'settings-sign-out');
   expect(await storedText(page)).toContain(maya.id);
   await button(page, 'Discard it and sign out').click();
   await expect.poll(() => storedText(page)).not.toContain(maya.id);

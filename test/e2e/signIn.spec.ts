@@ -1,7 +1,7 @@
 import { newAddress } from '../support/makers';
 import { field } from './support/account';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 import { button } from './support/tasks';
 
 test('a newcomer signs up with a code from the inbox, and finds the task that was waiting', async ({
@@ -13,8 +13,7 @@ test('a newcomer signs up with a code from the inbox, and finds the task that wa
   await world.handOff(maya, sam, { title: 'Fix the sink' });
   const page = await world.open(null, '/');
   await expect(page.getByRole('heading', { name: 'Over to you.' })).toBeVisible();
-  await expectAccessible(page);
-  await photograph(page, 'sign-in');
+  await checkScreen(page, 'sign-in');
 
   await field(page, 'Email').fill('sam@example');
   await page.keyboard.press('Enter');
@@ -27,8 +26,7 @@ test('a newcomer signs up with a code from the inbox, and finds the task that wa
   await field(page, 'Six-digit code').fill(wrongCode);
   await expect(page.getByRole('alert')).toContainText('That code isn’t right');
   await expect(field(page, 'Six-digit code')).toHaveValue(wrongCode);
-  await expectAccessible(page);
-  await photograph(page, 'sign-in-code');
+  await checkScreen(page, 'sign-in-code');
   await field(page, 'Six-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
 
   await field(page, 'Password (optional)').fill('short');
@@ -39,8 +37,7 @@ test('a newcomer signs up with a code from the inbox, and finds the task that wa
   ]);
   await field(page, 'Your name').fill('Sam Okafor');
   await field(page, 'Password (optional)').fill('copper pipes');
-  await expectAccessible(page);
-  await photograph(page, 'sign-up');
+  await checkScreen(page, 'sign-up');
   await button(page, 'Create my account').click();
 
   await expect(page.getByText('Fix the sink')).toBeVisible();
@@ -65,7 +62,7 @@ test('a password opens the address that was asked for, and each mishap keeps wha
     ]);
     await expect(page.getByRole('alert')).toContainText('That email and password don’t match');
   }
-  await photograph(page, 'sign-in-password');
+  await checkScreen(page, 'sign-in-password');
 
   await field(page, 'Password').fill(ben.password);
   await page.context().setOffline(true);
@@ -85,7 +82,7 @@ test('someone who switches to Spanish gets their code in Spanish, and can ask fo
   const page = await world.open(null, '/settings');
   await button(page, 'Español').click();
   await field(page, 'Correo electrónico').fill(luis.email);
-  await photograph(page, 'sign-in-es');
+  await checkScreen(page, 'sign-in-es');
   await button(page, 'Enviarme un código').click();
   await button(page, 'Enviar otro código').click();
   await expect(page.getByText('Va un código nuevo en camino.')).toBeVisible();
@@ -93,7 +90,7 @@ test('someone who switches to Spanish gets their code in Spanish, and can ask fo
   const { subject } = await inbox.waitFor(luis.email, 'es tu código');
   await field(page, 'Código de seis dígitos').fill(subject);
   await expect(page.getByText('Pro · quedan 60 días')).toBeVisible();
-  await photograph(page, 'settings-es');
+  await checkScreen(page, 'settings-es');
 });
 
 test('signing out before the sign-in has been restored still signs out', async ({ world }) => {

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 import { button, choose, history, inDays, row, sheet } from './support/tasks';
 
 async function twoPeopleOnATask(world, fields = {}) {
@@ -21,12 +21,10 @@ test('a task is given more time, finished by mistake, reopened, edited and hande
 
   await button(assignee, 'Ask for more time').click();
   await assignee.getByRole('textbox', { name: 'Reason (optional)' }).fill('Finance closes late');
-  await expectAccessible(assignee);
-  await photograph(assignee, 'ask-time');
+  await checkScreen(assignee, 'ask-time');
   await button(assignee, 'Ask Ana').click();
   await expect(creator.getByText('Maya asks to move it to tomorrow')).toBeVisible();
-  await expectAccessible(creator);
-  await photograph(creator, 'detail-request');
+  await checkScreen(creator, 'detail-request');
   await button(creator, 'Move it').click();
   await expect(assignee.getByText('Due tomorrow')).toBeVisible();
 
@@ -43,8 +41,7 @@ test('a task is given more time, finished by mistake, reopened, edited and hande
   await button(creator, 'Pick a date and time').click();
   await button(creator, 'Add a time').click();
   await button(creator, 'Details, language').click();
-  await expectAccessible(creator);
-  await photograph(creator, 'edit-task');
+  await checkScreen(creator, 'edit-task');
   await button(creator, 'Save changes').click();
   await expect(assignee.getByRole('heading', { name: 'Send the Q2 deck by Friday' })).toBeVisible();
   await expect(assignee.getByText(/Due tomorrow at 5:00/)).toBeVisible();
@@ -64,8 +61,7 @@ test('a task is reassigned, taken back, cancelled and deleted', async ({ world, 
 
   await button(creator, 'More actions').click();
   await expect(button(sheet(creator), 'Reassign')).toBeVisible();
-  await expectAccessible(creator);
-  await photograph(creator, 'menu');
+  await checkScreen(creator, 'menu');
   await button(sheet(creator), 'Reassign').click();
   await expect(sheet(creator)).toContainText('will see its history');
   await sheet(creator).getByRole('button', { name: 'Ben Ortiz' }).click();

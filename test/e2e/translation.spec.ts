@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 
 const SPANISH = {
   'Fix the sink': 'Arreglar el fregadero',
@@ -19,7 +19,7 @@ test('in the app, a task and its notes are in the reader’s language', async ({
   const shown = text => page.getByText(text).filter({ visible: true });
   await expect(page.getByRole('heading', { name: 'Arreglar el fregadero' })).toBeVisible();
   await expect(shown('La llave está en recepción')).toBeVisible();
-  await photograph(page, 'task-translated');
+  await checkScreen(page, 'task-translated');
   await page.getByRole('button', { name: 'Ver original' }).click();
   await expect(shown('The key is at reception')).toBeVisible();
 });

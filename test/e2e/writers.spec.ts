@@ -3,7 +3,7 @@ import { addDays } from '@overto/domain/time/days';
 import { DAY } from '@overto/domain/time/durations';
 import { newId } from '../support/makers';
 import { expect, test } from './support/fixtures';
-import { expectAccessible, photograph } from './support/pages';
+import { checkScreen } from './support/screens';
 
 const inDays = count => addDays(new Date().toISOString().slice(0, 10), count);
 const dueIn = count => ({ day: inDays(count), time: null });
@@ -33,8 +33,7 @@ test('My week leads to a task, and shows the change on the way back', async ({ w
   const { ana } = await launchTeam(world);
   const page = await world.open(ana, '/week');
   await expect(page.getByText('1 late, 1 gone quiet, and 1 done.')).toBeVisible();
-  await expectAccessible(page);
-  await photograph(page, 'week');
+  await checkScreen(page, 'week');
 
   await page.getByRole('button', { name: 'Approve the hiring plan' }).click();
   await page.getByRole('button', { name: 'Done', exact: true }).click();
@@ -49,17 +48,16 @@ test('a leader gets a summary, and talking points tied to tasks and values', asy
   await expect(
     page.getByRole('button', { name: /Interview five customers.*no news/ }),
   ).toBeVisible();
-  await photograph(page, 'group-summary');
+  await checkScreen(page, 'group-summary');
 
   await page.goto('/one-on-one');
   const ben = page.getByRole('button', { name: 'Ben Ortiz' });
   await expect(ben).toBeVisible();
-  await photograph(page, 'one-on-one-people');
+  await checkScreen(page, 'one-on-one-people');
   await ben.click();
   await expect(page.getByText('Own it: Ben delivered by the agreed date')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Book the hall' })).toHaveCount(2);
-  await expectAccessible(page);
-  await photograph(page, 'one-on-one');
+  await checkScreen(page, 'one-on-one');
 });
 
 test('a review is drafted for a period, edited, kept and copied', async ({ world }) => {
@@ -73,15 +71,13 @@ test('a review is drafted for a period, edited, kept and copied', async ({ world
   await page.getByLabel('To', { exact: true }).fill(inDays(-10));
   await write.click();
   await expect(page.getByText('Nothing was finished between')).toBeVisible();
-  await expectAccessible(page);
-  await photograph(page, 'review-period');
+  await checkScreen(page, 'review-period');
 
   await page.getByRole('button', { name: 'Last 30 days' }).click();
   await write.click();
   const draft = page.getByLabel('Your draft');
   await expect(draft).toHaveValue(/I finished one task.*Sign off the budget/s);
-  await expectAccessible(page);
-  await photograph(page, 'review-draft');
+  await checkScreen(page, 'review-draft');
 
   await draft.fill('A good quarter.');
   await page.getByRole('button', { name: 'Copy' }).click();
@@ -103,20 +99,20 @@ test('a report that fails says why, in the reader’s language, and can be tried
   model.reply('¡Claro!');
   const page = await world.open(ana, '/week');
   await expect(page.getByRole('alert')).toContainText('No se ha podido leer, prueba otra vez');
-  await photograph(page, 'week-failed');
+  await checkScreen(page, 'week-failed');
 
   model.reply({ overview: 'Empieza por el plan de contratación.' });
   await page.getByRole('button', { name: 'Reintentar' }).click();
   await expect(page.getByText('Empieza por el plan de contratación.')).toBeVisible();
   await expect(page.getByText('Terminaste una tarea.')).toBeVisible();
-  await photograph(page, 'week-spanish');
+  await checkScreen(page, 'week-spanish');
 });
 
 test('with Pro lapsed, the writers offer an upgrade', async ({ world }) => {
   const page = await world.open(await world.account('Tom Weber', { proUntil: 1 }), '/week');
   const offer = page.getByRole('heading', { name: 'This is part of Pro' });
   await expect(offer).toBeVisible();
-  await photograph(page, 'week-lapsed');
+  await checkScreen(page, 'week-lapsed');
   await page.goto('/review');
   await expect(offer).toBeVisible();
   await expect(page.getByRole('button', { name: 'Write the draft' })).toBeHidden();

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { Browser, BrowserContext, BrowserContextOptions } from '@playwright/test';
+import { FieldValue } from 'firebase-admin/firestore';
 import { placesIn } from '../../../functions/src/assistant/plan/bundledPlaces';
 import { PLACES_FOLDER } from '../../../functions/src/assistant/plan/placeFile';
 import type { Settings } from '../../../functions/src/platform/settings';
@@ -10,6 +11,7 @@ import { createDriver } from '../../support/driver';
 import { createMakers, type Account } from '../../support/makers';
 import { answerInProcess, CALLABLE_URL } from './answerInProcess';
 import { askStack } from './askStack';
+import { languageSetters } from './screens';
 import { createWatchdog } from './watchdog';
 
 export type BrowserWorld = Awaited<ReturnType<typeof createBrowserWorld>>;
@@ -39,6 +41,12 @@ export async function createBrowserWorld(browser: Browser) {
     await Promise.all(contexts.map(answerHere));
   }
 
+  async function setLanguage({ id }: Account, language: string) {
+    const user = db.doc(`users/${id}`);
+    if ((await user.get()).exists)
+      await user.update({ language, updatedAt: FieldValue.serverTimestamp() });
+  }
+
   /** A browser of one's own, signed in or not. */
   async function newContext(who: Account | null, options: BrowserContextOptions = {}) {
     const storageState = who ? await signedInState(ports, who) : undefined;
@@ -49,6 +57,7 @@ export async function createBrowserWorld(browser: Browser) {
     });
     contexts.push(context);
     watchdog.watch(context);
+    if (who) languageSetters.set(context, language => setLanguage(who, language));
     if (ownSettings) await answerHere(context);
     return context;
   }
