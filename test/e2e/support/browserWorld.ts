@@ -11,6 +11,7 @@ import { createDriver } from '../../support/driver';
 import { createMakers, type Account } from '../../support/makers';
 import { answerInProcess, CALLABLE_URL } from './answerInProcess';
 import { askStack } from './askStack';
+import { allowLargeText } from './largeText';
 import { languageSetters } from './screens';
 import { createWatchdog } from './watchdog';
 
@@ -58,6 +59,7 @@ export async function createBrowserWorld(browser: Browser) {
     contexts.push(context);
     watchdog.watch(context);
     if (who) languageSetters.set(context, language => setLanguage(who, language));
+    if (process.env.SCREENSHOTS) await allowLargeText(context);
     if (ownSettings) await answerHere(context);
     return context;
   }

@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type BrowserContext, type Page } from '@playwright/test';
 import { inProject } from '../../../dev/project';
+import { inLargeText } from './largeText';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -24,23 +25,6 @@ export async function expectAccessible(page: Page) {
     nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
   );
   expect(found).toEqual([]);
-}
-
-/** Does to the page what a phone's largest text setting does to the app, for as long as `job` runs. */
-async function inDoubleText(page: Page, job: () => Promise<void>) {
-  const restore = await page.evaluateHandle(() => {
-    const texts = [...document.querySelectorAll<HTMLElement>('body, body *')].map(element => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize, lineHeight, before: element.style.cssText };
-    });
-    for (const { element, fontSize, lineHeight } of texts) {
-      element.style.fontSize = `calc(2 * ${fontSize})`;
-      element.style.lineHeight = `calc(2 * ${lineHeight})`;
-    }
-    return () => texts.forEach(({ element, before }) => (element.style.cssText = before));
-  });
-  await job();
-  await restore.evaluate(run => run());
 }
 
 async function inSpanish(page: Page, job: () => Promise<void>) {
@@ -70,7 +54,7 @@ async function photograph(page: Page, name: string) {
   await expectAccessible(page);
   await page.emulateMedia({ colorScheme: 'light' });
   await shoot('light', NARROW, WIDE, PHONE);
-  await inDoubleText(page, () => shoot('large', PHONE));
+  await inLargeText(page, () => shoot('large', PHONE));
   await inSpanish(page, () => shoot('spanish', NARROW));
   await page.setViewportSize(original);
 }

@@ -35,7 +35,13 @@ export const NeedsYouBanner = memo(function NeedsYouBanner(): ReactElement {
       onPress={() => navigation.navigate('NeedsYou')}
     >
       <View style={[styles.ring, isShort && styles.slimRing, count === 0 && styles.calmRing]}>
-        {count > 0 ? <Text variant="section">{count}</Text> : <Icon of={Check} ink="accent" />}
+        {count > 0 ? (
+          <Text variant="section" maxFontSizeMultiplier={1.2}>
+            {count}
+          </Text>
+        ) : (
+          <Icon of={Check} ink="accent" />
+        )}
       </View>
       <Column fill gap="none">
         <Text variant="row" ink={count > 0 ? 'onTint' : 'text'}>

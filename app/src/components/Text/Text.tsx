@@ -12,6 +12,9 @@ interface Props extends TextProps {
   heading?: 1 | 2;
 }
 
+/** Headings start large, so they grow less with the text setting, as the systems' own do. */
+const MOST_GROWTH: Partial<Record<keyof typeof TYPE, number>> = { title: 1.4, section: 1.6 };
+
 const styles = StyleSheet.create({
   ...TYPE,
   base: { flexShrink: 1 },
@@ -32,6 +35,7 @@ export function Text({
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...rest}
       style={[
         styles.base,
