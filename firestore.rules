@@ -100,19 +100,23 @@ service cloud.firestore {
     }
 
     match /tasks/{taskId} {
+      // A removed member leaves a large group's tasks in batches, so the group itself is asked.
       function isOnTask() {
-        return hasAccount()
-          && me() in get(/databases/$(database)/documents/tasks/$(taskId)).data.participantIds;
+        let task = get(/databases/$(database)/documents/tasks/$(taskId)).data;
+        return me() in task.participantIds
+          && (task.get('groupId', null) == null
+            || me() in [task.creatorId, task.assigneeUserId]
+            || me() in get(/databases/$(database)/documents/groups/$(task.groupId)).data.participantIds);
       }
 
       allow read: if (hasAccount() || isPairedKid()) && me() in resource.data.participantIds;
 
       match /events/{eventId} {
-        allow read: if isOnTask();
+        allow read: if hasAccount() && isOnTask();
       }
 
       match /messages/{messageId} {
-        allow read: if isOnTask();
+        allow read: if hasAccount() && isOnTask();
       }
     }
 

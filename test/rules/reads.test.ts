@@ -31,6 +31,8 @@ test.each([
   ['tasks/shared', GROUP],
   ['tasks/shared/events/1', GROUP],
   ['tasks/shared/messages/hello', GROUP],
+  ['tasks/lagging/events/1', [...GROUP, 'stranger']],
+  ['tasks/lagging/messages/hello', [...GROUP, 'stranger']],
   ['tasks/chore', ['creator', 'kid']],
   ['tasks/chore/events/1', ['creator']],
   ['tasks/waitingChore', ['creator']],

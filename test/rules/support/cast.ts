@@ -47,6 +47,7 @@ export const SERVER_ONLY = [
   'linkTokens',
   'pairingCodes',
   'receipts',
+  'schedules',
   'signInCodes',
   'stops',
   'tombstones',
@@ -66,6 +67,15 @@ export const DOCUMENTS = {
   'tasks/shared': { creatorId: 'creator', participantIds: inGroup },
   'tasks/shared/events/1': { actorId: 'removed' },
   'tasks/shared/messages/hello': { authorId: 'member' },
+  // As between a member's removal and the job that takes them off the group's tasks.
+  'tasks/lagging': {
+    creatorId: 'creator',
+    assigneeUserId: 'stranger',
+    groupId: 'team',
+    participantIds: [...inGroup, 'removed', 'stranger'],
+  },
+  'tasks/lagging/events/1': { actorId: 'member' },
+  'tasks/lagging/messages/hello': { authorId: 'member' },
   'tasks/chore': { creatorId: 'creator', participantIds: ['creator', 'kid'] },
   'tasks/chore/events/1': { actorId: 'kid' },
   'tasks/waitingChore': { creatorId: 'creator', participantIds: ['creator', 'unpaired'] },
