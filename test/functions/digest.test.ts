@@ -2,8 +2,9 @@ import { DEFAULT_NOTICES } from '@overto/domain/accounts/user';
 import { DAY, HOUR } from '@overto/domain/time/durations';
 import { range } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
-import { users } from '../../functions/src/accounts/store';
-import { USERS_PER_PAGE } from '../../functions/src/digest/store';
+import { digests, progress } from '../../functions/src/digest/store';
+import { countOf, PAGE_SIZE } from '../../functions/src/platform/collection';
+import { tasks } from '../../functions/src/tasks/store';
 import { createWorld } from '../support/world';
 
 const MONDAY = Date.parse('2027-01-11T08:00Z');
@@ -12,7 +13,7 @@ const on = (day: string) => ({ day, time: null });
 
 beforeEach(async () => {
   clock.set(MONDAY);
-  await db.recursiveDelete(users(db));
+  await Promise.all([tasks, digests, progress].map(part => db.recursiveDelete(part(db))));
 });
 
 /** Runs the check at a time, and gives what it mailed to the user. */
@@ -96,15 +97,36 @@ test('what the mail server put off goes an hour later, once, however many runs t
   expect(mail.to(ana.email)).toHaveLength(1);
 });
 
-test('it reaches users past the first page, whatever their zone is called', async () => {
-  const { ana, give } = await team({ id: 'zzz', timeZone: 'Mars/Olympus' });
+test('what went quiet through a day comes as one digest, less what was answered since', async () => {
+  const { ana, maya, give } = await team();
+  const at = (time: string) => ({ day: '2027-01-11', time });
+  await give('Call the bank', at('09:30'));
+  const answered = await give('Post the letter', at('12:00'));
+  await give('Lock up', at('22:00'));
+
+  for (const hours of [0, 2, 5, 23]) expect(await subjects(ana, 0, hours)).toEqual([]);
+  await act(maya, answered, { type: 'done' });
+  expect(await subjects(ana, 1)).toEqual(['2 tasks have gone quiet']);
+  expect(await subjects(ana, 4), 'silent too, but told already').toEqual([]);
+  expect(await countOf(digests(db))).toBe(0);
+});
+
+test('a morning that was missed is made up for on the next, never at night', async () => {
+  const { ana, give } = await team();
   await give('Renew the lease');
+  expect(await check(ana, 4, 15)).toEqual([]);
+  expect(await check(ana, 5)).toHaveLength(1);
+});
+
+test('it reaches tasks past the first page, whatever their creator’s zone is called', async () => {
+  const { ana, give } = await team({ timeZone: 'Mars/Olympus' });
+  const lease = await give('Renew the lease');
   const batch = db.batch();
-  for (const id of range(USERS_PER_PAGE).map(index => `sleeper${index}`))
-    batch.set(users(db).doc(id), { ...ana, id, timeZone: 'Pacific/Auckland' });
+  for (const id of range(PAGE_SIZE).map(index => `copy${index}`))
+    batch.set(tasks(db).doc(id), { ...lease, id });
   await batch.commit();
 
-  expect(await check(ana, 4)).toHaveLength(1);
+  expect(await subjects(ana, 4)).toEqual(['501 tasks have gone quiet']);
 });
 
 test('it keeps a title and a name as text', async () => {

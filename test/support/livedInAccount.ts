@@ -70,7 +70,7 @@ export async function livedInAccount(world: World) {
   await call(manageStops, luis, { action: 'stop', taskId: hers.id });
   await call(manageStops, zelda, { action: 'stop', taskId: inGroup.id });
   await marks(db, zelda.id).doc(viaLink.id).set({ taskId: viaLink.id, readRev: 1 });
-  await digests(db).doc(zelda.id).set({ checkedAt: server.now(), heldUntil: 0 });
+  await digests(db).doc(zelda.id).set({ userId: zelda.id, taskIds: [], openedAt: 0, sendAt: 0 });
   await deliver();
 
   return {

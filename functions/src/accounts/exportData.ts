@@ -8,7 +8,7 @@ import { stoppedSenders } from '../delivery/manageStops';
 import { groupsOf } from '../groups/store';
 import { kidsOf, stampsOfParent } from '../kids/store';
 import { contactsOf } from '../people/store';
-import { all, readEach } from '../platform/collection';
+import { all, readByIds, readEach } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { events, tasks, tasksSeenBy } from '../tasks/store';
 import { exported } from './exportFields';
@@ -49,10 +49,7 @@ async function pageOfWordsElsewhere<T extends { taskId: string; text?: string }>
   shape: (record: T) => object,
 ): Promise<ExportPage> {
   const taskIds = uniq(slice.documents.flatMap(({ record }) => (record.text ? record.taskId : [])));
-  const written = await readEach(
-    db,
-    taskIds.map(id => tasks(db).doc(id)),
-  );
+  const written = await readByIds(tasks(db), taskIds);
   const left = written.filter(task => !task.participantIds.includes(userId)).map(({ id }) => id);
   return pageOf(slice, record =>
     record.text && left.includes(record.taskId) ? shape(record) : null,

@@ -3,6 +3,7 @@ import { isFinal } from '@overto/domain/delivery/messageKind';
 import type { Message } from '@overto/domain/delivery/messagesFor';
 import type { Task } from '@overto/domain/tasks/task';
 import { compact, uniq } from 'es-toolkit';
+import { readByIds } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { tasks } from '../tasks/store';
 
@@ -13,13 +14,13 @@ export interface News extends Gist {
 
 /** What is still worth saying to one person, task by task, in the order that it was queued. */
 export async function gatherNews({ db }: Server, messages: Message[]): Promise<News[]> {
-  const refs = uniq(messages.map(({ taskId }) => taskId)).map(id => tasks(db).doc(id));
-  const snapshots = await Promise.all(refs.map(ref => ref.get()));
+  const ids = uniq(messages.map(({ taskId }) => taskId));
+  const surviving = await readByIds(tasks(db), ids);
   return compact(
-    snapshots.map(snapshot => {
-      const task = snapshot.data() ?? null;
+    ids.map(id => {
+      const task = surviving.find(found => found.id === id) ?? null;
       const gist = condense(
-        messages.filter(({ taskId }) => taskId === snapshot.id),
+        messages.filter(({ taskId }) => taskId === id),
         task,
       );
       return gist && { ...gist, task: isFinal(gist.kind) ? null : task };

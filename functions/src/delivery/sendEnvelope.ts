@@ -1,5 +1,5 @@
 import pMap from 'p-map';
-import { all, readEach } from '../platform/collection';
+import { all, readByIds } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { claim } from './claim';
 import { compose } from './compose';
@@ -14,8 +14,7 @@ const MOST_ATTEMPTS = 3;
 export async function sendEnvelope(server: Server, id: string): Promise<void> {
   const envelope = await claim(server, id);
   if (!envelope) return;
-  const refs = envelope.deliveryIds.map(deliveryId => deliveries(server.db).doc(deliveryId));
-  const contents = await readEach(server.db, refs);
+  const contents = await readByIds(deliveries(server.db), envelope.deliveryIds);
   const news = await gatherNews(server, contents);
   const [first] = contents;
   if (!first || news.length === 0) return settle(server, envelope, [], null);

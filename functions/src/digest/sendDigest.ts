@@ -1,43 +1,44 @@
 import type { User } from '@overto/domain/accounts/user';
+import { isNewlyQuiet } from '@overto/domain/delivery/newlyQuiet';
+import { byUrgency } from '@overto/domain/tasks/quiet';
 import type { Task } from '@overto/domain/tasks/task';
-import { CLAIM_LENGTH } from '../delivery/claim';
+import type { Firestore } from 'firebase-admin/firestore';
+import { marks, users } from '../accounts/store';
 import { renderLetter } from '../delivery/mail/renderLetter';
 import { post } from '../delivery/post';
-import { calendar } from '../platform/calendar';
-import { read } from '../platform/collection';
+import { read, readByIds } from '../platform/collection';
 import type { Server } from '../platform/server';
-import { transact } from '../platform/work';
+import { tasks } from '../tasks/store';
 import { digestLetter } from './digestLetter';
-import { findNewlyQuiet } from './findNewlyQuiet';
-import { digests } from './store';
+import { isMorning, morningAfter } from './morning';
+import { digests, type Digest } from './store';
 
-/** Of two runs that found the same tasks, one gets to send them. */
-function claim(server: Server, user: User, since: number): Promise<boolean> {
-  return transact(server, async work => {
-    const ref = digests(server.db).doc(user.id);
-    const { checkedAt = 0, heldUntil = 0 } = (await work.get(ref)) ?? {};
-    if (checkedAt !== since || heldUntil > server.now()) return false;
-    work.set(ref, { checkedAt, heldUntil: server.now() + CLAIM_LENGTH });
-    return true;
-  });
+async function stillQuiet(db: Firestore, digest: Digest, now: number): Promise<Task[]> {
+  const [collected, marked] = await Promise.all([
+    readByIds(tasks(db), digest.taskIds),
+    readByIds(marks(db, digest.userId), digest.taskIds),
+  ]);
+  const markOf = new Map(marked.map(mark => [mark.taskId, mark]));
+  return collected
+    .filter(task => isNewlyQuiet(task, markOf.get(task.id), digest.openedAt, now))
+    .sort(byUrgency);
 }
 
 /** False if the mail server was away. The next run then tries again, and nothing is skipped. */
 async function tell(server: Server, user: User, quiet: Task[]): Promise<boolean> {
+  if (quiet.length === 0) return true;
   const letter = digestLetter(server, user, quiet);
   const error = await post(server, { to: user.email, fromName: 'Overto', ...renderLetter(letter) });
   return error !== 'unavailable';
 }
 
-/** Checks a user once on each of their days, and mails them only if something newly went quiet. */
-export async function sendDigest(server: Server, user: User): Promise<void> {
-  const now = server.now();
-  const ref = digests(server.db).doc(user.id);
-  const since = (await read(ref))?.checkedAt ?? 0;
-  if (calendar.dayOf(since, user.timeZone) >= calendar.dayOf(now, user.timeZone)) return;
-
-  const quiet = await findNewlyQuiet(server.db, user.id, since, now);
-  const isSettled =
-    quiet.length === 0 || ((await claim(server, user, since)) && (await tell(server, user, quiet)));
-  if (isSettled) await ref.set({ checkedAt: now, heldUntil: now });
+/** Mails a digest in its reader's morning, as its tasks stood when the run began. */
+export async function sendDigest(server: Server, digest: Digest, now: number): Promise<void> {
+  const { db } = server;
+  const ref = digests(db).doc(digest.userId);
+  const user = await read(users(db).doc(digest.userId));
+  if (!user?.notices.emailDigest) await ref.delete();
+  else if (!isMorning(now, user.timeZone))
+    await ref.set({ ...digest, sendAt: morningAfter(now, user.timeZone) });
+  else if (await tell(server, user, await stillQuiet(db, digest, now))) await ref.delete();
 }

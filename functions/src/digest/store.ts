@@ -1,60 +1,60 @@
-import type { User } from '@overto/domain/accounts/user';
 import type { Mark } from '@overto/domain/tasks/mark';
-import type { Task } from '@overto/domain/tasks/task';
-import {
-  FieldPath,
-  type CollectionReference,
-  type Firestore,
-  type Query,
+import { ACTIVE_STATUSES, type Task } from '@overto/domain/tasks/task';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Query,
 } from 'firebase-admin/firestore';
-import { marks, users } from '../accounts/store';
-import { collectionOf } from '../platform/collection';
-import { activeTasksMadeBy } from '../tasks/store';
+import { collectionGroupOf, collectionOf } from '../platform/collection';
+import { tasks } from '../tasks/store';
 
-/** How far one user's digests have got. */
-export interface DigestProgress {
-  /** What had gone quiet by then has been told. */
-  checkedAt: number;
-  /** Until then, a run is busy sending the next one. */
-  heldUntil: number;
+/** What waits for one user's morning. It exists only until then. */
+export interface Digest {
+  userId: string;
+  taskIds: string[];
+  /** These tasks went quiet after this. */
+  openedAt: number;
+  sendAt: number;
 }
 
-export const USERS_PER_PAGE = 200;
+interface Progress {
+  /** All that had gone quiet by then has been put in a digest. */
+  checkedAt: number;
+  /** When the latest run began. */
+  startedAt: number;
+}
 
 /** Keyed by the user's id. */
-export function digests(db: Firestore): CollectionReference<DigestProgress> {
+export function digests(db: Firestore): CollectionReference<Digest> {
   return collectionOf(db, 'digests');
 }
 
-export function digestReaders(db: Firestore): Query<User> {
-  return users(db)
-    .where('notices.emailDigest', '==', true)
-    .orderBy(FieldPath.documentId())
-    .limit(USERS_PER_PAGE);
+export function progress(db: Firestore): DocumentReference<Progress> {
+  return collectionOf<Progress>(db, 'schedules').doc('checkGoneQuiet');
 }
 
-function between(query: Query<Task>, field: keyof Task, from: number, to: number): Query<Task> {
-  return query.where(field, '>=', new Date(from)).where(field, '<', new Date(to));
+export function digestsDue(db: Firestore, now: number): Query<Digest> {
+  return digests(db).where('sendAt', '<=', new Date(now));
 }
 
-export function tasksDueBetween(
-  db: Firestore,
-  userId: string,
-  from: number,
-  to: number,
-): Query<Task> {
-  return between(activeTasksMadeBy(db, userId), 'dueAt', from, to);
+function activeBetween(db: Firestore, field: keyof Task, from: number, to: number): Query<Task> {
+  return tasks(db)
+    .where('status', 'in', ACTIVE_STATUSES)
+    .where(field, '>=', new Date(from))
+    .where(field, '<', new Date(to));
 }
 
-export function tasksLastHeardBetween(
-  db: Firestore,
-  userId: string,
-  from: number,
-  to: number,
-): Query<Task> {
-  return between(activeTasksMadeBy(db, userId), 'lastEventAt', from, to);
+export function tasksDueBetween(db: Firestore, from: number, to: number): Query<Task> {
+  return activeBetween(db, 'dueAt', from, to);
 }
 
-export function snoozesOutlasting(db: Firestore, userId: string, instant: number): Query<Mark> {
-  return marks(db, userId).where('snooze.hiddenUntil', '>', new Date(instant));
+export function tasksLastHeardBetween(db: Firestore, from: number, to: number): Query<Task> {
+  return activeBetween(db, 'lastEventAt', from, to);
+}
+
+export function snoozesEndedBetween(db: Firestore, from: number, to: number): Query<Mark> {
+  return collectionGroupOf<Mark>(db, 'marks')
+    .where('snooze.hiddenUntil', '>', new Date(from))
+    .where('snooze.hiddenUntil', '<=', new Date(to));
 }

@@ -45,6 +45,29 @@ export async function readEach<T extends object>(
   return snapshots.flatMap(snapshot => (snapshot.data() as T | undefined) ?? []);
 }
 
+export function readByIds<T extends object>(
+  collection: CollectionReference<T>,
+  ids: string[],
+): Promise<T[]> {
+  return readEach(
+    collection.firestore,
+    ids.map(id => collection.doc(id)),
+  );
+}
+
+export const PAGE_SIZE = 500;
+
+/** All that a query matches, for when that may be too much to hold at once. */
+export async function* pagesOf<T>(query: Query<T>): AsyncGenerator<T[]> {
+  let next = query.limit(PAGE_SIZE);
+  for (;;) {
+    const { docs } = await next.get();
+    yield docs.map(document => document.data());
+    if (docs.length < PAGE_SIZE) return;
+    next = next.startAfter(docs.at(-1));
+  }
+}
+
 export async function countOf<T>(query: Query<T>): Promise<number> {
   return (await query.count().get()).data().count;
 }
