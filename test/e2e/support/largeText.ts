@@ -51,7 +51,7 @@ function scaleTexts(scale: number) {
 /** Does to the page what a phone's 200% text setting does to the app, for as long as `job` runs. */
 export async function inLargeText(page: Page, job: () => Promise<void>) {
   await page.evaluate(reportScale, 2);
-  await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
+  await page.waitForTimeout(250);
   const restore = await page.evaluateHandle(scaleTexts, 2);
   await job();
   await restore.evaluate(run => run());
