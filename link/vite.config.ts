@@ -1,4 +1,5 @@
 import { defineConfig } from 'vite';
+import { singlePage } from './singlePage.js';
 
 export default defineConfig({
   base: '/link/',
@@ -9,10 +10,5 @@ export default defineConfig({
     modulePreload: false,
     assetsInlineLimit: 0,
   },
-  plugins: [
-    {
-      name: 'drop-indentation',
-      transformIndexHtml: html => html.replace(/\s+/g, ' ').replaceAll('> <', '><'),
-    },
-  ],
+  plugins: [singlePage()],
 });
