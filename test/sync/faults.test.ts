@@ -44,6 +44,20 @@ describe('the outbox', () => {
     expect(maya.view.outbox).toEqual([]);
   });
 
+  test('a call waits behind a long outbox for as long as it drains, and not behind a dead one', async () => {
+    maya.latency = () => 5_000;
+    maya.sync.submit(...range(250).map(count => note('deck', `Note ${count}`)));
+    const slow = maya.sync.drained().then(() => typesOf('deck').length);
+    await pass();
+    expect(await slow).toBe(251);
+
+    maya.faultFor = () => 'dropped';
+    maya.sync.submit(note('deck'));
+    const dead = maya.sync.drained().catch(({ reason }) => reason);
+    await pass(16_000);
+    expect(await dead).toBe('offline');
+  });
+
   test('a create, a note and Done outlast a lost reply with no error', async () => {
     const faults = ['replyLost'];
     maya.faultFor = () => faults.pop() ?? null;

@@ -121,11 +121,12 @@ export class Feed {
   }
 
   private receive(changes: Changes): void {
-    const known = this.replica.state.copy.tasks;
-    const news = changes.tasks?.flatMap(({ id, value }) =>
-      value && isNews(value, known.get(id)?.version) ? value : [],
-    );
+    const { copy, isComplete } = this.replica.state;
     this.replica.receive(changes);
-    if (this.replica.state.isComplete && news?.length) this.events.news(news);
+    if (!isComplete || !changes.tasks) return;
+    const news = changes.tasks.flatMap(({ id, value }) =>
+      value && isNews(value, copy.tasks.get(id)?.version) ? value : [],
+    );
+    if (news.length > 0) this.events.news(news);
   }
 }

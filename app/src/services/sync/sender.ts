@@ -9,6 +9,8 @@ interface Lane<C extends Change> {
   carries(change: Change): change is C;
   send(changes: C[]): Promise<CommandResult[]>;
   isOpen(): boolean;
+  /** The server has been heard from, and the outbox shows what it said. */
+  onAnswer(): void;
   onAccountGone(): void;
 }
 
@@ -48,11 +50,13 @@ export class Sender<C extends Change> {
     if (typeof answer === 'string') {
       // No entry is to blame for the network.
       replica.strike(batch, answer === 'offline' ? 0 : 1);
+      if (answer !== 'offline') lane.onAnswer();
       return this.backoff.schedule(() => this.flush());
     }
     replica.answer(batch, answer);
     // The server works again, so what failed only in company goes together, and makes one email.
     replica.pardon(replica.state.outbox.filter(({ strikes }) => strikes === SUSPECT_AFTER_STRIKES));
+    lane.onAnswer();
     this.backoff.reset();
     await this.flush();
   }

@@ -1,9 +1,7 @@
 import { Failure, reasonOf } from '@overto/domain/api/failure';
 import type { Command } from '@overto/domain/sync/submitCommands';
 import type { Task } from '@overto/domain/tasks/task';
-import { SECOND } from '@overto/domain/time/durations';
 import type { QueryClient } from '@tanstack/react-query';
-import { delay } from 'es-toolkit';
 import { rowOf } from '../../repositories/copy';
 import {
   isOwnWrite,
@@ -14,6 +12,7 @@ import {
   type OwnWrite,
 } from '../../repositories/outbox';
 import { Feed, type FeedEvents } from './feed';
+import { Progress } from './progress';
 import type { Remote } from './remote';
 import { Replica, type ReplicaEvents, type ReplicaPorts } from './replica';
 import { Sender } from './sender';
@@ -31,9 +30,6 @@ interface Link {
   senders: (Sender<Command> | Sender<OwnWrite>)[];
 }
 
-const PATIENCE = 15 * SECOND;
-const POLL = 25;
-
 const isCommand = (change: Change): change is Command => !isOwnWrite(change);
 
 /** One account's data on this device. It works from the disk alone until `connect` is called. */
@@ -41,6 +37,7 @@ export class Sync {
   readonly replica: Replica;
   /** Resolves, with the stored cursor, once the screens have something to draw. */
   readonly opened: Promise<number>;
+  private readonly progress = new Progress();
   private link: Link | null = null;
   private isOnline = true;
   isClosed = false;
@@ -65,6 +62,7 @@ export class Sync {
     const { replica, events } = this;
     const lane = {
       isOpen: () => this.isOnline && !this.isClosed,
+      onAnswer: () => this.progress.report(),
       onAccountGone: () => this.reportGone(),
     };
     this.link = {
@@ -79,6 +77,7 @@ export class Sync {
         new Sender(replica, { ...lane, carries: isOwnWrite, send: remote.write }),
       ],
     };
+    this.progress.report();
     this.resume();
   }
 
@@ -115,6 +114,7 @@ export class Sync {
   setOnline(isOnline: boolean): void {
     if (isOnline === this.isOnline) return;
     this.isOnline = isOnline;
+    this.progress.report();
     if (isOnline) void this.wake();
     else this.pause();
   }
@@ -139,11 +139,10 @@ export class Sync {
 
   /** Waits for something that takes a connection, and fails as offline if it doesn't come. */
   private async eventually<T>(find: () => T | null | false): Promise<T> {
-    for (let waited = 0; this.isOnline && waited < PATIENCE; waited += POLL) {
-      const found = find();
+    do {
+      const found = this.isOnline && find();
       if (found) return found;
-      await delay(POLL);
-    }
+    } while (this.isOnline && (await this.progress.continues()));
     throw new Failure('offline');
   }
 
