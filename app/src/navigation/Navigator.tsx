@@ -12,6 +12,7 @@ import { AREAS } from '../routes';
 import { useTheme } from '../theme/theme';
 import { AccountFrame } from './AccountFrame';
 import { linkingFor } from './linking';
+import { OnceLoaded } from './OnceLoaded';
 import { SCREENS, type Audience } from './screens';
 
 const Stack = createNativeStackNavigator();
@@ -59,7 +60,11 @@ export function Navigator({ audience, initialState }: Props): ReactElement {
         layout={
           audience === 'guest'
             ? undefined
-            : ({ children, state }) => <AccountFrame routes={state.routes}>{children}</AccountFrame>
+            : ({ children, state }) => (
+                <OnceLoaded params={state.routes.at(-1)?.params}>
+                  <AccountFrame routes={state.routes}>{children}</AccountFrame>
+                </OnceLoaded>
+              )
         }
       >
         {Object.entries(SCREENS[audience]).map(([name, { component }]) => (

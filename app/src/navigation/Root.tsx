@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StatusBar } from 'react-native';
 import { Recovery } from '../components/Recovery/Recovery';
 import { Toasts } from '../components/Toasts/Toasts';
@@ -8,18 +8,12 @@ import { useOpenSession } from '../hooks/root/useOpenSession';
 import { useStartUp } from '../hooks/root/useStartUp';
 import { useWatchSurroundings } from '../hooks/root/useWatchSurroundings';
 import { SessionContext } from '../hooks/useSession';
-import { useView } from '../hooks/useView';
-import { FirstLoadScreen } from '../screens/FirstLoad/FirstLoadScreen';
 import { useAppState } from '../store/store';
 import { ThemeContext } from '../theme/theme';
 import { Navigator } from './Navigator';
 
 // Whoever signs in next starts at home, not where the last person left.
 const AFTER_SIGN_OUT = { routes: [{ name: 'SignIn', path: '/sign-in' }] };
-
-function OnceLoaded({ children }: PropsWithChildren): ReactNode {
-  return useView(({ user, kid }) => (user ?? kid) !== null) ? children : <FirstLoadScreen />;
-}
 
 /** The gate: it shows the screens of whoever is signed in, and runs what lasts as long as the app. */
 export function Root(): ReactElement {
@@ -45,9 +39,7 @@ export function Root(): ReactElement {
           )}
           {session && (
             <SessionContext key={session.account.id} value={session}>
-              <OnceLoaded>
-                <Navigator audience={session.account.kind} />
-              </OnceLoaded>
+              <Navigator audience={session.account.kind} />
             </SessionContext>
           )}
         </Recovery>

@@ -1,8 +1,6 @@
-import { browserLocalPersistence } from 'firebase/auth';
-import { startBackend } from '../firebase/startBackend';
-import type { Backend } from '../ports';
+import { once } from 'es-toolkit';
+import { createBackend } from '../firebase/createBackend';
 import type { Settings } from '../settings';
+import { webAuth } from './auth';
 
-export function webBackend(settings: Settings): Backend {
-  return startBackend(settings, browserLocalPersistence);
-}
+export const webBackend = once((settings: Settings) => createBackend(settings, webAuth(settings)));

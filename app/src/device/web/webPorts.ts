@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import { commonPorts } from '../commonPorts';
-import type { Ports } from '../ports';
+import type { Backend, Ports } from '../ports';
 import type { Settings } from '../settings';
 import { contactPicker } from './contacts';
 import { instances } from './instances';
@@ -13,9 +13,15 @@ import { DayPicker, TimePicker } from './Pickers';
 import { sharing } from './sharing';
 import { speaker } from './speaker';
 
+async function connect(settings: Settings): Promise<Backend> {
+  // Auth checks its sign-in with the server while the larger part of the SDK is still downloading.
+  (await import('./auth')).webAuth(settings);
+  return (await import('./backend')).webBackend(settings);
+}
+
 export function webPorts(settings: Settings): Ports {
   return {
-    ...commonPorts(settings, async () => (await import('./backend')).webBackend(settings)),
+    ...commonPorts(settings, () => connect(settings)),
     instances,
     lifecycle,
     locale,
