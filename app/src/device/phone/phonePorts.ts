@@ -16,11 +16,16 @@ import { DayPicker, TimePicker } from './Pickers';
 import { posture } from './posture';
 import { discardSharedFiles, sharing } from './sharing';
 import { speaker } from './speaker';
+import { withAnyNumberOfKeys } from './storage';
 
 export function phonePorts(settings: Settings): Ports {
   discardSharedFiles().catch(noop);
+  const common = commonPorts(settings, async () =>
+    (await import('./backend')).phoneBackend(settings),
+  );
   return {
-    ...commonPorts(settings, async () => (await import('./backend')).phoneBackend(settings)),
+    ...common,
+    storage: withAnyNumberOfKeys(common.storage),
     instances,
     lifecycle,
     locale,
