@@ -1,4 +1,4 @@
-import { localDay, type ClockTime, type Day } from '@overto/domain/time/days';
+import { localDay, localTime, type ClockTime, type Day } from '@overto/domain/time/days';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
@@ -55,7 +55,7 @@ export function TimePicker({ value, onChange, ...field }: PickerProps<ClockTime>
       mode="time"
       // A day on which no clock changed, so that every time exists.
       value={dayjs(`2025-01-15T${value}`).toDate()}
-      onChange={date => onChange(dayjs(date).format('HH:mm'))}
+      onChange={date => onChange(localTime(date.getTime()))}
     />
   );
 }
