@@ -34,6 +34,8 @@ const needBabel = [
 module.exports = {
   rootDir,
   testTimeout: 120_000,
+  // One waits for Metro while the other tests the app. Each further one would compile it again.
+  maxWorkers: 2,
   projects: [
     {
       ...common,

@@ -22,11 +22,15 @@ const NOT_IN_HERMES = [
 const bundleFor = (platform: string) => join(scratch, `${platform}.js`);
 
 function bundle(platform: string) {
-  return reactNative([
-    ...['bundle', '--platform', platform, '--entry-file', 'index.js', '--max-workers', '1'],
-    ...['--dev', 'false', '--minify', 'false', '--bundle-output', bundleFor(platform)],
-    ...['--sourcemap-output', `${bundleFor(platform)}.map`],
-  ]);
+  return reactNative(
+    [
+      ...['bundle', '--platform', platform, '--entry-file', 'index.js', '--max-workers', '1'],
+      ...['--dev', 'false', '--minify', 'false', '--bundle-output', bundleFor(platform)],
+      ...['--sourcemap-output', `${bundleFor(platform)}.map`],
+    ],
+    // With the default, Babel spends a sixth of its time collecting garbage.
+    { NODE_OPTIONS: '--max-semi-space-size=128' },
+  );
 }
 
 async function ownFilesIn(platform: string) {
