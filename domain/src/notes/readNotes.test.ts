@@ -41,6 +41,21 @@ test.each([
   expect(read(retype(notes))).toEqual(read(notes));
 });
 
+test('a list needs no bullets or heading', () => {
+  const titles = read('buy milk\ncall the dentist\nbudget review\nInés take out the bins').map(
+    ({ title }) => title,
+  );
+  expect(titles).toEqual(['Buy milk', 'Call the dentist', 'Take out the bins']);
+});
+
+test('a mail’s closing words are no task', () => {
+  expect(
+    read(
+      'Inés will book the café.\nLet me know\nSee you there\nHave a good weekend\nTalk soon\nAna',
+    ),
+  ).toHaveLength(1);
+});
+
 test('a spreadsheet cell may hold a line break', () => {
   expect(read('Task\tOwner\tDue\n"Book the café\nand the band"\tInés\t3/19')).toMatchObject([
     { title: 'Book the café and the band', due: { day: '2027-03-19' } },

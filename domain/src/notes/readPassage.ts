@@ -18,6 +18,10 @@ const POINTS_BACK =
 /** "Sure, by Monday" dates what was just asked for. */
 const AGREES = /^(?:sure|yes|yep|yeah|ok|okay|will do|claro|vale|s[ií]), (.+?)[.!]?$/i;
 
+/** A list typed on a phone has no bullets, but it has no full stops or greetings either. */
+const PROSE =
+  /[.!?:](?: |$)|,$|\b(?:you|let (?:me|us)|take care|soon|have an? (?:good|great|nice))\b/i;
+
 /** One line, with what its place in the notes says about it. */
 export interface Passage {
   line: NoteLine;
@@ -48,6 +52,7 @@ export function readPassage(
   const speaker: Owner | null = speech ? speech.speaker : { kind: 'me' };
   let lastNamed: Owner | null = null;
 
+  const isItem = line.isBullet || !(speech || PROSE.test(line.text));
   const sentences = sentencesOf(speech?.words ?? line.text);
   for (const [index, { text, isMarked }] of sentences.entries()) {
     const fields = readFields(text, owners, context);
@@ -67,8 +72,8 @@ export function readPassage(
     lastNamed = ifKnown(owners.at(tokenize(text.replace(/^[^:]{1,50}: /, '')), 0)) ?? lastNamed;
 
     const isListed = isMarked || (isEntry && index === 0);
-    const opensBullet = line.isBullet && index === 0;
-    const setting = { owners, section, speaker, lastNamed, isListed, opensBullet };
+    const opensItem = isItem && index === 0;
+    const setting = { owners, section, speaker, lastNamed, isListed, opensItem };
     for (const task of readSentence(fields, setting, context)) {
       const due = task.due ?? dueOf(section.deadline ?? '', context);
       if (POINTS_BACK.test(fold(task.title))) complete(findings.at(-1) ?? previous, task);

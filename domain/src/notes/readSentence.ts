@@ -15,7 +15,7 @@ import { isClearOrder, isOrder, isStatement } from './wording';
 
 export interface SentenceSetting extends Setting {
   section: Section;
-  opensBullet: boolean;
+  opensItem: boolean;
 }
 
 export type SentenceTask = Omit<NoteDraft, 'source'>;
@@ -32,10 +32,10 @@ function ownerOf({ named, rest }: Fields, { section, isListed }: SentenceSetting
   return named && !isDoubtful ? named.owner : section.owner;
 }
 
-/** Outside a list of actions, an order needs a date, a person or a bullet of its own to count. */
-function counts({ owner, words }: Commitment, { section, opensBullet }: SentenceSetting): boolean {
+/** Outside a list of actions, an order needs a date, a person or a line of its own to count. */
+function counts({ owner, words }: Commitment, { section, opensItem }: SentenceSetting): boolean {
   if (section.topic === 'listing') return false;
-  return owner !== null || (section.topic === null && opensBullet && isClearOrder(words));
+  return owner !== null || (section.topic === null && opensItem && isClearOrder(words));
 }
 
 /** A question, or news of a thing or a person: "Ann already sent it". */
