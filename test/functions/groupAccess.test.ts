@@ -71,11 +71,15 @@ test('a new name reaches the tasks, and deleting leaves them to their own people
 
 test('jobs that run late, twice or out of order leave what the group now says', async () => {
   const { ana, ben, cy, group } = await team();
-  await copy(await handOff(ana, ana, { groupId: group.id }), 200);
+  const shared = await handOff(ana, ana, { groupId: group.id });
+  await copy(shared, 200);
   await handOff(ana, cy);
 
   await change(ana, group, { type: 'remove', personId: cy.id });
   const [removing] = await jobsOf(group);
+  for (const type of ['chat', 'note'])
+    await expect(act(cy, shared, { type, text: 'Still here?' })).rejects.toThrow('notFound');
+  await act(ben, shared, { type: 'chat', text: 'Still here' });
   await change(ana, group, { type: 'add', members: [refOf(cy)] });
   await finish(removing);
   await finish(removing);
@@ -108,7 +112,7 @@ test('a removal from 100 people and 500 tasks finishes after an interruption', a
   world.server.now = world.clock.now;
   expect(await seenBy(cy)).toBeGreaterThan(0);
 
-  await finish(jobId);
+  await fire('resumeGroupJobs');
   expect(await seenBy(cy)).toBe(0);
   expect(await count(removals(db, cy.id))).toBe(500);
   expect(await count(tasksOfGroup(db, group.id).where('rev', '==', 2))).toBe(500);

@@ -57,3 +57,8 @@ export async function finishGroupJob(server: Server, jobId: string): Promise<voi
   });
   await jobRef.delete();
 }
+
+/** A trigger's retries run out, and a former member must not keep a task for good. */
+export async function resumeGroupJobs(server: Server): Promise<void> {
+  for (const { id } of await refsOf(groupJobs(server.db))) await finishGroupJob(server, id);
+}

@@ -4,6 +4,7 @@ import { assigneeNamedBy, decide, groupNamedBy } from '@overto/domain/tasks/deci
 import { refuse, type Circumstances } from '@overto/domain/tasks/decision';
 import type { Task } from '@overto/domain/tasks/task';
 import { queueMessages } from '../delivery/queueMessages';
+import { hasLeftGroup } from '../groups/hasLeftGroup';
 import { groups } from '../groups/store';
 import { stampChore } from '../kids/stampChore';
 import { maintainLinks } from '../links/maintainLinks';
@@ -43,9 +44,10 @@ export async function applyCommand(batch: Batch, command: TaskCommand): Promise<
   const { id, taskId } = command;
   const before = await work.get(tasks(db).doc(taskId));
   const wasDeleted = command.type === 'create' && (await work.get(tombstones(db).doc(taskId)));
-  const decision = wasDeleted
-    ? refuse('notFound')
-    : decide(before, command, await circumstancesOf(batch, before, command));
+  const decision =
+    wasDeleted || (await hasLeftGroup(work, batch.actor, before))
+      ? refuse('notFound')
+      : decide(before, command, await circumstancesOf(batch, before, command));
   const rev = before?.rev ?? 0;
 
   switch (decision.outcome) {
