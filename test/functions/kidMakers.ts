@@ -16,8 +16,8 @@ export function kidMakers({ call, db, handOff }: World) {
   const enter = (code, { ip = newId(), installId = newId(), timeZone = 'UTC' } = {}) =>
     call(pairKid, { ip }, { code, installId, timeZone, language: 'en' });
 
-  async function pairedKid(parent, device = {}) {
-    const { kid, code } = await addKid(parent);
+  async function pairedKid(parent, device = {}, name = 'Leo') {
+    const { kid, code } = await addKid(parent, name);
     await enter(code, device);
     return kidOf(kid);
   }

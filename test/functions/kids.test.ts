@@ -23,11 +23,26 @@ const onCard = async kid => (await kidOf(kid)).onTimeStamps;
 beforeEach(() => clock.set('2027-01-11T12:00Z'));
 
 describe('a parent', () => {
+  test('can’t give two kids one name', async () => {
+    const parent = await account();
+    const [{ kid: ines }, { kid: mia }] = [
+      await addKid(parent, 'Ines'),
+      await addKid(parent, 'Mia'),
+    ];
+    const rename = ({ id: kidId }, name) =>
+      call(changeKid, parent, { type: 'rename', kidId, name });
+
+    await expect(addKid(parent, ' inés ')).rejects.toThrow('kidNameTaken');
+    await expect(rename(mia, 'INES')).rejects.toThrow('kidNameTaken');
+    await rename(ines, 'Inés');
+    expect((await kidOf(ines)).name).toBe('Inés');
+  });
+
   test('has at most 12 kids, and a retry adds one', async () => {
     const parent = await account();
     const requestId = newId();
     const first = await addKid(parent, ' Leo ', requestId);
-    for (let count = 1; count < 12; count++) await addKid(parent);
+    for (let count = 1; count < 12; count++) await addKid(parent, `Kid ${count}`);
 
     expect((await addKid(parent, 'Leo', requestId)).kid).toEqual(first.kid);
     expect((await addKid(await account(), 'Leo', requestId)).kid.id).not.toBe(first.kid.id);
@@ -107,7 +122,7 @@ describe('a stamp', () => {
 
   test('goes with a finished chore that is handed to a sibling', async () => {
     const parent = await account();
-    const [leo, mia] = [await pairedKid(parent), await pairedKid(parent)];
+    const [leo, mia] = [await pairedKid(parent), await pairedKid(parent, {}, 'Mia')];
     const chore = await giveChore(parent, leo);
     await act(leo, chore, { type: 'done' });
 

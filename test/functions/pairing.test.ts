@@ -45,8 +45,8 @@ describe('a pairing code', () => {
     const parent = await account();
     const [prompt, slow, replaced] = [
       await addKid(parent),
-      await addKid(parent),
-      await addKid(parent),
+      await addKid(parent, 'Mia'),
+      await addKid(parent, 'Noa'),
     ];
     await call(changeKid, parent, { type: 'newCode', kidId: replaced.kid.id });
     await expect(enter(replaced.code)).rejects.toThrow('expiredPairingCode');
@@ -142,7 +142,7 @@ describe('a paired device', () => {
 
   test('can only tap Done, and only on its own chores', async () => {
     const parent = await account();
-    const [kid, sibling] = [await pairedKid(parent), await pairedKid(parent)];
+    const [kid, sibling] = [await pairedKid(parent), await pairedKid(parent, {}, 'Mia')];
     const chore = await giveChore(parent, kid);
 
     await expect(act(sibling, chore, { type: 'done' })).rejects.toThrow('notFound');

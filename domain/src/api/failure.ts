@@ -27,6 +27,7 @@ export const failureReasonSchema = z.enum([
   'groupFull',
   'lastLeader',
   'tooManyKids',
+  'kidNameTaken',
   'wrongPairingCode',
   'expiredPairingCode',
   'pairingLocked',

@@ -4,6 +4,7 @@ import { Failure } from '@overto/domain/api/failure';
 import type { changeKid, KidChange, Pairing } from '@overto/domain/kids/changeKid';
 import type { Kid } from '@overto/domain/kids/kid';
 import { LIMITS } from '@overto/domain/limits';
+import { fold } from '@overto/domain/text/fold';
 import { keyedHash } from '../platform/hash';
 import type { Server } from '../platform/server';
 import { transact, type Work } from '../platform/work';
@@ -14,11 +15,23 @@ import { kids, kidsOf } from './store';
 
 const KID_ID_LENGTH = 32;
 
+/** A name is all that tells two kids apart in a list or a picker. */
+function checkNameIsFree(siblings: Kid[], id: string, name: string): void {
+  if (siblings.some(kid => kid.id !== id && fold(kid.name) === fold(name)))
+    throw new Failure('kidNameTaken');
+}
+
+async function renameKid(work: Work, kid: Kid, name: string): Promise<void> {
+  checkNameIsFree(await work.find(kidsOf(work.server.db, kid.parentId)), kid.id, name);
+  await saveKidAndChores(work, { ...kid, name });
+}
+
 async function addKid(work: Work, parent: User, id: string, name: string): Promise<Pairing> {
   const siblings = await work.find(kidsOf(work.server.db, parent.id));
   const earlier = siblings.find(kid => kid.id === id);
   if (earlier) return issueCode(work, earlier);
   if (siblings.length >= LIMITS.kids) throw new Failure('tooManyKids');
+  checkNameIsFree(siblings, id, name);
   return issueCode(work, {
     id,
     name,
@@ -53,7 +66,7 @@ export async function handleChangeKid(
     if (change.type === 'add') return addKid(work, parent, kidId, change.name);
     const kid = await ownKid(work, parent, kidId);
     if (change.type === 'newCode') return issueCode(work, kid);
-    if (change.type === 'rename') await saveKidAndChores(work, { ...kid, name: change.name });
+    if (change.type === 'rename') await renameKid(work, kid, change.name);
     if (change.type === 'unpair') await unpair(work, kid);
     return null;
   });

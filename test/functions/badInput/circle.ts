@@ -45,7 +45,7 @@ export async function createCircle(world: World, mark: string, phone: string) {
 
   const keys = {
     token: await postOffice(world).latestToken(mailed.email),
-    pairingCode: (await addKid(owner, mark)).code,
+    pairingCode: (await addKid(owner, `${mark} 2`)).code,
     code: await issueCode(server, owner.email, mark),
     ticket: issueTicket(server, owner.email),
   };

@@ -94,7 +94,7 @@ export function samplesFor({ records, keys }: Circle, senderId: string): Record<
     ],
     changeKid: [
       { type: 'add', name: 'Leo', requestId: 'leo' },
-      { type: 'rename', kidId: kid.id, name: 'Leo' },
+      { type: 'rename', kidId: kid.id, name: 'Mia' },
       ...['newCode', 'unpair', 'remove'].map(type => ({ type, kidId: kid.id })),
     ],
     pairKid: [{ code: pairingCode, installId: newId(), timeZone, language }],

@@ -41,6 +41,7 @@ export const failures: Record<FailureReason, string> = {
   groupFull: 'A group holds up to {{groupMembers}} people.',
   lastLeader: 'A group needs a leader. Name another one first.',
   tooManyKids: 'You can add up to {{kids}} kids.',
+  kidNameTaken: 'You already have a kid with that name. Add an initial or use a nickname.',
   wrongPairingCode: 'That code didn’t work. Check the numbers, or ask your grown-up for a new one.',
   expiredPairingCode: 'That code was already used, or is too old. Ask your grown-up for a new one.',
   pairingLocked: 'Too many tries. Take a 10-minute break, then try again.',

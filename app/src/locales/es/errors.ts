@@ -38,6 +38,7 @@ export const failures = {
   groupFull: 'En un grupo caben hasta {{groupMembers}} personas.',
   lastLeader: 'Un grupo necesita a alguien al frente. Nombra antes a otra persona.',
   tooManyKids: 'Puedes añadir hasta {{kids}} peques.',
+  kidNameTaken: 'Ya tienes un peque con ese nombre. Añade una inicial o usa un apodo.',
   wrongPairingCode: 'Ese código no ha funcionado. Revisa los números o pide otro a tu adulto.',
   expiredPairingCode: 'Ese código ya se usó o es muy viejo. Pide otro a tu adulto.',
   pairingLocked: 'Demasiados intentos. Descansa 10 minutos y prueba otra vez.',
