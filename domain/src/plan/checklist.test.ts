@@ -35,7 +35,26 @@ test('prepares for the weather only out of doors, and only when it is known', ()
 });
 
 test.each([
+  ['Leo’s birthday at home', false],
+  ['Baby shower at my sister’s place', false],
+  ['BBQ in our backyard', false],
+  ['Cumple de Mía en casa', false],
+  ['Birthday party', true],
+  ['Picnic near our house', true],
+])('for “%s”, a place has to be found: %s', (description, isNeeded) => {
+  expect(/book the place|Pick a spot/.test(titlesFor(description).join())).toBe(isNeeded);
+});
+
+test.each([
   ['team offsite, 12 people', 'Team offsite'],
+  ['Mia’s 8th birthday party at home with ten friends from school', 'Mia’s 8th birthday party'],
+  ["We're throwing a surprise party for Tom next Saturday", 'Surprise party for Tom'],
+  ['Thanksgiving dinner for 14', 'Thanksgiving dinner'],
+  ['Dinner with the Lees', 'Dinner with the Lees'],
+  ['Family trip to Lisbon (5 days)', 'Family trip to Lisbon'],
+  ['Planning workshop', 'Planning workshop'],
+  ['Annual fundraiser for the neighbourhood library', 'Annual fundraiser'],
+  ['Organizar una cena de Navidad en casa para 12', 'Cena de Navidad'],
   ['Mrs. Lee’s farewell. About 30 guests.', 'Mrs. Lee’s farewell'],
   [', ', ','],
 ])('names the group for %j', (description, name) => {

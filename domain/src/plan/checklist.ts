@@ -1,12 +1,11 @@
-import { upperFirst } from 'es-toolkit';
-import { LIMITS } from '../limits';
+import { omit } from 'es-toolkit';
 import { fold } from '../text/fold';
 import type { AppLanguage } from '../text/language';
-import { clip } from '../text/length';
 import { addDays, daysBetween, type Day } from '../time/days';
 import { en } from './en';
 import { es } from './es';
 import { leadTimesFor, type LeadTimes } from './eventKinds';
+import { groupNameFor } from './groupName';
 import type { Plan, TypicalWeather } from './planEvent';
 
 export interface Step {
@@ -23,6 +22,10 @@ export interface Outline {
 
 const OUTDOORS =
   /\b(outdoors?|outside|park|garden|(back)?yard|beach|lake|picnic|barbecue|bbq|cookout|camping|hik(e|ing)|aire libre|parque|jardin|playa|lago|barbacoa|asado|parrillada|acampada)\b/;
+
+/** Somewhere that nobody has to choose or book. */
+const AT_HOME =
+  /\b(at (home|mine|ours|work)|(at|in|on) ((my|our|his|her|their) (\S+ )?|\w+['’]s )(place|house|home|flat|apartment|garden|(back)?yard|patio|office)|(at|in) the ((back)?yard|office|house)|housewarming|en (la |mi |su |nuestra )?(casa|oficina)|en (mi|nuestro) (piso|departamento|apartamento|jardin|patio))\b/;
 
 function precautions({ wetDays, highCelsius }: TypicalWeather): LeadTimes {
   return {
@@ -42,12 +45,10 @@ export function outlineEvent(
     ...leadTimesFor(description),
     ...(weather && OUTDOORS.test(fold(description)) && precautions(weather)),
   };
-  const [firstClause = description] = description.split(
-    /(?<=\p{L}{4})[.!?](?:\s|$)|(?<=\S)[,;]\s|\n/u,
-  );
+  const needed = AT_HOME.test(fold(description)) ? omit(leadTimes, ['venue', 'spot']) : leadTimes;
   return {
-    groupName: clip(upperFirst(firstClause.trim()), LIMITS.name),
-    steps: Object.entries(leadTimes).map(([step, daysBefore]) => ({
+    groupName: groupNameFor(description),
+    steps: Object.entries(needed).map(([step, daysBefore]) => ({
       title: titles[step as keyof LeadTimes],
       daysBefore,
     })),

@@ -11,12 +11,12 @@ import { ErrorMessage } from '../../components/Message/Message';
 import { Screen } from '../../components/Screen/Screen';
 import { Section } from '../../components/Section/Section';
 import { Text } from '../../components/Text/Text';
+import { useAddMembers } from '../../hooks/useAddMembers';
 import { useGroup } from '../../hooks/useGroup';
 import { useMe } from '../../hooks/useView';
 import type { ScreenProps } from '../../routes';
 import { AddPerson } from './components/AddPerson';
 import { MemberSheet } from './components/MemberSheet';
-import { useAddMembers } from './useAddMembers';
 
 export function GroupMembersScreen({ route }: ScreenProps<'GroupMembers'>): ReactElement {
   const { t } = useTranslation();

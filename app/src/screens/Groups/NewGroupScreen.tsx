@@ -16,13 +16,13 @@ import { ErrorMessage } from '../../components/Message/Message';
 import { Screen } from '../../components/Screen/Screen';
 import { Text } from '../../components/Text/Text';
 import { useMyself } from '../../hooks/useAcquaintances';
+import { useAddMembers } from '../../hooks/useAddMembers';
 import { useDraft } from '../../hooks/useDraft';
 import { useView } from '../../hooks/useView';
 import type { ScreenProps } from '../../routes';
 import { newId } from '../../services/newId';
 import { AddPerson } from './components/AddPerson';
 import { GroupFields } from './components/GroupFields';
-import { useAddMembers } from './useAddMembers';
 
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>): ReactElement {
   const { t } = useTranslation();

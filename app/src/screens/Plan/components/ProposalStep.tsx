@@ -1,8 +1,6 @@
-import { changeGroup } from '@overto/domain/groups/changeGroup';
 import { LIMITS } from '@overto/domain/limits';
 import type { PlannedEvent } from '@overto/domain/plan/planEvent';
 import { nameSchema } from '@overto/domain/text/schemas';
-import { noop } from 'es-toolkit';
 import Info from 'lucide-react-native/icons/info';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -17,7 +15,7 @@ import { CreateDrafts } from '../../../components/TaskDrafts/CreateDrafts';
 import { creationsOf } from '../../../components/TaskDrafts/taskDraft';
 import { TaskDrafts } from '../../../components/TaskDrafts/TaskDrafts';
 import { TextField } from '../../../components/TextField/TextField';
-import { useCall } from '../../../hooks/useCall';
+import { useAddMembers } from '../../../hooks/useAddMembers';
 import { useSubmit } from '../../../hooks/useSession';
 import { useMe } from '../../../hooks/useView';
 import { useWords } from '../../../hooks/useWords';
@@ -37,7 +35,7 @@ export function ProposalStep({ event, proposal, onChange, onCreated }: Props): R
   const words = useWords();
   const me = useMe();
   const submit = useSubmit();
-  const saveGroup = useCall(changeGroup);
+  const { add, busy, error } = useAddMembers();
   const { groupId, groupName, drafts, surroundings } = proposal;
   const members = membersOf(proposal, me.id);
   const names = members.map(member => member.name).join(', ');
@@ -50,9 +48,7 @@ export function ProposalStep({ event, proposal, onChange, onCreated }: Props): R
 
   // The tasks follow the group even if the user has left the screen by then.
   function create(): void {
-    saveGroup
-      .mutateAsync({ type: 'create', kind: 'event', groupId, name: groupName, members })
-      .then(saveTasks, noop);
+    add({ type: 'create', kind: 'event', groupId, name: groupName, members }, saveTasks);
   }
 
   const header = (
@@ -77,15 +73,11 @@ export function ProposalStep({ event, proposal, onChange, onCreated }: Props): R
 
   const footer = (
     <>
-      <ErrorMessage
-        text={
-          saveGroup.isError && name.error ? t('plan.needsName') : words.failure(saveGroup.error)
-        }
-      />
+      <ErrorMessage text={error && name.error ? t('plan.needsName') : error} />
       <CreateDrafts
         drafts={drafts}
         label={t('plan.create', { count: drafts.filter(({ isChosen }) => isChosen).length })}
-        busy={saveGroup.isPending}
+        busy={busy}
         onCreate={create}
       />
     </>
