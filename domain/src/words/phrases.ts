@@ -24,6 +24,16 @@ export function phrase(pattern: string): RegExp {
   return new RegExp(`^(?:${pattern}) `);
 }
 
+/** A phrase that is any of a comma-separated list. */
+export function anyPhrase(list: string): RegExp {
+  return phrase(anyOf(list));
+}
+
+/** What stands between a slip and what was meant: "Monday, no wait, Tuesday". */
+export const CORRECTION = phrase(
+  `(?:[,-] )?(?:no (?:, )?)?${anyOf('wait(?: no)?, (?:sorry )?i mean, sorry, (?:actually )?make that, actually, digo, perdon')}(?: ,)?`,
+);
+
 const textsAhead = new WeakMap<readonly Token[], string[]>();
 
 function wordsFrom(tokens: readonly Token[], at: number): string {

@@ -14,7 +14,7 @@ const PLAIN = wordSet(`
   initiate inquire inspect install insure integrate introduce investigate invite join keep laminate
   learn lend let liaise locate look maintain make meet migrate modify mop move mow negotiate
   nominate notify nudge obtain optimise optimize organise organize pay perform persuade pick ping
-  pour practise prep prepare prioritise prioritize produce proofread propose provide prune publish
+  poke pour practise prep prepare prioritise prioritize produce proofread propose provide prune publish
   put raise reach read reassign rebook rebuild recharge recheck recommend reconcile recruit recycle
   redesign redo reduce refactor refill refresh register reimburse relocate remember remind remove
   rename renegotiate renew reorder repaint replace replenish reply reprint reproduce rerun

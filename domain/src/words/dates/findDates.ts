@@ -16,6 +16,8 @@ export interface DatePhrase extends Span {
   /** The days that it covers, with both ends. "By Friday" has no first, "since May" no last. */
   from: Day | null;
   to: Day | null;
+  /** The first day that it names, whatever its preposition. */
+  firstDay: Day;
   /** What it means as a due date. Null when that is vague, as "next week" is. */
   due: DueDate | null;
   role: DateRole;
@@ -77,6 +79,7 @@ export function findDates(text: string, context: DateContext): DatePhrase[] {
     found.push({
       ...spanOf(terms, opening, next),
       ...bounds,
+      firstDay: period.from,
       due: isExact ? { day: period.to, time: clockTimeOf(moment.times) } : null,
       role: roleOf(terms, { first, next, lead }),
       namesDay: moment.period !== null,

@@ -1,5 +1,6 @@
 import type { DueDate } from '../../tasks/due';
-import type { Span } from '../tokens';
+import { CORRECTION, matchAt } from '../phrases';
+import { tokenize, type Span } from '../tokens';
 import type { DateContext } from './context';
 import { findDates, type DatePhrase } from './findDates';
 
@@ -39,9 +40,22 @@ function strongest(text: string, phrases: DatePhrase[]): DatePhrase[] {
   return ranks.find(rank => rank.length > 0) ?? [];
 }
 
+/** In "by Monday, no wait, Tuesday", the second day takes the place and the words of the first. */
+function withCorrections(text: string, phrases: DatePhrase[]): DatePhrase[] {
+  const kept: DatePhrase[] = [];
+  for (const phrase of phrases) {
+    const last = kept.at(-1);
+    const between = tokenize(text.slice(last?.end ?? phrase.start, phrase.start));
+    const corrects = matchAt(between, 0, CORRECTION)?.next === between.length;
+    const slip = corrects && last?.namesDay === phrase.namesDay && kept.pop();
+    kept.push(slip ? { ...phrase, start: slip.start } : phrase);
+  }
+  return kept;
+}
+
 /** The due date of a task's text. With two equal claims it gives none: a wrong date is worse. */
 export function findDue(text: string, context: DateContext): FoundDue | null {
-  const phrases = findDates(text, context);
+  const phrases = withCorrections(text, findDates(text, context));
   const days = phrases.filter(({ namesDay }) => namesDay);
   const times = strongest(
     text,

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { matchAt, phrase, wordSet } from '../phrases';
 import type { Token } from '../tokens';
 import { isTaskVerb } from '../verbs';
@@ -79,9 +80,21 @@ function looksBack(terms: readonly Token[], { first, lead }: Placing): boolean {
   );
 }
 
+const FORBIDS = phrase(
+  "(?:don'?t|do not|not|never|wait)(?! forget| let| be | miss)|no (?!olvid)[a-z]+[ae]s",
+);
+const ABSENT = phrase("(?:is|'s|are|am|be|i'?m) (?:away|off|out|closed)|esta (?:fuera|cerrad[ao])");
+
+/** "Don't deploy until Friday" and "Maya is away Friday" set no deadline. */
+function rulesOut(terms: readonly Token[], { first, lead }: Placing): boolean {
+  const end = lead ? first - 1 : first;
+  const isForbidden = (): boolean => range(end - 6, end).some(at => matchAt(terms, at, FORBIDS));
+  return (/^(?:before|until)$/.test(lead) && isForbidden()) || !!matchAt(terms, end - 2, ABSENT);
+}
+
 export function roleOf(terms: readonly Token[], placing: Placing): DateRole {
   const { first, lead } = placing;
-  if (isOneOfSeveral(terms, placing)) return 'mention';
+  if (isOneOfSeveral(terms, placing) || rulesOut(terms, placing)) return 'mention';
   if (DEADLINE_LEADS.has(lead)) return 'deadline';
   if (MENTIONS_AFTER.has(lead || (terms[first - 1]?.word ?? ''))) return 'mention';
   if (describesNoun(terms, placing)) return 'mention';

@@ -33,6 +33,29 @@ test.each(['by Friday the 13th', 'by Fri, Jan 23', 'not before Friday'])(
   },
 );
 
+test.each([
+  'Marta send the deck by Thursday, no wait, Friday',
+  'Marta send the deck by thursday actually make that friday',
+  'Sam, I mean Marta, send the deck fri',
+])('"%s" is read as it was corrected', line => {
+  expect(read(line)).toMatchObject({
+    title: 'Send the deck',
+    who: { person: marta },
+    due: { day: '2027-01-15' },
+  });
+});
+
+test.each(['Don’t deploy until Friday', 'Marta is away Friday so move the standup'])(
+  '"%s" sets no deadline, and keeps its day',
+  title => {
+    expect(read(title)).toEqual({ title, who: null, due: null });
+  },
+);
+
+test('"don’t forget" forbids nothing', () => {
+  expect(read('don’t forget to pay before Friday').due).toMatchObject({ day: '2027-01-15' });
+});
+
 test('either part can be left in the title', () => {
   const line = 'Marta send the deck fri';
   expect(read(line, { who: true })).toMatchObject({ title: 'Marta send the deck', who: null });
