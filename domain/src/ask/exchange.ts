@@ -1,8 +1,6 @@
 import type { Named } from '../words/findPeople';
-import type { InWords, Reply, Thread } from './ask';
-import type { Asker } from './asker';
-import type { Query } from './query';
-import type { Reading, Setting } from './read/reading';
+import type { Reply } from './ask';
+import type { Puzzle, Reading, Setting } from './read/reading';
 import type { Request } from './read/requests/readRequest';
 import type { Library } from './run/library';
 import type { Speaker } from './say/speaker';
@@ -11,31 +9,26 @@ import type { Speaker } from './say/speaker';
 export type FallbackReader = (question: string, setting: Setting) => Promise<Reading | Request>;
 
 /** All that one turn of a conversation works with. */
-export interface Exchange {
-  asker: Asker;
-  thread: Thread;
+export interface Exchange extends Setting {
+  question: string;
   library: Library;
   voice: Speaker;
-  fallback: FallbackReader | null;
 }
 
 export function reply(
-  { voice, thread }: Exchange,
+  { language, thread }: Exchange,
   parts: Pick<Reply, 'outcome' | 'text'> & Partial<Reply>,
 ): Reply {
-  return {
-    language: voice.language,
-    cites: [],
-    chips: [],
-    choices: [],
-    draft: null,
-    thread: { ...thread, waiting: null },
-    ...parts,
-  };
+  const bare = { cites: [], chips: [], choices: [], draft: null };
+  return { ...bare, language, thread: { ...thread, waiting: null }, ...parts };
 }
 
-export function clarify(exchange: Exchange, { question, meant }: InWords, among: Named[]): Reply {
-  const { voice, thread } = exchange;
+export function refuse(exchange: Exchange, why: Parameters<Speaker['say']>[0]): Reply {
+  return reply(exchange, { outcome: 'unsupported', text: exchange.voice.say(why) });
+}
+
+export function clarify(exchange: Exchange, among: Named[]): Reply {
+  const { voice, thread, question, meant } = exchange;
   return reply(exchange, {
     outcome: 'clarify',
     text: voice.say('which', { names: voice.either(among.map(({ name }) => name)) }),
@@ -48,9 +41,9 @@ export function clarify(exchange: Exchange, { question, meant }: InWords, among:
 }
 
 /** Names the words that stood in the way, and offers the question without them. */
-export function decline(exchange: Exchange, words: string | null, rest: Query | null): Reply {
+export function decline(exchange: Exchange, { words, rest, isTangled }: Puzzle): Reply {
   const { say } = exchange.voice;
-  if (words === null) return reply(exchange, { outcome: 'unsupported', text: say('cannot') });
+  if (!words) return refuse(exchange, isTangled ? 'cannot.tangled' : 'cannot');
   return reply(exchange, {
     outcome: 'unsupported',
     text: say('cannot.words', { words }),

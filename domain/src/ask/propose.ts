@@ -1,7 +1,7 @@
 import { isActive, isHandedOff, isMine, type Task } from '../tasks/task';
 import type { Named } from '../words/findPeople';
-import type { Draft, InWords, Reply } from './ask';
-import { clarify, reply, type Exchange } from './exchange';
+import type { Draft, Reply } from './ask';
+import { clarify, refuse, reply, type Exchange } from './exchange';
 import { isOfKind, only, type Filter, type Query } from './query';
 import type { NewTask } from './read/requests/readNewTask';
 import type { Change, Request } from './read/requests/readRequest';
@@ -53,9 +53,7 @@ async function offer(draft: ChangeDraft, tasks: Task[], exchange: Exchange): Pro
   const cites = tasks.map(({ id }) => id);
   const [single] = cites.length === 1 ? await library.get(cites) : [];
   const text = voice.say(`draft.${draft.type}`, {
-    what: single
-      ? voice.say('quote', { text: single.title })
-      : voice.say('draft.these', voice.amount(cites.length)),
+    what: single ? voice.quote(single.title) : voice.say('draft.these', voice.amount(cites.length)),
     names: voice.list(sharesOf(tasks, 'assignee').map(({ name }) => voice.short(name))),
     name: 'personId' in draft ? voice.nameOf(draft.personId) : '',
     day: 'due' in draft ? voice.day(draft.due.day) : '',
@@ -64,33 +62,24 @@ async function offer(draft: ChangeDraft, tasks: Task[], exchange: Exchange): Pro
 }
 
 /** Null if the words describe no task. */
-async function proposeChange(
-  change: Change,
-  said: InWords,
-  exchange: Exchange,
-): Promise<Reply | null> {
-  const reading = await understand({ ...said, question: change.target }, exchange);
-  if (reading.kind === 'namesakes') return clarify(exchange, said, reading.among);
+async function proposeChange(change: Change, exchange: Exchange): Promise<Reply | null> {
+  const reading = await understand(change.target, exchange);
+  if (reading.kind === 'namesakes') return clarify(exchange, reading.among);
   if (reading.kind !== 'query' || reading.query.filters.length === 0) return null;
   // Only a check-in, which changes nothing, may go by the closest title.
   if (reading.skipped?.length && change.action !== 'checkIn') return null;
   const targets = await targetsOf(change, reading.query, exchange);
   if (targets.length === 0) return null;
 
-  for (const draft of draftsFor(change, pickAmong(change.to ?? [], said.meant)[0])) {
+  for (const draft of draftsFor(change, pickAmong(change.to ?? [], exchange.meant)[0])) {
     const tasks = targets.filter(task => APPLIES[draft.type](task, exchange.asker.me.id));
     if (tasks.length > 0) return offer(draft, tasks, exchange);
   }
-  const cites = targets.map(({ id }) => id);
-  return reply(exchange, {
-    outcome: 'unsupported',
-    text: exchange.voice.say(`cannot.${change.action}`),
-    cites,
-  });
+  return { ...refuse(exchange, `cannot.${change.action}`), cites: targets.map(({ id }) => id) };
 }
 
-function proposeTask({ title, to, due }: NewTask, meant: string[], exchange: Exchange): Reply {
-  const { voice, asker } = exchange;
+function proposeTask({ title, to, due }: NewTask, exchange: Exchange): Reply {
+  const { voice, asker, meant } = exchange;
   const [person] = pickAmong(to, meant);
   const text = person
     ? voice.say(person.id === asker.me.id ? 'draft.handOff.you' : 'draft.handOff', {
@@ -102,19 +91,14 @@ function proposeTask({ title, to, due }: NewTask, meant: string[], exchange: Exc
 }
 
 /** Answers a request with a draft. It saves and sends nothing. */
-export async function propose(
-  { change, newTask }: Request,
-  said: InWords,
-  exchange: Exchange,
-): Promise<Reply> {
-  const recipients = pickAmong((change ?? newTask)?.to ?? [], said.meant);
-  if (recipients.length > 1) return clarify(exchange, said, recipients);
+export async function propose({ change, newTask }: Request, exchange: Exchange): Promise<Reply> {
+  const recipients = pickAmong((change ?? newTask)?.to ?? [], exchange.meant);
+  if (recipients.length > 1) return clarify(exchange, recipients);
 
-  const changed = change && (await proposeChange(change, said, exchange));
+  const changed = change && (await proposeChange(change, exchange));
   if (changed && (changed.outcome !== 'unsupported' || !newTask)) return changed;
-  if (!newTask)
-    return reply(exchange, { outcome: 'unsupported', text: exchange.voice.say('cannot.find') });
+  if (!newTask) return refuse(exchange, 'cannot.find');
   return change
-    ? propose({ kind: 'request', change: null, newTask }, said, exchange)
-    : proposeTask(newTask, said.meant, exchange);
+    ? propose({ kind: 'request', change: null, newTask }, exchange)
+    : proposeTask(newTask, exchange);
 }

@@ -5,18 +5,10 @@ import { idSchema } from '../text/schemas';
 /** `with` is either end of a task, and `author` wrote one of its notes. */
 export const ROLES = ['assignee', 'creator', 'with', 'author'] as const;
 
-/** `recent` holds for every active task, and for those that closed in the period. */
-export const MOMENTS = [
-  'due',
-  'assigned',
-  'started',
-  'noted',
-  'updated',
-  'closed',
-  'recent',
-] as const;
+export const MOMENTS = ['due', 'assigned', 'started', 'noted', 'updated', 'closed'] as const;
 
 export const TRAITS = [
+  'needsMe',
   'handedOff',
   'overdue',
   'quiet',
@@ -34,14 +26,15 @@ export const TRAITS = [
 ] as const;
 
 export type Role = (typeof ROLES)[number];
-export type Moment = (typeof MOMENTS)[number];
+export type Moment = Period['kind'];
 export type Trait = (typeof TRAITS)[number];
 
 const bound = z.iso.date().nullable();
 
 const conditionSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum([...ROLES, 'group']), id: idSchema }),
-  z.object({ kind: z.enum(MOMENTS), from: bound, to: bound }),
+  // `recent` holds for every active task, and for those that closed in the period.
+  z.object({ kind: z.enum([...MOMENTS, 'recent']), from: bound, to: bound }),
   z.object({ kind: z.enum(TRAITS) }),
   z.object({ kind: z.literal('status'), status: z.enum(STATUSES) }),
   // A topic is looked for in titles first, and a mention in details and notes first.
@@ -50,6 +43,8 @@ const conditionSchema = z.discriminatedUnion('kind', [
 
 export type Condition = z.infer<typeof conditionSchema>;
 export type Kind = Condition['kind'];
+export type Period = Extract<Condition, { from: unknown }>;
+type Party = Extract<Condition, { id: string }>;
 
 const MOST_FILTERS = 20;
 
@@ -61,19 +56,11 @@ const filterSchema = z.object({
 
 export type Filter = z.infer<typeof filterSchema>;
 
+const OWNERS = ['assignee', 'creator', 'group'] as const;
+
 /** Keeps the tasks at one end: by a date, or by how many a person or a group has. */
 export const rankSchema = z.object({
-  by: z.enum([
-    'assignee',
-    'creator',
-    'group',
-    'due',
-    'upcoming',
-    'assigned',
-    'noted',
-    'updated',
-    'closed',
-  ]),
+  by: z.enum([...OWNERS, 'due', 'upcoming', 'assigned', 'noted', 'updated', 'closed']),
   end: z.enum(['lowest', 'highest']),
   count: z.int().min(1).max(100),
 });
@@ -82,7 +69,7 @@ export type Rank = z.infer<typeof rankSchema>;
 
 /**
  * What the answer leads with. `origin` is who handed a task off and when, `doing` is what is
- * started, and `idle` is the people who have no such task.
+ * started, `idle` is the people who have no such task, and `exceptions` is a yes if there is none.
  */
 export const focusSchema = z.enum([
   'list',
@@ -93,6 +80,7 @@ export const focusSchema = z.enum([
   'notes',
   'doing',
   'idle',
+  'exceptions',
 ]);
 
 export type Focus = z.infer<typeof focusSchema>;
@@ -124,19 +112,21 @@ export function requirements(filters: Filter[]): Condition[] {
   return filters.flatMap(({ any, not }) => (not || any.length > 1 ? [] : any));
 }
 
-export function requiredId(filters: Filter[], kind: Role | 'group'): string | null {
-  const condition = requirements(filters).find(required => required.kind === kind);
-  return condition && 'id' in condition ? condition.id : null;
+export function periodsOf(filters: Filter[]): Period[] {
+  return requirements(filters).filter(condition => 'from' in condition);
+}
+
+function partiesOf(filters: Filter[]): Party[] {
+  return requirements(filters).filter(condition => 'id' in condition);
+}
+
+export function requiredId(filters: Filter[], kind: Party['kind']): string | null {
+  return partiesOf(filters).find(party => party.kind === kind)?.id ?? null;
 }
 
 /** The first person whom the filters name, other than the asker. */
-export function namedPerson(
-  filters: Filter[],
-  myId: string,
-): { kind: Role | 'group'; id: string } | undefined {
-  return requirements(filters)
-    .filter(condition => 'id' in condition)
-    .find(({ kind, id }) => kind !== 'group' && id !== myId);
+export function namedPerson(filters: Filter[], myId: string): Party | undefined {
+  return partiesOf(filters).find(({ kind, id }) => kind !== 'group' && id !== myId);
 }
 
 export function namesTopic(filters: Filter[]): boolean {

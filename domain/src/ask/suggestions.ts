@@ -29,6 +29,9 @@ export function suggestQuestions(
   );
   const names = Object.keys(loads);
   const busiest = maxBy(names, name => loads[name] ?? 0);
+  const isShared = names.some(
+    name => name !== busiest && firstName(name) === firstName(busiest ?? ''),
+  );
   const latest = maxBy(
     handedOff.filter(({ title }) => lengthOf(title) <= LONGEST_TITLE),
     task => task.lastEventAt,
@@ -40,7 +43,7 @@ export function suggestQuestions(
     active.some(task => isOverdue(task, now)) && { key: 'late' },
     handedOff.some(task => hasGoneQuiet(task, userId, now)) && { key: 'quiet' },
     active.some(({ due }) => due && due.day >= monday && due.day <= sunday) && { key: 'week' },
-    busiest !== undefined && { key: 'person', name: firstName(busiest) },
+    busiest !== undefined && { key: 'person', name: isShared ? busiest : firstName(busiest) },
     latest && { key: 'topic', title: latest.title },
     tasks.some(({ status }) => status === 'Done') && { key: 'done' },
     names.length > 1 && { key: 'most' },

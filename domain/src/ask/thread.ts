@@ -6,7 +6,7 @@ import { isOwner, sharesOf } from './run/rank';
 import type { Findings } from './run/runQuery';
 
 /** After "who has the most?", "those" are that person's tasks, whoever has most of the rest. */
-function withLeaderNamed(query: Query, { tasks }: Findings): Query {
+function withLeaderNamed({ query, tasks }: Findings): Query {
   const kind = query.rank?.by;
   if (!kind || !isOwner(kind)) return query;
   const [leader, ...tied] = sharesOf(tasks, kind);
@@ -15,11 +15,10 @@ function withLeaderNamed(query: Query, { tasks }: Findings): Query {
 }
 
 /** "She" is the person who was named or, failing that, the one who has all of the tasks. */
-export function threadAfter(query: Query, findings: Findings, myId: string): Thread {
-  const holders = sharesOf(findings.tasks, 'assignee');
-  const person =
-    namedPerson(query.filters, myId) ?? (holders.length === 1 ? holders[0] : undefined);
-  return { query: withLeaderNamed(query, findings), personId: person?.id ?? null, waiting: null };
+export function threadAfter(findings: Findings, myId: string): Thread {
+  const [holder, another] = sharesOf(findings.tasks, 'assignee');
+  const person = namedPerson(findings.query.filters, myId) ?? (another ? null : holder);
+  return { query: withLeaderNamed(findings), personId: person?.id ?? null, waiting: null };
 }
 
 const MOST_WORDS_OF_A_CHOICE = 5;

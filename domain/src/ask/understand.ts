@@ -1,4 +1,3 @@
-import type { InWords } from './ask';
 import type { Exchange } from './exchange';
 import { namesTopic } from './query';
 import type { Reading } from './read/reading';
@@ -12,13 +11,8 @@ import { NO_TOPICS } from './topics';
 const MOST_GUESSES = 5;
 
 /** Reads a question with the built-in reader. The tasks' words are loaded only if it may need them. */
-export async function understand(
-  { question, meant }: InWords,
-  exchange: Exchange,
-): Promise<Reading> {
-  const { asker, thread, library } = exchange;
-  const { language } = exchange.voice;
-  const setting = { asker, language, thread, meant };
+export async function understand(question: string, setting: Exchange): Promise<Reading> {
+  const { asker, meant, library } = setting;
   const topics = mayNameTopic(question, setting)
     ? await library.topics(intervalOf(recentPeriod(asker.today), asker))
     : NO_TOPICS;

@@ -18,7 +18,7 @@ export const ask = {
     mine: 'What’s on my list?',
   },
   removeChip: 'Ask again without {{label}}',
-  without: 'Without {{label}}',
+  without: 'Remove: {{label}}',
   show_one: 'Show the task',
   show_other: 'Show {{count, number}} tasks',
   showMore: 'Show {{count, number}} more',

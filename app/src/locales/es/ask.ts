@@ -2,7 +2,7 @@ export const ask = {
   field: 'Pregunta por tus tareas',
   welcome: {
     title: '¿Qué quieres saber?',
-    body: 'Pregunta con tus palabras. Cada respuesta muestra las tareas de las que sale.',
+    body: 'Pregunta con tus palabras. Cada respuesta cita sus tareas.',
   },
   thinking: 'Mirando tus tareas…',
   offline: 'Para preguntar hace falta conexión. Tus listas funcionan sin ella.',

@@ -6,8 +6,8 @@ export const useStyles = makeStyles(({ colors }) => ({
   starters: { justifyContent: 'center', alignSelf: 'stretch' },
   /** Lets a strip of chips run from edge to edge inside the gutters. */
   bleed: { marginHorizontal: -SPACE.gutter },
-  /** Each chip's touch target is taller than the chip, and that is space enough. */
-  readings: { rowGap: 0 },
+  /** Each chip's touch target is taller than the chip, except in large text. */
+  readings: { rowGap: SPACE.xs },
   more: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,14 +1,8 @@
 import { isEqual, sortBy, uniqWith } from 'es-toolkit';
 import { ACTIVE_STATUSES } from '../../tasks/task';
-import {
-  inStatus,
-  isOfKind,
-  only,
-  requiredId,
-  requirements,
-  type Condition,
-  type Filter,
-} from '../query';
+import { inStatus, isOfKind, only, periodsOf, requiredId, requirements } from '../query';
+import type { Condition, Filter } from '../query';
+import { coversActive, coversClosed } from '../run/reach';
 import { has, is, type Clue, type Term } from './term';
 
 /** The clue that each "not" or "except" bears on. Null if one bears on nothing. */
@@ -77,6 +71,18 @@ export function combine(found: Clue[], terms: Term[]): Filter[] | null {
     else filters.push({ any: clue.any, not });
   }
   return filters.map(withoutNegatedStatus);
+}
+
+/** Whether no task could pass: a sign of a misreading, which "nothing matches" would hide. */
+export function isImpossible(filters: Filter[]): boolean {
+  const required = uniqWith(requirements(filters), isEqual);
+  const dues = periodsOf(filters).filter(({ kind }) => kind === 'due');
+  return (
+    required.filter(({ kind }) => kind === 'assignee').length > 1 ||
+    dues.some(({ to }) => dues.some(({ from }) => from && to && to < from)) ||
+    filters.some(one => filters.some(other => isEqual(other, { ...one, not: !one.not }))) ||
+    !(coversActive(filters) || coversClosed(filters))
+  );
 }
 
 const notMine = (id: string): Filter => ({ any: [{ kind: 'assignee', id }], not: true });

@@ -1,17 +1,8 @@
 import dayjs from 'dayjs';
 import { isEqual } from 'es-toolkit';
 import { addDays, daysBetween, type Day } from '../../time/days';
-import {
-  isOfKind,
-  namedPerson,
-  namesTopic,
-  requirements,
-  type Condition,
-  type Filter,
-  type Kind,
-  type Moment,
-  type Query,
-} from '../query';
+import { isOfKind, namedPerson, namesTopic, requirements } from '../query';
+import type { Filter, Kind, Moment, Period, Query } from '../query';
 import { coversActive } from '../run/reach';
 import { namesTasks } from './subject';
 import { QUESTION_WORDS } from './tables/senses';
@@ -25,7 +16,7 @@ export function leanOf(terms: Term[]): Lean {
   const isWhole = has(terms, 'list') && has(terms, 'it');
   if (has(terms, 'those') || (has(terms, 'it') && !has(terms, 'word') && !isWhole))
     return is(first, 'instead') ? 'varies' : 'narrows';
-  if (has(terms, 'instead')) return 'varies';
+  if (has(terms, 'instead', 'then')) return 'varies';
 
   const isSentence = has(terms, ...QUESTION_WORDS, 'do', 'be', 'hold', 'about');
   if (!isSentence && (has(terms, 'only') || is(first, 'except', 'not'))) return 'narrows';
@@ -42,11 +33,9 @@ export function leanOf(terms: Term[]): Lean {
     : null;
 }
 
-function periodOf({ filters }: Query): Extract<Condition, { kind: Moment }> | undefined {
-  return filters
-    .flatMap(({ any }) => any)
-    .filter(condition => 'from' in condition)
-    .find(({ kind }) => kind !== 'recent');
+function periodOf({ filters }: Query): Period | undefined {
+  const periods = filters.flatMap(({ any }) => any).filter(condition => 'from' in condition);
+  return periods.find(({ kind }) => kind !== 'recent');
 }
 
 /** What "and last week?" is the date of. */
@@ -54,14 +43,14 @@ export function momentOf(last: Query): Moment {
   return periodOf(last)?.kind ?? (coversActive(last.filters) ? 'due' : 'closed');
 }
 
-/** "And the week after?" moves the last question's period by its own length. */
+/** "And the week after?" moves the last question's period by its own length. "That day" keeps it. */
 export function readShift(terms: Term[], last: Query | null): Clue[] {
-  const at = placeOf(terms, 'later', 'earlier');
+  const at = placeOf(terms, 'later', 'earlier', 'then');
   const period = last && periodOf(last);
   if (at < 0 || !period?.from || !period.to) return [];
   const { kind, from, to } = period;
   const days = daysBetween(from, to) + 1;
-  const sign = is(terms[at], 'later') ? 1 : -1;
+  const sign = Number(has(terms, 'later')) - Number(has(terms, 'earlier'));
   const moved = (day: Day): Day =>
     from.endsWith('-01') && days > 27
       ? dayjs.utc(day).add(sign, 'month').format('YYYY-MM-DD')

@@ -19,18 +19,8 @@ import { fromLine } from './requests/readNewTask';
 import type { Request } from './requests/readRequest';
 import { pickAmong } from './terms/pronouns';
 
-const momentSchema = z.enum(MOMENTS).exclude(['recent']);
-
 const quoteSchema = z.object({
-  kind: z.enum([
-    ...ROLES,
-    ...momentSchema.options,
-    ...TRAITS,
-    'group',
-    'status',
-    'topic',
-    'mention',
-  ]),
+  kind: z.enum([...ROLES, ...MOMENTS, ...TRAITS, 'group', 'status', 'topic', 'mention']),
   value: z.string().max(200),
 });
 
@@ -84,8 +74,7 @@ export function readQuoted(
   for (const quote of quoted.filters.flatMap(({ any }) => any)) {
     const among = peopleIn(quote, setting);
     if (among.length > 1) return { kind: 'namesakes', among };
-    if (resolve(quote, setting).length === 0)
-      return { kind: 'puzzle', words: quote.value || null, rest: null };
+    if (resolve(quote, setting).length === 0) return { kind: 'puzzle', words: quote.value };
   }
   const given = quoted.filters.map(({ not, any }) => ({
     not,

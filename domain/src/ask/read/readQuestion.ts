@@ -9,22 +9,22 @@ import { placeOfLack, readFocus, readRank } from './clues/ranking';
 import { readStates } from './clues/states';
 import { readTopic } from './clues/topic';
 import { isTurnOfPhrase } from './clues/unknownWords';
-import { combine, simplify, withOpeners } from './combine';
+import { combine, isImpossible, simplify, withOpeners } from './combine';
 import { carryOver, leanOf, momentOf, readShift } from './followUp';
 import { OFF_TOPIC, type Reading, type Setting } from './reading';
 import { isAboutTasks } from './subject';
-import { lexiconOf } from './tables/lexicon';
-import { AUXILIARIES, DEGREES } from './tables/senses';
-import { firstBut, has, is, type Clue, type Term } from './term';
+import { DEGREES } from './tables/senses';
+import { has, is, type Clue, type Term } from './term';
 import { withoutRemarks } from './terms/clauses';
-import { withPeople } from './terms/pronouns';
+import { withReferents } from './terms/pronouns';
 import { readTerms } from './terms/readTerms';
 import { settleWords } from './terms/settleWords';
 import { tidyQuestion } from './terms/tidy';
+import { asksAfterOne, withoutIdleNegation } from './terms/yesOrNo';
 
 /** Whether the tasks' words could matter: a word is unknown, or follows "the" as a title would. */
-export function mayNameTopic(question: string, { asker, language }: Setting): boolean {
-  return readTerms(question, asker, lexiconOf(language), NO_TOPICS).some(
+export function mayNameTopic(question: string, setting: Setting): boolean {
+  return readTerms(question, setting, NO_TOPICS).some(
     (term, at, terms) =>
       is(term, 'word') ||
       (is(terms[at - 1], 'the') && !is(term, 'task', 'thing', 'those', ...DEGREES)),
@@ -33,10 +33,7 @@ export function mayNameTopic(question: string, { asker, language }: Setting): bo
 
 /** "Is the lease done?" wants the lease, done or not. */
 function splitClaims(filters: Filter[], terms: Term[]): [Filter[], Filter[]] {
-  const opening = firstBut(terms, 'and');
-  const supposes =
-    is(opening, ...AUXILIARIES, 'when', 'why', 'the', 'word') || has(terms, 'whether', 'it');
-  if (!supposes || !namesTopic(filters) || has(terms, 'thing', 'task')) return [filters, []];
+  if (!namesTopic(filters) || !asksAfterOne(terms)) return [filters, []];
   return partition(filters, filter =>
     isOfKind(filter, ...ROLES, 'group', 'handedOff', 'topic', 'mention', 'recent'),
   );
@@ -54,7 +51,7 @@ function strayTerms(terms: Term[], clues: Clue[], { rank }: Query): Term[] {
     (term, at) =>
       is(term, 'untracked') ||
       (is(term, 'date') && Boolean(term.dates?.future.due?.time)) ||
-      (is(term, 'later', 'earlier') && isUnread(at)) ||
+      (is(term, 'later', 'earlier', 'then') && isUnread(at)) ||
       (is(term, 'most', 'least') && !rank),
   );
 }
@@ -70,7 +67,7 @@ function queryOf(given: Filter[], terms: Term[], last: Query | null, { me, today
   const focus = readFocus(terms);
   return {
     filters: withRecency(filters, today),
-    claims: has(terms, 'when', 'why') ? [] : claims,
+    claims,
     rank: readRank(terms, filters) ?? last?.rank ?? null,
     focus: last && focus === 'list' && leanOf(terms) === 'varies' ? last.focus : focus,
   };
@@ -79,12 +76,12 @@ function queryOf(given: Filter[], terms: Term[], last: Query | null, { me, today
 function readSentence(sentence: Term[], text: string, setting: Setting, topics: Topics): Reading {
   const { asker, language, thread } = setting;
   const lackAt = placeOfLack(sentence);
-  const terms = sentence.filter((_, at) => at !== lackAt);
+  const terms = withoutIdleNegation(sentence.filter((_, at) => at !== lackAt));
   const last = terms.length > 0 && leanOf(terms) ? thread.query : null;
   const topic = readTopic(terms, text, topics);
   const clues = [
     ...readPeople(terms, asker.me.id, language),
-    ...readStates(terms, asker.me.id),
+    ...readStates(terms),
     ...readPeriods(terms, asker.today, last ? momentOf(last) : 'due'),
     ...readShift(terms, last),
     ...topic.clues,
@@ -94,6 +91,8 @@ function readSentence(sentence: Term[], text: string, setting: Setting, topics: 
 
   const query = queryOf(given, terms, last, asker);
   if (lackAt >= 0) query.focus = 'idle';
+  // A yes would say nothing to "isn't it done?" or "is it done or open?"
+  if (has(sentence, 'when', 'why', 'not', 'or')) query.claims = [];
   if (!querySchema.safeParse(query).success) return OFF_TOPIC;
 
   const stray = quote(strayTerms(terms, clues, query), text);
@@ -102,18 +101,17 @@ function readSentence(sentence: Term[], text: string, setting: Setting, topics: 
   const rest = query.filters.length > 0 && !shared ? query : null;
   if (words) return { kind: 'puzzle', words, rest, isSlight: !stray && isTurnOfPhrase(terms) };
   if (shared) return { kind: 'namesakes', among: shared.named ?? [] };
+  if (isImpossible(given) && isImpossible(query.filters))
+    return { kind: 'puzzle', isTangled: true };
   return { kind: 'query', query, skipped: topic.skipped };
 }
 
 /** Reads a question into a query, or says what stands in the way. Every word has to count. */
 export function readQuestion(question: string, setting: Setting, topics: Topics): Reading {
-  const { asker, language, thread, meant } = setting;
-  const lexicon = lexiconOf(language);
-  const text = tidyQuestion(question, asker, lexicon, topics);
-  const terms = settleWords(readTerms(text, asker, lexicon, topics), text, asker, topics);
+  const text = tidyQuestion(question, setting, topics);
+  const terms = settleWords(readTerms(text, setting, topics), text, setting.asker, topics);
   const sentence = withoutRemarks(terms);
-  const spokenOf = asker.people.find(({ id }) => id === thread.personId);
-  const reading = readSentence(withPeople(sentence, spokenOf, meant), text, setting, topics);
+  const reading = readSentence(withReferents(sentence, setting), text, setting, topics);
   const remarks = sentence.remarks.map(remark => quote(remark, text));
   return reading.kind === 'query' ? { ...reading, remarks } : reading;
 }

@@ -24,16 +24,18 @@ export interface Understood {
   taken?: { typed: string; name: string };
 }
 
-interface Puzzle {
+export interface Puzzle {
   kind: 'puzzle';
-  /** The words that weren't understood. Null for a question that isn't about tasks. */
-  words: string | null;
+  /** The words that weren't understood. None for a question that isn't about tasks. */
+  words?: string;
   /** What the question asks without them. */
-  rest: Query | null;
+  rest?: Query | null;
   /** Whether they seem to change nothing. */
   isSlight?: boolean;
+  /** Every word is known, but no task could be all that they say. */
+  isTangled?: boolean;
 }
 
 export type Reading = Understood | Puzzle | { kind: 'namesakes'; among: Named[] };
 
-export const OFF_TOPIC: Reading = { kind: 'puzzle', words: null, rest: null };
+export const OFF_TOPIC: Reading = { kind: 'puzzle' };

@@ -17,7 +17,7 @@ function asksForAgenda(terms: Term[]): boolean {
   if (isOfSomeone && has(terms, 'hold', 'handle', 'owe', 'give', 'need', 'on', 'for', 'with'))
     return true;
   if (has(terms, 'date')) {
-    const isLed = terms.some(({ word }) => /^(?:on|for|para) /.test(word));
+    const isLed = terms.some(({ word }) => /^(?:on |for |para |hay$)/.test(word));
     return isLed || has(terms, 'thing', 'about', 'hold', 'handle', 'on', 'my', 'how');
   }
   return has(terms, 'thing')
@@ -28,13 +28,19 @@ function asksForAgenda(terms: Term[]): boolean {
 /** Tells "what's on today" from "what day is it today", which is made of known words too. */
 export function isAboutTasks(terms: Term[], clues: Clue[], followsUp: boolean): boolean {
   if (has(terms, 'task', 'list')) return true;
-  if (has(terms, 'elsewhere')) return false;
+  // "Is Ben off tomorrow?" and "where is Ben?" ask about Ben himself.
+  const isOfPerson = terms.every(
+    term => (is(term, 'be', 'person', 'date', 'on') && !term.isPossessive) || term.word === 'where',
+  );
+  if (has(terms, 'elsewhere') || (isOfPerson && has(terms, 'be') && !is(terms.at(-1), 'on')))
+    return false;
   const conditions = clues.flatMap(({ any }) => any);
   if (followsUp || namesTasks(terms) || conditions.some(condition => 'words' in condition))
     return true;
   // With nothing said before, "is it done?" points at nothing.
   if (has(terms, 'it') && !has(terms, 'thing', 'what')) return false;
-  if (has(terms, 'overdue', 'due', 'unstarted', 'await', 'needsMe', 'wantsTime')) return true;
+  if (has(terms, 'overdue', 'due', 'unstarted', 'await', 'needsMe', 'wantsTime', 'all'))
+    return true;
 
   const asks = has(terms, ...QUESTION_WORDS, 'thing', 'anyone', 'oldest', 'last');
   if (conditions.some(({ kind }) => kind !== 'assignee' && kind !== 'due')) {

@@ -12,7 +12,12 @@ export interface Term extends Token {
   isPossessive?: boolean;
   /** "Monday" as the next one and as the last one. */
   dates?: { future: DatePhrase; past: DatePhrase };
+  /** The fewest days that an age allows. */
+  days?: number;
 }
+
+/** What a stretch of tokens was read as, and the token after it. */
+export type Match = Omit<Term, keyof Token | 'sense'> & { senses: Sense[]; next: number };
 
 /** What part of a question asks for, and the place of the term that says so. */
 export interface Clue {

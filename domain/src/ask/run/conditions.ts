@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import { holdUpOf } from '../../tasks/arrival';
 import type { TaskEvent } from '../../tasks/event';
 import { hasGoneQuiet, isOverdue, isSilent } from '../../tasks/quiet';
-import { isActive, isHandedOff, isSelfAssigned, type Task } from '../../tasks/task';
+import { isActive, isHandedOff, isMine, isSelfAssigned, type Task } from '../../tasks/task';
 import type { ClockTime, Day } from '../../time/days';
 import { idsOf, type Asker } from '../asker';
 import type { Condition, Filter, Kind, Moment, Role, Trait } from '../query';
@@ -72,7 +72,16 @@ const BY_INSTANT: Record<Exclude<Moment, 'due'>, Rule<(at: number | null) => boo
   },
 };
 
+const DELIVERY: Field[] = ['delivery', 'openedAt', 'assigneeRev', 'creatorRev'];
+
 const BY_TRAIT: Record<Trait, Rule<Asker>> = {
+  needsMe: {
+    reads: ['lastEventAt', 'request', ...DELIVERY],
+    holds: (task, { me, now }) =>
+      isMine(task, me.id) ||
+      hasGoneQuiet(task, me.id, now) ||
+      (isHandedOff(task, me.id) && Boolean(task.request ?? holdUpOf(task))),
+  },
   handedOff: { reads: [], holds: (task, { me }) => isHandedOff(task, me.id) },
   overdue: { reads: [], holds: (task, { now }) => isOverdue(task, now) },
   quiet: { reads: ['lastEventAt'], holds: (task, { me, now }) => hasGoneQuiet(task, me.id, now) },
@@ -83,10 +92,7 @@ const BY_TRAIT: Record<Trait, Rule<Asker>> = {
   hasNotes: { reads: ['recentNotes'], holds: task => notesOf(task).length > 0 },
   wantsTime: { reads: ['request'], holds: task => task.request?.kind === 'time' },
   handedBack: { reads: ['lastEvent'], holds: task => task.lastEvent.type === 'handed_back' },
-  undelivered: {
-    reads: ['delivery', 'openedAt', 'assigneeRev', 'creatorRev'],
-    holds: task => holdUpOf(task) !== null,
-  },
+  undelivered: { reads: DELIVERY, holds: task => holdUpOf(task) !== null },
   doneLate: {
     reads: [],
     holds: ({ status, closedAt, dueAt }) =>

@@ -27,12 +27,10 @@ const INSTANTS: Record<Exclude<Rank['by'], Owner>, (task: Task, now: number) => 
   closed: task => task.closedAt,
 };
 
-export const RANK_FIELDS: Record<Rank['by'], Field[]> = {
-  assignee: [],
+/** What a ranking reads beyond the fields that its scan has anyway. */
+export const RANK_FIELDS: Partial<Record<Rank['by'], Field[]>> = {
   creator: ['creatorName'],
   group: ['groupId', 'groupName'],
-  due: [],
-  upcoming: [],
   assigned: ['assignedAt'],
   noted: ['recentNotes'],
   updated: ['lastEventAt'],
@@ -45,15 +43,10 @@ export function isOwner(by: Rank['by']): by is Owner {
 
 /** Largest first. */
 export function sharesOf(tasks: Task[], by: Owner): Share[] {
-  const owned = tasks.flatMap(task => {
-    const { id, name } = OWNERS[by](task);
-    return id === null ? [] : [{ id, name, task }];
+  const shares = Object.values(groupBy(tasks, task => String(OWNERS[by](task).id))).flatMap(own => {
+    const owner = own[0] && OWNERS[by](own[0]);
+    return owner?.id ? { ...owner, id: owner.id, tasks: own } : [];
   });
-  const shares = Object.entries(groupBy(owned, ({ id }) => id)).map(([id, entries]) => ({
-    id,
-    name: entries[0]?.name ?? null,
-    tasks: entries.map(({ task }) => task),
-  }));
   return orderBy(shares, [share => share.tasks.length], ['desc']);
 }
 

@@ -2,15 +2,8 @@ import { isActive, type Task } from '../../tasks/task';
 import { addDays, type Day } from '../../time/days';
 import { DAY } from '../../time/durations';
 import { idsOf, type Asker } from '../asker';
-import {
-  isOfKind,
-  only,
-  requiredId,
-  requirements,
-  type Condition,
-  type Filter,
-  type Kind,
-} from '../query';
+import { isOfKind, only, periodsOf, requiredId, requirements } from '../query';
+import type { Condition, Filter, Kind } from '../query';
 import { ALL_TIME, intervalOf, type Field, type Interval } from './conditions';
 
 const RECENT_DAYS = 90;
@@ -61,11 +54,8 @@ export function withRecency(filters: Filter[], today: Day): Filter[] {
 }
 
 export function closedWithin(filters: Filter[], asker: Asker): Interval {
-  for (const condition of requirements(filters)) {
-    if (condition.kind === 'closed' || condition.kind === 'recent')
-      return intervalOf(condition, asker);
-  }
-  return ALL_TIME;
+  const period = periodsOf(filters).find(({ kind }) => kind === 'closed' || kind === 'recent');
+  return period ? intervalOf(period, asker) : ALL_TIME;
 }
 
 /** A day ends at different instants around the world, but never further apart than this. */

@@ -1,4 +1,4 @@
-import { uniq, uniqBy } from 'es-toolkit';
+import { compact, uniq, uniqBy } from 'es-toolkit';
 import { isActive, type Task } from '../../tasks/task';
 import type { Asker } from '../asker';
 import { isOfKind, namesTopic, type Query } from '../query';
@@ -23,6 +23,7 @@ const SUMMARY_FIELDS: Field[] = [
 const MOST_TOLD = 3;
 
 export interface Findings {
+  query: Query;
   /** Every match, most pressing first, with the summary's fields and those the query reads. */
   tasks: Task[];
   /** The first few, whole. */
@@ -33,8 +34,9 @@ async function scan({ filters, rank, focus }: Query, asker: Asker, from: Library
   const fields = uniq([
     ...SUMMARY_FIELDS,
     ...fieldsReadBy(filters),
-    ...(rank ? RANK_FIELDS[rank.by] : []),
-    ...(focus === 'who' ? RANK_FIELDS.creator : []),
+    ...compact([rank?.by, focus === 'who' && 'creator'] as const).flatMap(
+      by => RANK_FIELDS[by] ?? [],
+    ),
   ]);
   const scans = await Promise.all([
     coversClosed(filters)
@@ -90,5 +92,5 @@ export async function runQuery(query: Query, asker: Asker, library: Library): Pr
   const tasks = rank ? applyRank(matches, rank, asker.now) : matches;
   const first = tasks.slice(0, MOST_TOLD);
   const leading = namesTopic(filters) ? first : await library.get(first.map(({ id }) => id));
-  return { tasks, leading };
+  return { query, tasks, leading };
 }

@@ -1,10 +1,11 @@
 import { isEqual, without } from 'es-toolkit';
-import { ACTIVE_STATUSES, isActive, type Task } from '../../tasks/task';
+import { ACTIVE_STATUSES, isActive } from '../../tasks/task';
 import { daysBetween, type Day } from '../../time/days';
 import type { Offer } from '../ask';
 import { inStatus, isOfKind, type Condition, type Filter, type Query } from '../query';
 import { isOwner } from '../run/rank';
 import { coversActive, withRecency } from '../run/reach';
+import type { Findings } from '../run/runQuery';
 import type { Speaker } from './speaker';
 
 function shortPeriod({ from, to }: { from: Day | null; to: Day | null }, voice: Speaker): string {
@@ -45,9 +46,9 @@ function labelOf({ any, not }: Filter, query: Query, voice: Speaker): string {
 }
 
 /** Each part of a query, with the query that is left when it is taken away. */
-export function chipsOf(query: Query, found: Task[], voice: Speaker): Offer[] {
+export function chipsOf({ query, tasks }: Findings, voice: Speaker): Offer[] {
   // The limit on finished work says nothing about an answer that is all active tasks.
-  const isAllActive = found.length > 0 && found.every(isActive);
+  const isAllActive = tasks.length > 0 && tasks.every(isActive);
   const shown = query.filters.filter(filter => !(isAllActive && isOfKind(filter, 'recent')));
   const chips = shown.map((filter): Offer => {
     const rest = without(query.filters, filter);

@@ -17,78 +17,68 @@ function describeNone({ filters }: Query, voice: Speaker): string {
   const isOwnList = others.length === 1 && requiredId(others, 'assignee') === voice.asker.me.id;
   if (topic && (others.length === 0 || isOwnList))
     return voice.say(isOwnList ? 'topic.none.yours' : 'topic.none', topic);
+  if (requiredId(filters, 'author')) return voice.say('notes.none');
   return `${headline(filters, 0, voice) ?? voice.say('matches.none')}.`;
 }
 
 /** Whether what the question supposed is so. */
-function verdict(tasks: Task[], { claims }: Query, voice: Speaker): string {
-  if (claims.length === 0) return '';
+function verdict({ query: { claims, focus }, tasks }: Findings, voice: Speaker): string {
+  if (focus === 'exceptions') return voice.say(tasks.length === 0 ? 'yes' : 'no');
+  if (claims.length === 0 || tasks.length === 0) return '';
   const count = tasks.filter(passes(claims, voice.asker)).length;
-  if (tasks.length === 1) return voice.say(count === 1 ? 'yes' : 'no');
-  return voice.say(count === 0 ? 'trueOf.none' : 'trueOf', voice.amount(count));
+  if (count === 0 || count === tasks.length) return voice.say(count === 0 ? 'no' : 'yes');
+  return voice.say('trueOf', { ...voice.amount(count), total: voice.amount(tasks.length).number });
 }
 
-function describeMany(findings: Findings, query: Query, voice: Speaker): string[] {
-  const { tasks, leading } = findings;
+function describeMany(findings: Findings, voice: Speaker): string[] {
+  const { query, tasks, leading } = findings;
   const { filters, rank, focus } = query;
   if (rank && !isOwner(rank.by)) return [tellRanked(findings, rank, voice)];
-  if (namesTopic(filters) && tasks.length === leading.length) {
-    return [
-      upperFirst(`${voice.say('matches', voice.amount(tasks.length))}.`),
-      verdict(tasks, query, voice),
-      ...leading.map(task => standing(task, voice)),
-    ];
-  }
+  if (namesTopic(filters) && tasks.length === leading.length)
+    return leading.map(task => standing(task, voice));
 
   const late = tasks.filter(task => isOverdue(task, voice.now)).length;
   const isLateKnown = late === 0 || filters.some(filter => isOfKind(filter, 'overdue'));
   const lateness = isLateKnown
     ? ''
     : upperFirst(voice.say(late === tasks.length ? 'late.all' : 'late', voice.amount(late)));
-  if (rank?.count === 1 && isOwner(rank.by))
-    return [describeLeaders(tasks, rank.by, rank.end, voice), lateness];
-  const started = focus === 'doing' && !rank && tellStarted(findings, query, voice);
-  if (started) return [started, lateness];
-  const opening =
-    (!rank && headline(filters, tasks.length, voice)) ||
-    upperFirst(voice.say('matches', voice.amount(tasks.length)));
+  const started = focus === 'doing' && !rank && tellStarted(findings, voice);
+  const point = started || describeLeaders(findings, voice);
+  if (point) return [point, lateness];
+
+  const count = voice.amount(tasks.length);
+  const opening = (!rank && headline(filters, tasks.length, voice)) || voice.say('matches', count);
   const closed = tasks.filter(task => !isActive(task)).length;
-  const mix =
-    closed > 0 && closed < tasks.length
-      ? upperFirst(voice.say('closed', voice.amount(closed)))
-      : '';
-  return [
-    `${opening}${breakdown(tasks, query, voice)}.`,
-    verdict(tasks, query, voice) || mix,
-    lateness,
-  ];
+  const isMixed = closed > 0 && closed < tasks.length;
+  const mix = isMixed ? upperFirst(voice.say('closed', voice.amount(closed))) : '';
+  return [`${opening}${breakdown(findings, voice)}.`, mix, lateness];
 }
 
-function describeOne(task: Task, query: Query, voice: Speaker): string[] {
-  const { filters, claims, rank, focus } = query;
-  const story = describeTask(task, query, voice);
-  if (claims.length > 0) return [verdict([task], query, voice), ...story];
-  if (rank && isOwner(rank.by))
-    return [describeLeaders([task], rank.by, rank.end, voice), ...story];
-  if (rank || namesTopic(filters) || focus === 'notes') return story;
+function describeOne(task: Task, findings: Findings, voice: Speaker): string[] {
+  const { filters, rank, focus } = findings.query;
+  const story = describeTask(task, findings.query, voice);
+  if (rank || namesTopic(filters) || focus === 'notes')
+    return [describeLeaders(findings, voice), ...story];
+  const conditions = requirements(filters);
   const opening = headline(filters, 1, voice);
-  if (!opening) return story;
-  const isDayKnown = requirements(filters).some(
-    condition => condition.kind === 'due' && condition.from === condition.to,
-  );
+  // The story opens with the person and the status, so a headline would say them twice.
+  const isRepeat = filters.every(each => isOfKind(each, 'assignee', 'status', 'closed', 'recent'));
+  if (!opening || (isRepeat && focus !== 'exceptions')) return [voice.say('justOne'), ...story];
+  const isDayKnown = conditions.some(each => each.kind === 'due' && each.from === each.to);
   return [`${opening}.`, ...(isDayKnown ? story.slice(0, 1) : story)];
 }
 
+function describeFound(findings: Findings, voice: Speaker): string[] {
+  const { query, tasks, leading } = findings;
+  if (query.focus === 'idle') return [describeIdle(tasks, voice)];
+  if (tasks.length === 0) return [describeNone(query, voice)];
+  const lines = tellEach(findings, voice);
+  if (lines) return [lines];
+  const single = tasks.length === 1 && leading[0];
+  return single ? describeOne(single, findings, voice) : describeMany(findings, voice);
+}
+
 /** Words an answer from what was found, the point first. */
-export function describe(findings: Findings, query: Query, voice: Speaker): string {
-  const [first] = findings.leading;
-  if (query.focus === 'idle') return describeIdle(findings.tasks, voice);
-  if (findings.tasks.length === 0) return describeNone(query, voice);
-  const lines = tellEach(findings, query, voice);
-  if (lines) return compact([verdict(findings.tasks, query, voice), lines]).join(' ');
-  const sentences =
-    first && findings.tasks.length === 1
-      ? describeOne(first, query, voice)
-      : describeMany(findings, query, voice);
-  return compact(sentences).join(' ');
+export function describe(findings: Findings, voice: Speaker): string {
+  return compact([verdict(findings, voice), ...describeFound(findings, voice)]).join(' ');
 }

@@ -2,7 +2,7 @@ import { hasArrived } from '../../tasks/arrival';
 import { isOverdue, isSilent } from '../../tasks/quiet';
 import { isActive, isHandedOff, isMine, isSelfAssigned, type Task } from '../../tasks/task';
 import { DAY } from '../../time/durations';
-import { requiredId, type Query } from '../query';
+import { isOfKind, requiredId, type Query } from '../query';
 import { notesOf } from '../run/conditions';
 import { keywordsOf } from '../topics';
 import type { Speaker } from './speaker';
@@ -58,7 +58,7 @@ export function quoteNote(task: Task, query: Query, voice: Speaker, form: '' | '
 }
 
 function withReason(sentence: string, text: string | undefined, voice: Speaker): string {
-  return text ? `${sentence}: ${voice.say('quote', { text })}` : `${sentence}.`;
+  return text ? `${sentence}: ${voice.quote(text)}` : `${sentence}.`;
 }
 
 export function tellRequest(task: Task, voice: Speaker, form: '' | '.titled'): string {
@@ -94,6 +94,8 @@ function origin(task: Task, voice: Speaker): string {
 function news(task: Task, query: Query, voice: Speaker): string {
   const isTheirs = isHandedOff(task, voice.asker.me.id);
   const silence = voice.amount(Math.floor((voice.now - task.lastEventAt) / DAY));
+  if (task.chasedAt && [...query.filters, ...query.claims].some(each => isOfKind(each, 'chased')))
+    return voice.say('task.chased', { when: voice.on(voice.dayOf(task.chasedAt)) });
   return (
     tellRequest(task, voice, '') ||
     quoteNote(task, query, voice, '') ||

@@ -1,91 +1,59 @@
 import { compact, isEqual, upperFirst } from 'es-toolkit';
 import { ACTIVE_STATUSES } from '../../tasks/task';
-import {
-  inStatus,
-  isOfKind,
-  only,
-  requiredId,
-  requirements,
-  type Condition,
-  type Filter,
-} from '../query';
+import { addDays, daysBetween, startOfWeek } from '../../time/days';
+import { inStatus, isOfKind, only, requiredId, requirements } from '../query';
+import type { Condition, Filter } from '../query';
+import { en } from './en';
 import type { Speaker } from './speaker';
 
 function periodInWords(condition: Condition | undefined, voice: Speaker): string {
   if (!condition || !('from' in condition)) return '';
   const { from, to } = condition;
-  if (!from || !to)
-    return voice.say(from ? 'period.since' : 'period.until', {
-      day: voice.day(from ?? to ?? voice.today),
-    });
+  const day = voice.day(from ?? to ?? voice.today);
+  if (!from) return voice.say('period.until', { day });
+  if (!to) return voice.say(from > voice.today ? 'period.onward' : 'period.since', { day });
   if (from === to) return voice.on(from);
-  const [first = '', last = ''] = [from, to].map(day =>
-    voice.date(day, { month: 'long', day: 'numeric' }),
-  );
-  return voice.say('period.between', { first, last });
+
+  const weeks = daysBetween(startOfWeek(voice.today), from) / 7;
+  if ([-1, 0, 1].includes(weeks) && daysBetween(from, to) === 6)
+    return new Intl.RelativeTimeFormat(voice.language, { numeric: 'auto' }).format(weeks, 'week');
+  if ([from, addDays(to, 1)].every(end => end.endsWith('-01')) && daysBetween(from, to) < 31)
+    return voice.say('period.month', { month: voice.date(from, { month: 'long' }) });
+  const [first, last] = [from, to].map(end => voice.date(end, { month: 'long', day: 'numeric' }));
+  return voice.say('period.between', { first: String(first), last: String(last) });
 }
 
-/** "are late". Empty for a condition that only its chip can tell. */
-function stateOf(
-  condition: Condition,
-  closed: Condition | undefined,
-  count: number,
-  voice: Speaker,
-): string {
-  const about = { count, period: periodInWords('from' in condition ? condition : closed, voice) };
-  switch (condition.kind) {
-    case 'status':
-      return voice.say(`are.${condition.status}`, about).trim();
-    case 'due':
-      return voice.say(
-        condition.to && condition.to < voice.today ? 'are.wasDue' : 'are.due',
-        about,
-      );
-    case 'overdue':
-    case 'quiet':
-    case 'assigned':
-    case 'updated':
-    case 'chased':
-    case 'undelivered':
-    case 'doneLate':
-      return voice.say(`are.${condition.kind}`, about);
-    default:
-      return '';
-  }
-}
-
-function predicateOf(
-  filter: Filter,
-  closed: Condition | undefined,
-  count: number,
-  voice: Speaker,
-): string {
-  if (filter.not && isOfKind(filter, 'opened')) return voice.say('are.unopened', { count });
-  if (filter.not) return isOfKind(filter, 'dated') ? voice.say('are.undated', { count }) : '';
-  const states = filter.any.map(condition => stateOf(condition, closed, count, voice));
-  return states.includes('') ? '' : voice.either(states);
+/** "are late", "have no due date". Empty for a filter that only its chip can tell. */
+function predicateOf({ any, not }: Filter, closed: string, count: number, voice: Speaker): string {
+  const states = any.map(condition => {
+    const isPast = condition.kind === 'due' && condition.to && condition.to < voice.today;
+    const state = 'status' in condition ? condition.status : condition.kind;
+    const key = `${not ? 'arent' : 'are'}.${isPast ? 'wasDue' : state}`;
+    const period = periodInWords(condition, voice) || closed;
+    return `${key}_one` in en ? voice.say(key as 'are.due', { count, period }).trim() : '';
+  });
+  return states.includes('') ? '' : (not ? voice.list : voice.either)(states);
 }
 
 /** "in Platform", "from Gretchen". */
-function scopeOf(filter: Filter, voice: Speaker): string {
-  const [scope] = requirements([filter]);
-  if (scope?.kind === 'chore') return voice.say('within.chore');
-  if (scope?.kind !== 'group' && scope?.kind !== 'creator') return '';
-  const name = voice.nameOf(scope.id);
-  return scope.id === voice.asker.me.id ? '' : voice.say(`within.${scope.kind}`, { name });
+function scopeOf({ any, not }: Filter, voice: Speaker): string {
+  if (!not && isEqual(any, [{ kind: 'chore' }])) return voice.say('within.chore');
+  const ids = any.flatMap(condition => ('id' in condition ? condition.id : []));
+  const name = voice.list(ids.map(voice.nameOf));
+  if (isOfKind({ any, not }, 'group')) return voice.say(not ? 'outside' : 'within.group', { name });
+  const isFromOthers =
+    !not && isOfKind({ any, not }, 'creator') && !ids.includes(voice.asker.me.id);
+  return isFromOthers ? voice.say('within.creator', { name }) : '';
 }
 
-/** "not counting Maya's". */
-function exceptionOf({ any: [whose, ...others], not }: Filter, voice: Speaker): string {
-  if (!not || whose?.kind !== 'assignee' || others.length > 0) return '';
-  const name = voice.short(voice.nameOf(whose.id));
-  return voice.say(whose.id === voice.asker.me.id ? 'except.you' : 'except', { name });
-}
-
-function subjectOf(filters: Filter[], myId: string): 'yours' | 'theirs' | 'handOffs' | 'some' {
-  const assigneeId = requiredId(filters, 'assignee');
-  if (assigneeId) return assigneeId === myId ? 'yours' : 'theirs';
-  return filters.some(filter => isOfKind(filter, 'handedOff')) ? 'handOffs' : 'some';
+/** "Maya’s and yours". */
+function ownersOf({ any }: Filter, voice: Speaker): string {
+  const owners = any.map(whose =>
+    'id' in whose && whose.id !== voice.asker.me.id
+      ? voice.say('owner', { name: voice.short(voice.nameOf(whose.id)) })
+      : voice.say('owner.you'),
+  );
+  return voice.list(owners);
 }
 
 /**
@@ -93,35 +61,36 @@ function subjectOf(filters: Filter[], myId: string): 'yours' | 'theirs' | 'handO
  * filter, since it would be untrue without one.
  */
 export function headline(given: Filter[], count: number, voice: Speaker): string | null {
-  const active = only(...inStatus(...ACTIVE_STATUSES));
   const conditions = requirements(given);
-  const assigneeId = requiredId(given, 'assignee') ?? '';
+  const holder = requiredId(given, 'assignee');
   const closed = conditions.find(({ kind }) => kind === 'closed');
   const toldAnyway = compact([
-    active,
+    only(...inStatus(...ACTIVE_STATUSES)),
     only({ kind: 'handedOff' }),
-    only({ kind: 'assignee', id: assigneeId }),
+    holder && only({ kind: 'assignee', id: holder }),
     closed && conditions.some(({ kind }) => kind === 'status') && only(closed),
   ]);
-  const filters = given.filter(
-    filter => !isOfKind(filter, 'recent') && !toldAnyway.some(told => isEqual(told, filter)),
-  );
-  const tell = (part: (filter: Filter) => string): string[] => compact(filters.map(part));
-  const scopes = tell(filter => scopeOf(filter, voice));
-  const predicates = tell(filter => predicateOf(filter, closed, Math.max(count, 1), voice));
-  const exceptions = tell(filter => exceptionOf(filter, voice));
-  if (scopes.length + predicates.length + exceptions.length < filters.length) return null;
+  const [scopes, predicates, asides]: [string[], string[], string[]] = [[], [], []];
+  for (const filter of given) {
+    if (isOfKind(filter, 'recent') || toldAnyway.some(told => isEqual(told, filter))) continue;
+    const predicate = predicateOf(filter, periodInWords(closed, voice), count || 1, voice);
+    // "No task has no due date" is a riddle.
+    if (predicate && count === 0 && filter.not && !isOfKind(filter, 'opened')) return null;
+    if (predicate) predicates.push(predicate);
+    else if (!isOfKind(filter, 'assignee')) scopes.push(scopeOf(filter, voice));
+    else
+      asides.push(voice.say(filter.not ? 'except' : 'among', { whose: ownersOf(filter, voice) }));
+  }
+  if (scopes.includes('')) return null;
 
-  const subject = subjectOf(given, voice.asker.me.id);
+  const anyone = given.some(filter => isOfKind(filter, 'handedOff')) ? 'handOffs' : 'some';
+  const subject = (holder && (holder === voice.asker.me.id ? 'yours' : 'theirs')) || anyone;
   const amount = voice.amount(count);
+  const name = holder ? voice.short(voice.nameOf(holder)) : '';
   const opening = voice.say(
     `${predicates.length > 0 ? '' : 'has.'}${subject}${count === 0 ? '.none' : ''}`,
-    {
-      ...amount,
-      name: voice.short(voice.nameOf(assigneeId)),
-      total: voice.say('total', amount),
-    },
+    { ...amount, name, total: voice.say('total', amount) },
   );
   const sentence = [opening, ...scopes, voice.list(predicates)].join(' ').trim();
-  return upperFirst([sentence, ...exceptions].join(', '));
+  return upperFirst([sentence, ...asides].join(', '));
 }

@@ -1,7 +1,7 @@
 import { compact, upperFirst } from 'es-toolkit';
 import { isOverdue } from '../../tasks/quiet';
 import { isActive, type Task } from '../../tasks/task';
-import { inStatus, only, requirements, type Query, type Rank } from '../query';
+import { inStatus, only, requirements, type Rank } from '../query';
 import type { Findings } from '../run/runQuery';
 import { deadline, quoteNote, standing, tellHandBack, tellRequest } from './describeTask';
 import { headline } from './headline';
@@ -9,13 +9,13 @@ import type { Speaker } from './speaker';
 
 /** The titles of the first few of `count` tasks. */
 function titles(leading: Task[], count: number, voice: Speaker): string {
-  const named = leading.slice(0, count).map(({ title }) => voice.say('quote', { text: title }));
+  const named = leading.slice(0, count).map(({ title }) => voice.quote(title));
   const more = count - named.length;
   return voice.list(compact([...named, more > 0 && voice.say('more', voice.amount(more))]));
 }
 
 /** Each task's request, note or date on a line. Empty unless the question asks for one of those. */
-export function tellEach({ tasks, leading }: Findings, query: Query, voice: Speaker): string {
+export function tellEach({ query, tasks, leading }: Findings, voice: Speaker): string {
   const kinds = requirements([...query.filters, ...query.claims]).map(({ kind }) => kind);
   const lines = leading.map(task => {
     if (kinds.includes('wantsTime')) return tellRequest(task, voice, '.titled');
@@ -41,13 +41,9 @@ export function tellRanked({ tasks, leading }: Findings, rank: Rank, voice: Spea
 }
 
 /** What is under way, and then how much isn't. Empty if a sentence can't tell it. */
-export function tellStarted(
-  { tasks, leading }: Findings,
-  { filters }: Query,
-  voice: Speaker,
-): string {
+export function tellStarted({ query, tasks, leading }: Findings, voice: Speaker): string {
   const count = tasks.filter(({ status }) => status === 'Working').length;
-  const unstated = filters.filter(({ any }) => !any.some(({ kind }) => kind === 'status'));
+  const unstated = query.filters.filter(({ any }) => !any.some(({ kind }) => kind === 'status'));
   const opening = headline([...unstated, only(...inStatus('Working'))], count, voice);
   if (!opening || !tasks.every(isActive)) return '';
   const rest = tasks.length - count;

@@ -1,7 +1,8 @@
 import { sumBy, upperFirst } from 'es-toolkit';
 import type { Task } from '../../tasks/task';
-import { requiredId, type Query, type Rank } from '../query';
-import { sharesOf, type Owner } from '../run/rank';
+import { requiredId } from '../query';
+import { isOwner, sharesOf } from '../run/rank';
+import type { Findings } from '../run/runQuery';
 import type { Speaker } from './speaker';
 
 /** Enough for a whole team. */
@@ -26,12 +27,10 @@ export function describeIdle(tasks: Task[], voice: Speaker): string {
     : voice.say('idle', { count: names.length, names: someOf(names, voice) });
 }
 
-export function describeLeaders(
-  tasks: Task[],
-  by: Owner,
-  end: Rank['end'],
-  voice: Speaker,
-): string {
+/** Who has the most or the fewest. Empty unless the question asks that. */
+export function describeLeaders({ query: { rank }, tasks }: Findings, voice: Speaker): string {
+  if (rank?.count !== 1 || !isOwner(rank.by)) return '';
+  const { by, end } = rank;
   const shares = sharesOf(tasks, by);
   const myId = voice.asker.me.id;
   const names = shares.map(({ id, name }) => {
@@ -49,26 +48,19 @@ export function describeLeaders(
 }
 
 /** "three with Priya and one with you", unless the question already says whose they are. */
-export function breakdown(tasks: Task[], { filters, focus }: Query, voice: Speaker): string {
+export function breakdown({ query: { filters, focus }, tasks }: Findings, voice: Speaker): string {
   const by = requiredId(filters, 'assignee') ? 'creator' : 'assignee';
   if (by === 'creator' && (focus !== 'who' || requiredId(filters, by))) return '';
   const shares = sharesOf(tasks, by);
   const myId = voice.asker.me.id;
-  if (
-    by === 'assignee' &&
-    shares.length === tasks.length &&
-    !shares.some(({ id }) => id === myId)
-  ) {
-    const names = shares.map(({ name }) => voice.short(name));
-    return `, ${voice.say('share.each', { names: someOf(names, voice) })}`;
-  }
-  const parts = shares.map(share =>
-    voice.say(`share.${by}${share.id === myId ? '.you' : ''}`, {
-      number: shares.length > 1 ? voice.amount(share.tasks.length).number : voice.say('share.all'),
-      name: voice.short(share.name),
+  const role = by === 'assignee' && tasks.every(({ status }) => status === 'Done') ? 'doer' : by;
+  const parts = shares.map(({ id, name, tasks: { length } }) =>
+    voice.say(`share.${role}${id === myId ? '.you' : ''}`, {
+      number: shares.length > 1 ? voice.amount(length).number : voice.say('share.all'),
+      name: voice.short(name),
     }),
   );
   const unnamed = sumBy(shares.slice(MOST_NAMED), share => share.tasks.length);
-  const rest = voice.say(`share.${by}.rest`, voice.amount(unnamed));
+  const rest = voice.say(`share.${role}`, { ...voice.amount(unnamed), name: voice.say('others') });
   return `${shares.length > 1 ? ':' : ','} ${someOf(parts, voice, rest)}`;
 }

@@ -16,6 +16,7 @@ export interface Speaker extends Voice<typeof en> {
   short(name: string | null): string;
   nameOf(id: string): string;
   either(items: string[]): string;
+  quote(text: string): string;
 }
 
 export function speakerOf(asker: Asker, language: AppLanguage): Speaker {
@@ -34,6 +35,7 @@ export function speakerOf(asker: Asker, language: AppLanguage): Speaker {
       return peopleNamed(firstName(name), asker.people).length > 1 ? name : firstName(name);
     },
     nameOf: id => known.find(named => named.id === id)?.name ?? voice.say('formerMember'),
+    quote: text => voice.say('quote', { text }),
     either: items => new Intl.ListFormat(language, { type: 'disjunction' }).format(items),
   };
 }

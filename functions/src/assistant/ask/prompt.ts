@@ -13,10 +13,10 @@ A task must pass every one of "filters". A filter passes when any of its conditi
 - due, assigned, started, noted, updated, closed (finished or cancelled): the date phrase as the question has it, such as "next week" or "by Friday". Never work out a date.
 - status: Open (not started), Working, Done or Cancelled. With none, the query covers Open and Working.
 - topic (what the task is about), mention (words in a note): the question's own words.
-- With an empty value: handedOff (the asker gave it to someone), overdue, quiet (handed off and needs a nudge), silent (no recent activity), dated (has a due date), opened, chased (a check-in was sent), hasNotes, wantsTime (more time was asked for), handedBack, undelivered, doneLate, grouped (in any group), chore (a kid's).
+- With an empty value: needsMe (wants the asker's attention), handedOff (the asker gave it to someone), overdue, quiet (handed off and needs a nudge), silent (no recent activity), dated (has a due date), opened, chased (a check-in was sent), hasNotes, wantsTime (more time was asked for), handedBack, undelivered, doneLate, grouped (in any group), chore (a kid's).
 
 "rank" is null unless the question asks for the most, least, first or last. By assignee, creator or group it counts tasks; by anything else it compares dates.
-"focus" is what is wanted: list, count, who, when, origin (who handed it off, and when), notes, doing (started tasks first), or idle (the people with no such task).
+"focus" is what is wanted: list, count, who, when, origin (who handed it off, and when), notes, doing (started tasks first), idle (the people with no such task), or exceptions (for "is everything done?": filter for the tasks that would make the answer no).
 "followsUp" is true if the question makes sense only after an earlier one. Then give only what it adds.
 
 Example: "what has Maya let slide?" gives

@@ -31,8 +31,8 @@ export function AskBar({ asking }: { asking: Asking }): ReactElement {
   const isOnline = useIsOnline();
   const asked = asking.exchanges.map(exchange => exchange.asked);
   const suggestions = difference(useSuggestions(), asked);
-  // The welcome and a refusal have suggestions of their own.
-  const { outcome = 'unsupported' } = asking.exchanges.at(-1)?.reply ?? {};
+  // Every other state shows its own next step.
+  const isAnswered = asking.exchanges.at(-1)?.reply.outcome === 'answer';
   const [permission, requestPermission] = usePermission(usePorts().listener);
   const [isOffering, setIsOffering] = useState(false);
   const { heard, start, finish } = useDictation({
@@ -71,7 +71,7 @@ export function AskBar({ asking }: { asking: Asking }): ReactElement {
       ) : (
         <Message role="status" icon={WifiOff} text={t('ask.offline')} />
       )}
-      {isOnline && outcome !== 'unsupported' && suggestions.length > 0 && (
+      {isOnline && isAnswered && suggestions.length > 0 && (
         <View style={styles.bleed}>
           <ChipStrip label={t('ask.suggestions')}>
             {suggestions.map(question => (

@@ -1,7 +1,6 @@
 import type { Reply } from '@overto/domain/ask/ask';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button/Button';
-import { Chip } from '../../../components/Chip/Chip';
 import { Row } from '../../../components/Layout/Layout';
 import { useSuggestions } from '../../../hooks/useSuggestions';
 import { useStyles } from '../Ask.styles';
@@ -12,7 +11,9 @@ const MOST_ALTERNATIVES = 3;
 function Alternatives({ onAsk }: { onAsk(question: string): void }): ReactElement[] {
   return useSuggestions()
     .slice(0, MOST_ALTERNATIVES)
-    .map(question => <Chip key={question} label={question} onPress={() => onAsk(question)} />);
+    .map(question => (
+      <Button key={question} kind="secondary" label={question} onPress={() => onAsk(question)} />
+    ));
 }
 
 /** The ways on from a reply that isn't an answer. */

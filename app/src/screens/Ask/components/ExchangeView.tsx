@@ -25,13 +25,16 @@ interface Props {
 export function ExchangeView({ exchange, isLatest, asking, onAppear }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasAppeared = useRef(false);
+  const lastWidth = useRef(0);
   const { id, asked, reply, fate } = exchange;
   const { text, chips, cites, draft } = reply;
 
   function noteLayout(event: LayoutChangeEvent): void {
-    if (isLatest && !hasAppeared.current) onAppear(event);
-    hasAppeared.current = true;
+    const { width } = event.nativeEvent.layout;
+    // A new width rewraps all that is above. A covered screen has none.
+    if (width === 0 || width === lastWidth.current) return;
+    lastWidth.current = width;
+    if (isLatest) onAppear(event);
   }
 
   return (

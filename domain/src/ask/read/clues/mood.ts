@@ -15,8 +15,15 @@ export function isStillToCome(terms: Term[], at: number): boolean {
   return is(lead, 'must', 'to', 'owe', 'need', 'await') || lead?.word === 'will';
 }
 
-/** "What did Ben do yesterday" asks what he finished. */
+/** "What do I need to sign" picks tasks by the verb that opens their titles. */
+export function asksByVerb(terms: Term[]): boolean {
+  return is(terms[0], 'what', 'who') && is(terms.at(-2), 'must') && is(terms.at(-1), 'word');
+}
+
+/** "What did Ben do yesterday" and "show what Ben did" ask what he finished. */
 function isPastDoing(terms: Term[], at: number): boolean {
+  if (terms[at]?.word === 'did' && is(terms[at], 'past'))
+    return at > 2 && terms.slice(at + 1).every(term => is(term, 'date', 'lately', 'on', 'group'));
   return (
     terms[at]?.word === 'do' &&
     terms.slice(0, at).some(term => is(term, 'past') || /^didn'?t$/.test(term.word)) &&

@@ -2,7 +2,6 @@ import { addDays, daysBetween, type Day } from '../../../time/days';
 import type { Moment } from '../../query';
 import { DEGREES } from '../tables/senses';
 import { has, is, placeOf, type Clue, type Term } from '../term';
-import { daysOf } from '../terms/age';
 import { isFinishing, isNegated, isStillToCome } from './mood';
 
 const SOON_DAYS = 7;
@@ -18,6 +17,7 @@ function anchorAt(terms: Term[], at: number): Anchor | null {
   if (is(term, 'quiet')) return 'quiet';
   if (is(term, 'say', 'mention')) return 'noted';
   if (isNegated(terms, at)) return null;
+  if (is(term, 'handle') && has(terms, 'past') && !has(terms, 'due')) return 'updated';
   if (is(term, 'cancelled') || isFinishing(terms, at)) return 'closed';
   if (is(term, 'started')) return isStillToCome(terms, at) ? null : 'started';
   return is(term, 'give', 'handOffs', 'put') ? 'assigned' : null;
@@ -41,13 +41,14 @@ function readDate(terms: Term[], at: number, today: Day, usual: Moment): Clue[] 
   const { future, past } = dates;
   const anchor = anchorFor(terms, at) ?? usual;
   if (anchor === 'due') {
-    const { from, to } =
-      (has(terms, 'past') || is(terms[at - 1], 'overdue')) && !has(terms, 'give', 'or')
-        ? past
-        : future;
+    // "Not due until May" is from May on. Its "not" is cancelled by this one.
+    if (/^(?:until|till|hasta) /.test(word) && has(terms.slice(0, at), 'not'))
+      return [{ ...clueOf(at, 'due', future.firstDay, null), not: true }];
+    const isLateBy = is(terms[at - 1], 'overdue') && !isStillToCome(terms, at - 1);
+    const looksBack = (has(terms, 'past') || isLateBy) && !has(terms, 'give', 'or');
+    const { from, to } = looksBack ? past : future;
     // "What's overdue today" asks how things stand now.
-    const isAsOf = is(terms[at - 1], 'overdue') && from === today && to === today;
-    return isAsOf ? [] : [clueOf(at, 'due', from, to)];
+    return isLateBy && from === today && to === today ? [] : [clueOf(at, 'due', from, to)];
   }
 
   const isToCome = past.from !== null && past.from > today;
@@ -62,9 +63,9 @@ function readDate(terms: Term[], at: number, today: Day, usual: Moment): Clue[] 
     : [clueOf(at, anchor, past.from, past.to)];
 }
 
-function readAge(terms: Term[], at: number, age: Term, today: Day): Clue {
+function readAge(terms: Term[], at: number, today: Day): Clue {
   const anchor = anchorFor(terms, at) ?? 'assigned';
-  const then = addDays(today, -daysOf(age));
+  const then = addDays(today, -(terms[at]?.days ?? 0));
   return anchor === 'quiet' || anchor === 'updated'
     ? clueOf(at, anchor, addDays(then, 1), null)
     : clueOf(at, anchor, null, then);
@@ -73,7 +74,7 @@ function readAge(terms: Term[], at: number, age: Term, today: Day): Clue {
 /** The periods in a question. A date that no verb explains is of the `usual` kind. */
 export function readPeriods(terms: Term[], today: Day, usual: Moment): Clue[] {
   const given = terms.flatMap((term, at) =>
-    is(term, 'age') ? readAge(terms, at, term, today) : readDate(terms, at, today, usual),
+    is(term, 'age') ? readAge(terms, at, today) : readDate(terms, at, today, usual),
   );
   if (has(terms, 'date', 'age', 'word', 'it', 'number', ...DEGREES)) return given;
   if (has(terms, 'soon'))

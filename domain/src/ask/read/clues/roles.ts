@@ -2,6 +2,7 @@ import type { AppLanguage } from '../../../text/language';
 import type { Role } from '../../query';
 import { DEGREES, PREPOSITIONS, SOMEONE, STATES, TRANSFERS } from '../tables/senses';
 import { firstBut, has, is, termBefore, type Term } from '../term';
+import { asksByVerb } from './mood';
 
 /** The verb that has a task pass from one person to another. */
 function placeOfTransfer(terms: Term[]): number {
@@ -67,7 +68,8 @@ function roleOfI(terms: Term[], at: number): Role | null {
   const rest = terms.slice(at + 1);
   const hasNews = has(rest, 'hold', 'be') && has(rest, 'update');
   if (hasNews || has(rest, 'hear', 'quiet', 'chased')) return 'creator';
-  return has(rest, 'cancelled', 'needsMe') || has(terms, 'word') ? null : 'assignee';
+  const isOpenEnded = has(terms, 'word') && !asksByVerb(terms) && !has(terms, 'except');
+  return has(rest, 'cancelled', 'needsMe') || isOpenEnded ? null : 'assignee';
 }
 
 /** "What's there for me", but not "what is everyone doing for me" or "read Ben's list to me". */

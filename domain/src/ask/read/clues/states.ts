@@ -1,7 +1,7 @@
 import { ACTIVE_STATUSES, STATUSES } from '../../../tasks/task';
 import { inStatus, type Trait } from '../../query';
 import { has, is, termBefore, type Clue, type Term } from '../term';
-import { isFinishing, isNegated, isStillToCome } from './mood';
+import { asksByVerb, isFinishing, isNegated, isStillToCome } from './mood';
 
 type State = Omit<Clue, 'at'> | null;
 
@@ -28,11 +28,13 @@ function silence(terms: Term[], at: number): State {
   return isNegated(terms, at) && !is(next, 'date', 'age') ? trait('quiet', true) : null;
 }
 
-function stateOf(term: Term, at: number, terms: Term[], myId: string): State {
+function stateOf(term: Term, at: number, terms: Term[]): State {
   if (isFinishing(terms, at)) return { any: inStatus('Done') };
   switch (term.sense) {
     case 'active':
       return has(terms, 'unstarted', 'say') ? null : { any: inStatus(...ACTIVE_STATUSES) };
+    case 'must':
+      return asksByVerb(terms) ? { any: inStatus(...ACTIVE_STATUSES) } : null;
     case 'unstarted':
       return { any: inStatus('Open') };
     case 'started':
@@ -46,17 +48,18 @@ function stateOf(term: Term, at: number, terms: Term[], myId: string): State {
     case 'anyStatus':
       return { any: inStatus(...STATUSES) };
     case 'overdue':
+      // What "will be late by Friday" is what is due by then.
+      return isStillToCome(terms, at) && is(terms[at + 1], 'date') ? null : lateness(terms, false);
     case 'onTime':
-      return lateness(terms, term.sense === 'onTime');
+      return lateness(terms, true);
     case 'due':
       return datedness(terms, at);
     case 'hear':
     case 'update':
       return silence(terms, at);
-    case 'needsMe':
-      return { any: [{ kind: 'assignee', id: myId }, { kind: 'quiet' }] };
     case 'say':
       return has(terms, 'word', 'it', 'date') ? null : trait('hasNotes');
+    case 'needsMe':
     case 'quiet':
     case 'opened':
     case 'chased':
@@ -78,9 +81,9 @@ function stateOf(term: Term, at: number, terms: Term[], myId: string): State {
 }
 
 /** How the tasks stand, and in which groups. */
-export function readStates(terms: Term[], myId: string): Clue[] {
+export function readStates(terms: Term[]): Clue[] {
   return terms.flatMap((term, at) => {
-    const state = stateOf(term, at, terms, myId);
+    const state = stateOf(term, at, terms);
     return state ? [{ at, ...state }] : [];
   });
 }

@@ -3,6 +3,7 @@ import { keywordsOf, type Topics } from '../../topics';
 import { namesTasks } from '../subject';
 import { has, is, placeOf, termBefore, type Clue, type Term } from '../term';
 import { closestWords, completed, placeInTitle } from './closest';
+import { asksByVerb } from './mood';
 import { asksAfterTask, isDefinite, surelyNamesTopic } from './unknownWords';
 
 export interface TopicReading {
@@ -37,7 +38,7 @@ function isFound(words: Term[], terms: Term[], text: string, topics: Topics): bo
 
   const [word, ...more] = words;
   const titles = topics.find(phrase, 'title').map(topics.titleOf);
-  if (!word || more.length > 0) return titles.length > 0;
+  if (!word || more.length > 0 || asksByVerb(terms)) return titles.length > 0;
   const isNamed =
     isAsked || isDefinite(terms) || terms.every(term => is(term, 'word', 'and', 'instead'));
   return (

@@ -1,14 +1,6 @@
 import { isCapitalised } from '../../../words/tokens';
 import { isTaskVerb } from '../../../words/verbs';
-import {
-  AUXILIARIES,
-  DEGREES,
-  JOINTS,
-  PREPOSITIONS,
-  PROGRESS,
-  STATES,
-  TRANSFERS,
-} from '../tables/senses';
+import { AUXILIARIES, DEGREES, LINKS, PREPOSITIONS, PROGRESS, STATES } from '../tables/senses';
 import { firstBut, has, is, placeOf, termBefore, type Term } from '../term';
 
 const LONGEST_UNKNOWN_TOPIC = 4;
@@ -67,12 +59,10 @@ export function surelyNamesTopic(terms: Term[]): boolean {
   const isAsked = asksAfterTask(terms) || has(terms, 'mention') || isOfSomeone;
   const isShort = terms.filter(term => is(term, 'word')).length <= LONGEST_UNKNOWN_TOPIC;
   // "When do I get the refund" and "start the music" are for another assistant.
-  const isOwnAffair = has(terms, 'I') && !has(terms, 'thing', ...TRANSFERS);
+  const isOwnAffair = has(terms, 'I') && !has(terms, 'thing', 'give', 'await', 'need', 'owe');
   const isOrder = is(terms[0], ...PROGRESS) || has(terms, 'howMany');
   return isAsked && isShort && isDefinite(terms) && !isOwnAffair && !isOrder;
 }
-
-const BEFORE_A_NARROWING = [...PREPOSITIONS, ...AUXILIARIES, ...TRANSFERS, ...JOINTS, ...DEGREES];
 
 /**
  * Whether they are only a way of speaking, as in "unearth Ben's late tasks". They aren't if they
@@ -84,7 +74,7 @@ export function isTurnOfPhrase(terms: Term[]): boolean {
   const mayNarrow = (term: Term, at: number): boolean =>
     (at === 0 ? isTaskVerb(term.word) : isCapitalised(term)) ||
     /\d/.test(term.word) ||
-    is(termBefore(terms, at), ...BEFORE_A_NARROWING, 'due', 'my') ||
+    is(termBefore(terms, at), ...LINKS, ...DEGREES, 'due', 'finish', 'my') ||
     is(terms[at + 1], ...AUXILIARIES, ...STATES, 'task', 'thing', 'list', 'team');
 
   const isFew = terms.filter(term => is(term, 'word')).length <= MOST_PASSED_OVER;

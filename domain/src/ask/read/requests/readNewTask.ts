@@ -64,5 +64,7 @@ export function readNewTask(text: string, asker: Asker): NewTask | null {
     (object.length > 2 || !/^(?:open|update|work|list)$/.test(verb)) &&
     !contains(text, words.ABOUT_TASKS);
   const isOwner = tokenize(text)[1]?.word === "'s";
-  return isForAnother && isErrand && !isOwner ? asLine : null;
+  // "I need to pay the rent" is a plan if it has a day, and may be a wish for help if not.
+  const isPlanned = asLine.to.length > 0 && asLine.due !== null && !/^(?:see|find|get)$/.test(verb);
+  return (isForAnother || isPlanned) && isErrand && !isOwner ? asLine : null;
 }

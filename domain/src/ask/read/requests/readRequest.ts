@@ -1,11 +1,10 @@
 import type { DueDate } from '../../../tasks/due';
-import type { AppLanguage } from '../../../text/language';
 import { findDue } from '../../../words/dates/findDue';
 import { findPeople, type Named } from '../../../words/findPeople';
 import { titleWithout } from '../../../words/title';
 import type { Asker } from '../../asker';
 import { NO_TOPICS } from '../../topics';
-import { lexiconOf } from '../tables/lexicon';
+import type { Setting } from '../reading';
 import { tidyQuestion } from '../terms/tidy';
 import { readNewTask, type NewTask } from './readNewTask';
 import { after, findRecipient, without, withoutPreamble } from './requestText';
@@ -56,7 +55,7 @@ function readAsTyped(question: string, asker: Asker): Request | null {
   if (!isOrder && after(text, ASKS) !== null) return null;
   const actions = Object.keys(ACTIONS) as Action[];
   const [change = null] = actions.flatMap(action => readChange(text, action, asker) ?? []);
-  const newTask = readNewTask(text, asker);
+  const newTask = readNewTask(text, asker) ?? readNewTask(question, asker);
   return change || newTask ? { kind: 'request', change, newTask } : null;
 }
 
@@ -64,10 +63,7 @@ function readAsTyped(question: string, asker: Asker): Request | null {
 const OPENING = /^(?:\S+ ){0,3}\S+/;
 
 /** Null for a question. */
-export function readRequest(question: string, asker: Asker, language: AppLanguage): Request | null {
-  const mended = (): string =>
-    question.replace(OPENING, opening =>
-      tidyQuestion(opening, asker, lexiconOf(language), NO_TOPICS),
-    );
-  return readAsTyped(question, asker) ?? readAsTyped(mended(), asker);
+export function readRequest(question: string, setting: Setting): Request | null {
+  const mended = question.replace(OPENING, opening => tidyQuestion(opening, setting, NO_TOPICS));
+  return readAsTyped(question, setting.asker) ?? readAsTyped(mended, setting.asker);
 }

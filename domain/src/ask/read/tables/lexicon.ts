@@ -1,6 +1,7 @@
 import { memoize, sumBy } from 'es-toolkit';
 import { appLanguageOf, type AppLanguage } from '../../../text/language';
 import { tokenize, type Token } from '../../../words/tokens';
+import type { Match } from '../term';
 import { GRAMMAR as ENGLISH_GRAMMAR } from './englishGrammar';
 import { TASKS as ENGLISH_TASKS } from './englishTasks';
 import type { Sense, WordTable } from './senses';
@@ -57,7 +58,7 @@ export function phraseAt(
   at: number,
   limit: number,
   lexicon: Lexicon,
-): { senses: Sense[]; next: number } | null {
+): Match | null {
   const words = tokens
     .slice(at, Math.min(limit, at + LONGEST_PHRASE))
     .map(({ word }) => plain(word));

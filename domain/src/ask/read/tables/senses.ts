@@ -23,16 +23,14 @@ export const DEGREES = ['most', 'least', 'first', 'next', 'last', 'oldest', 'new
 export const JOINTS = ['not', 'except', 'and', 'or'] as const;
 export const PREPOSITIONS = ['from', 'to', 'for', 'by', 'with', 'on', 'regarding', 'of'] as const;
 
-type Grouped = (
-  | typeof QUESTION_WORDS
-  | typeof AUXILIARIES
-  | typeof SOMEONE
-  | typeof TRANSFERS
-  | typeof STATES
-  | typeof DEGREES
-  | typeof JOINTS
-  | typeof PREPOSITIONS
-)[number];
+/** These mostly mean nothing. A title may have a `soft` word, and `rather` may open a correction. */
+export const FILLERS = ['filler', 'soft', 'rather', 'all'] as const;
+
+/** What a name or a topic follows. */
+export const LINKS = [...PREPOSITIONS, ...AUXILIARIES, ...TRANSFERS, ...JOINTS] as const;
+
+type Grammar = typeof QUESTION_WORDS | typeof LINKS | typeof FILLERS;
+type Grouped = (Grammar | typeof SOMEONE | typeof STATES | typeof DEGREES)[number];
 
 /** A `task` is surely one, and a `thing` may be. A `holder` is a `list` if it is someone's. */
 type Noun = 'task' | 'thing' | 'list' | 'holder' | 'team' | 'group' | 'kids' | 'anyone';
@@ -54,16 +52,13 @@ type Trait =
 type Time = 'date' | 'age' | 'soon' | 'lately' | 'later' | 'earlier' | 'timing';
 
 /** These point back: `those` narrows the last answer, and `instead` varies it. */
-type Pointer = 'them' | 'those' | 'it' | 'instead' | 'only';
+type Pointer = 'them' | 'then' | 'those' | 'it' | 'instead' | 'only';
 
 /** `aside` opens a remark. */
 type Structure = 'the' | 'number' | 'between' | 'whether' | 'aside' | 'pause';
 
-/**
- * A `filler` means nothing, and a `soft` word means nothing unless a title has it. `untracked` is
- * something that no task records, `elsewhere` is a sign of another subject, and `word` is unknown.
- */
-type Remainder = 'filler' | 'soft' | 'untracked' | 'elsewhere' | 'word';
+/** No task records what is `untracked`. `elsewhere` is a sign of another subject. `word` is unknown. */
+type Remainder = 'untracked' | 'elsewhere' | 'word';
 
 /** What a word or phrase does in a question. English and Spanish share the rules. */
 export type Sense = Grouped | Noun | Verb | Trait | Time | Pointer | Structure | Remainder;

@@ -3,6 +3,7 @@ import type { WordTable } from './senses';
 /** The endings of a regular -ar verb, but for the first person's past. */
 const AR = '(a|an|ar|o|aron|amos|ando|ad@)';
 const FINISH = '(termin|complet|acab|finaliz|cerr|entreg)';
+const SLIPPED = '(ha|han|) (pasado|paso|pasaron|olvidado|olvido)';
 const DEADLINE = '(de|del|el|la|su|de la|de su) (plazo|fecha|fecha limite)';
 
 /** How Spanish speaks of tasks. A verb in the first person says "I" too. */
@@ -16,8 +17,7 @@ export const TASKS: WordTable = {
   'my list': '(a|de|para) mi (lista|agenda)',
   team: 'grupo, grupos, proyecto, proyectos, tablero, equipo',
   kids: '(mis|los|las|) (ninos|ninas|hijos|hijas|peques)',
-  handOffs: `delegad@, delegar, delego, peticiones, solicitudes,
-    repartid@`,
+  handOffs: `delegad@, delegar, delego, peticiones, solicitudes, repartid@`,
   'my handOffs': 'mis encargos',
   'I handOffs': 'delegue, reparti',
 
@@ -25,7 +25,7 @@ export const TASKS: WordTable = {
     pasado, creo, cread@`,
   'I give': 'asigne, encargue, mande, envie, pedi, le di, les di, pase, cree',
   await: 'espera, esperan, esperando, a la espera, (depende|dependen)',
-  'I await': 'espero',
+  'I await': 'espero, estoy pendiente',
   need: 'necesita, necesitan, quiere, quieren',
   'I need': 'necesito',
   owe: 'debe, deben, debiendo',
@@ -65,9 +65,9 @@ export const TASKS: WordTable = {
   cancelled: `(cancel|anul|descart)${AR}, cancele, anule, suspendid@`,
   overdue: `(atras|retras|demor)${AR}, retrasos, atrasos, vencid@, caducad@, tarde, ya (vencio|vencieron), fuera de (plazo|fecha|tiempo),
     (pasad@|paso|pasaron) ${DEADLINE},
-    (deberia|deberian|tendria que) (estar|haberse) (hech@|terminad@) (ya|), incumplid@`,
-  onTime: `a tiempo, en plazo, al dia, dentro (de|del) plazo,
-    (cumple|cumplio|cumplido) (el plazo|la fecha|los plazos)`,
+    (deberia|deberian|tendria que) (estar|haberse) (hech@|terminad@) (ya|), incumplid@, se (le|les|nos) ${SLIPPED}`,
+  'mine overdue': `se me ${SLIPPED}`,
+  onTime: `a tiempo, en plazo, al dia, dentro (de|del) plazo, (cumple|cumplio|cumplido) (el plazo|la fecha|los plazos)`,
   quiet: `(en|) silencio, callad@, silencios@, parad@, estancad@, atascad@, inactiv@, quiet@, dormid@, olvidad@, frenad@, perseguir,
     insistir, insistirle, (hacer|hacerle|dar|darle|necesita|necesitan|) seguimiento, (dar|darle|necesita|necesitan|) un (toque|empujon),
     (necesita|necesitan) un recordatorio, recordarle, meter prisa, presionar, reclamar, apurar,

@@ -1,8 +1,8 @@
 import { ENGLISH } from '../../../words/dates/english';
 import { SPANISH } from '../../../words/dates/spanish';
 import { matchAt, phrase } from '../../../words/phrases';
-import { tokenize, type Token } from '../../../words/tokens';
-import type { Sense } from '../tables/senses';
+import type { Token } from '../../../words/tokens';
+import type { Match } from '../term';
 
 const AGE = phrase(
   '(?:(more than|over|longer than|older than|(?:hace )?mas de) |(?:at least|al menos) )?' +
@@ -20,24 +20,10 @@ export function numberOf(word: string): number {
   return Math.max(ENGLISH.cardinals.indexOf(word), SPANISH.cardinals.indexOf(word)) + 1;
 }
 
-function readAge(tokens: readonly Token[], at: number): { days: number; next: number } | null {
+/** How long something has lasted: "more than a week", "3 days". */
+export function ageAt(tokens: readonly Token[], at: number): Match | null {
   const match = matchAt(tokens, at, AGE);
   const [more, amount = '', unit = ''] = match?.groups ?? [];
-  const count = LOOSE_NUMBERS.get(amount) ?? numberOf(amount);
-  if (!match || count === 0) return null;
-  return { days: count * (DAYS_IN[unit] ?? 1) + (more ? 1 : 0), next: match.next };
-}
-
-/** How long something has lasted: "more than a week", "3 days". */
-export function ageAt(
-  tokens: readonly Token[],
-  at: number,
-): { senses: Sense[]; next: number } | null {
-  const age = readAge(tokens, at);
-  return age && { senses: ['age'], next: age.next };
-}
-
-/** The fewest days that an age allows. */
-export function daysOf(age: Token): number {
-  return readAge(tokenize(age.text), 0)?.days ?? 0;
+  const days = (LOOSE_NUMBERS.get(amount) ?? numberOf(amount)) * (DAYS_IN[unit] ?? 1);
+  return match && days > 0 ? { senses: ['age'], days: more ? days + 1 : days, ...match } : null;
 }

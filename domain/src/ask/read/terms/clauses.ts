@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 import { namesTasks } from '../subject';
-import { QUESTION_WORDS, STATES } from '../tables/senses';
-import { has, is, type Term } from '../term';
+import { AUXILIARIES, QUESTION_WORDS, STATES } from '../tables/senses';
+import { firstBut, has, is, type Term } from '../term';
 
 export interface Sentence {
   terms: Term[];
@@ -10,19 +10,9 @@ export interface Sentence {
 }
 
 function isQuestion(clause: Term[]): boolean {
-  const first = clause.find(term => !is(term, 'and', 'only', 'on', 'to', 'of', 'the'));
-  return is(
-    first,
-    ...QUESTION_WORDS,
-    ...STATES,
-    'do',
-    'be',
-    'hold',
-    'thing',
-    'about',
-    'instead',
-    'update',
-  );
+  const first = firstBut(clause, 'and', 'only', 'on', 'to', 'of', 'the');
+  const asks = is(first, ...QUESTION_WORDS, ...AUXILIARIES, ...STATES);
+  return asks || is(first, 'thing', 'about', 'instead', 'update');
 }
 
 /** Says why the question is asked, and is no part of it: "before our sync", "I'm out next week". */
@@ -30,9 +20,11 @@ function isRemark(clause: Term[]): boolean {
   const [first, second] = clause;
   // "Got a call with Ben" has dropped its "I".
   if (is(first, 'hold') && /^an?$/.test(second?.word ?? '')) return true;
+  // "Don't nudge Ben" and "no need to chase" say what not to do.
+  if (/^(?:don'?t|no)$/.test(first?.word ?? '') && has(clause, 'quiet')) return true;
   if (isQuestion(clause) || has(clause, 'list', 'except', 'only', 'mention', 'say')) return false;
   if (is(first, 'aside', 'timing')) return true;
-  if (is(first, 'I')) return !has(clause, 'give', 'handOffs', 'await');
+  if (is(firstBut(clause, 'date', 'not'), 'I')) return !has(clause, 'give', 'handOffs', 'await');
   if (is(first, 'for')) return /^(?:my|our|mi|nuestr[ao])$/.test(second?.word ?? '');
   return has(clause, 'word') && !is(first, 'the', 'on', 'regarding', 'not');
 }

@@ -1,4 +1,5 @@
 import type { Named } from '../../../words/findPeople';
+import type { Setting } from '../reading';
 import { has, is, type Term } from '../term';
 import type { Sentence } from './clauses';
 
@@ -8,26 +9,19 @@ export function pickAmong(named: Named[], meant: string[]): Named[] {
   return picked ? [picked] : named;
 }
 
-/** Gives "she" the person last spoken of, and a shared name the person who was picked. */
-export function withPeople(
-  { terms, remarks }: Sentence,
-  last: Named | undefined,
-  meant: string[],
-): Term[] {
-  const spokenOf = remarks.flat().findLast(term => is(term, 'person'))?.named ?? (last && [last]);
+/** Gives "she" and "that day" what was last spoken of, and a shared name the person who was picked. */
+export function withReferents({ terms, remarks }: Sentence, setting: Setting): Term[] {
+  const { asker, thread, meant } = setting;
+  const remarked = remarks.flat().findLast(term => is(term, 'person'));
+  const spokenOf = remarked?.named ?? asker.people.filter(({ id }) => id === thread.personId);
   // Spanish drops the pronoun: "tengo reunión con Íñigo, ¿qué tiene pendiente?"
   const isImplied =
-    has(remarks.flat(), 'person') &&
     terms.some(({ word }) => /^(?:tiene|lleva|debe)\b/.test(word)) &&
     !has(terms, 'person', 'them', 'who', 'anyone');
-  const implied = isImplied
-    ? remarks
-        .flat()
-        .filter(term => is(term, 'person'))
-        .slice(-1)
-    : [];
-  return [...terms, ...implied].flatMap((term, at): Term[] => {
+
+  return (remarked && isImplied ? [...terms, remarked] : terms).flatMap((term, at): Term[] => {
     if (is(term, 'person')) return [{ ...term, named: pickAmong(term.named ?? [], meant) }];
+    if (is(term, 'then')) return [remarks.flat().findLast(said => is(said, 'date')) ?? term];
     if (!is(term, 'them')) return [term];
 
     const isPlural = /^(?:the|ell[ao]s)/.test(term.word);
@@ -38,7 +32,7 @@ export function withPeople(
       isPlural && at === terms.length - 1 && !has(terms, 'task', 'thing', 'list', 'person');
     if (isObject) return [{ ...term, sense: 'those' }];
     if (pointsWithin) return [];
-    if (!spokenOf) return [{ ...term, sense: isPlural ? 'those' : 'untracked' }];
+    if (spokenOf.length === 0) return [{ ...term, sense: isPlural ? 'those' : 'untracked' }];
     const isPossessive = /^(?:his|hers|their|su)/.test(term.word);
     return [{ ...term, sense: 'person', named: pickAmong(spokenOf, meant), isPossessive }];
   });

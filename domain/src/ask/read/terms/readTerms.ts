@@ -2,18 +2,13 @@ import { fold } from '../../../text/fold';
 import { findDates } from '../../../words/dates/findDates';
 import { findPeople, nameAt, type Named, type NameMatch } from '../../../words/findPeople';
 import { overlaps, spanOf, tokenize, type Token } from '../../../words/tokens';
-import type { Asker } from '../../asker';
 import type { Topics } from '../../topics';
-import { phraseAt, type Lexicon } from '../tables/lexicon';
-import { QUESTION_WORDS, STATES, type Sense } from '../tables/senses';
-import { is, type Term } from '../term';
+import type { Setting } from '../reading';
+import { lexiconOf, phraseAt, type Lexicon } from '../tables/lexicon';
+import { QUESTION_WORDS, STATES } from '../tables/senses';
+import { is, type Match, type Term } from '../term';
 import { ageAt } from './age';
 import { isGroup, isPerson, type Place } from './names';
-
-interface Match extends Pick<Term, 'named' | 'isPossessive' | 'dates'> {
-  senses: Sense[];
-  next: number;
-}
 
 /** Tells the date reader, by a comma in place of the space, that no noun follows "the 15th". */
 function withDatesEnded(text: string, { senses }: Lexicon): string {
@@ -27,7 +22,8 @@ function withDatesEnded(text: string, { senses }: Lexicon): string {
 }
 
 /** Gives every stretch of a question its sense: a date, a name, a phrase of the table, or none. */
-export function readTerms(text: string, asker: Asker, lexicon: Lexicon, topics: Topics): Term[] {
+export function readTerms(text: string, { asker, language }: Setting, topics: Topics): Term[] {
+  const lexicon = lexiconOf(language);
   const tokens = tokenize(text);
   const everyone = [asker.me, ...asker.people];
   // A group may be called "Year-End Audit".
@@ -65,12 +61,13 @@ export function readTerms(text: string, asker: Asker, lexicon: Lexicon, topics: 
   }
 
   function namedAt(at: number, token: Token, word: Match): Match | null {
-    function surroundings({ next }: NameMatch<Named>): Place {
-      const after = tokens[next];
+    function placeOf(name: NameMatch<Named>): Place {
+      const after = tokens[name.next];
       return {
+        name,
         token,
-        before: terms.findLast(term => !is(term, 'filler')),
-        after: after && { word: after.word, sense: wordAt(next, after).senses[0] ?? 'word' },
+        before: terms.findLast(term => !is(term, 'filler', 'rather', 'all')),
+        after: after && { word: after.word, sense: wordAt(name.next, after).senses[0] ?? 'word' },
         otherwise: word.senses.find(sense => sense !== 'word'),
       };
     }
@@ -78,14 +75,12 @@ export function readTerms(text: string, asker: Asker, lexicon: Lexicon, topics: 
     const person = nameAt(tokens, at, everyone);
     const group = nameAt(tokens, at, asker.groups);
     if (group && group.next >= Math.max(word.next, (person?.next ?? 0) + 1)) {
-      if (isGroup(group, surroundings(group), text.slice(group.start, group.end), topics))
+      if (isGroup(placeOf(group), text.slice(group.start, group.end), topics))
         return { senses: ['group'], next: group.next, named: group.people };
     }
     if (!person || person.next < word.next) return null;
     const { next, people: named, possessive: isPossessive } = person;
-    return isPerson(person, surroundings(person))
-      ? { senses: ['person'], next, named, isPossessive }
-      : null;
+    return isPerson(placeOf(person)) ? { senses: ['person'], next, named, isPossessive } : null;
   }
 
   for (let at = 0, token = tokens[0]; token; token = tokens[at]) {

@@ -1,10 +1,12 @@
 import { findDates } from '../../../words/dates/findDates';
+import { isTaskVerb } from '../../../words/verbs';
 import type { Asker } from '../../asker';
 import type { Topics } from '../../topics';
-import { DEGREES } from '../tables/senses';
+import { AUXILIARIES, DEGREES, QUESTION_WORDS, type Sense } from '../tables/senses';
 import { has, is, type Term } from '../term';
 import { numberOf } from './age';
 import { claimQuotedTitles, claimTitleWords } from './titleWords';
+import { askingForExceptions } from './yesOrNo';
 
 /** A month by itself, as in "April deadlines", and the number in "the three oldest". */
 function settleUnknown(term: Term, at: number, terms: Term[], asker: Asker): Term {
@@ -17,27 +19,42 @@ function settleUnknown(term: Term, at: number, terms: Term[], asker: Asker): Ter
 }
 
 /** "My schedule" and "the list" hold tasks. "Schedule a taxi" and "the list of capitals" don't. */
-function settleHolder(term: Term, at: number, terms: Term[]): Term {
+function senseOfHolder(terms: Term[], word: string, at: number): Sense {
   const lead = terms.slice(Math.max(at - 3, 0), at);
   const isOwned =
     lead.some(near => near.isPossessive) ||
     has(lead, 'my', 'them', 'anyone', 'others', 'who', 'date');
   const isPlain = has(lead, 'the', 'on', 'what', 'group') && !is(terms[at + 1], 'of', 'word');
-  const isList = /^lista?$/.test(term.word);
-  if (isOwned || isPlain) return { ...term, sense: isOwned || isList ? 'list' : 'task' };
-  return { ...term, sense: isList ? 'show' : 'word' };
+  const isList = /^lista?$/.test(word);
+  if (isOwned || isPlain) return isOwned || isList ? 'list' : 'task';
+  return isList ? 'show' : 'word';
+}
+
+/** The sense of a phrase that has several. */
+function senseAmong(terms: Term[], { sense, word }: Term, at: number): Sense {
+  if (sense === 'holder') return senseOfHolder(terms, word, at);
+  // "I mean Friday" varies the last question, as "and Friday" does.
+  const isSentence = has(terms, ...QUESTION_WORDS, ...AUXILIARIES, 'thing');
+  if (sense === 'rather' && at === 0 && !isSentence) return 'and';
+  const takesAway = is(terms[at + 1], 'the', 'what', 'person', 'group') && !has(terms, 'who');
+  if (word === 'menos' && takesAway) return 'except';
+  // "What should I chase" is what is quiet, and "what did I chase" is not.
+  const isMyDeed = has(terms, 'I') && terms.slice(0, at).some(lead => lead.word.startsWith('did'));
+  return sense === 'quiet' && isMyDeed && isTaskVerb(word.split(' ')[0] ?? '') ? 'chased' : sense;
 }
 
 /** Settles what only a term's neighbours and the tasks' titles can tell, and drops the fillers. */
 export function settleWords(read: Term[], text: string, asker: Asker, topics: Topics): Term[] {
-  const settled = read.map((term, at) => {
-    if (is(term, 'holder')) return settleHolder(term, at, read);
-    return is(term, 'word') ? settleUnknown(term, at, read, asker) : term;
+  const settled = read.flatMap((term, at) => {
+    if (is(term, 'word')) return settleUnknown(term, at, read, asker);
+    const namesakes = /^(?:both|amb[ao]s)$/.test(read[at - 1]?.word ?? '') && term.named;
+    if (namesakes) return namesakes.map(one => ({ ...term, named: [one] }));
+    return { ...term, sense: senseAmong(read, term, at) };
   });
   const quoted = claimQuotedTitles(settled, text, topics);
   // Twice, as a word that a title has claimed can bring its own neighbour along.
   const terms = claimTitleWords(claimTitleWords(quoted, topics), topics);
   const isRepeat = (at: number): boolean =>
     is(terms[at], 'word') && terms[at - 1]?.start === terms[at]?.start;
-  return terms.filter((term, at) => !is(term, 'filler', 'soft') && !isRepeat(at));
+  return askingForExceptions(terms.filter((_, at) => !isRepeat(at)));
 }

@@ -4,9 +4,9 @@ import { findPeople } from '../../../words/findPeople';
 import { nameWords } from '../../../words/nameIndex';
 import { overlaps, tokenize, type Token } from '../../../words/tokens';
 import { isTaskVerb } from '../../../words/verbs';
-import type { Asker } from '../../asker';
 import type { Topics } from '../../topics';
-import { plain, type Lexicon } from '../tables/lexicon';
+import type { Setting } from '../reading';
+import { lexiconOf, plain } from '../tables/lexicon';
 import type { Sense } from '../tables/senses';
 import { respell, restoreLetter } from './spelling';
 
@@ -19,6 +19,8 @@ const DATE_WORDS =
 const SHORT_WORDS = `what when have does this that next last most late list with will dont over been
   done week from hace`.split(/\s+/);
 
+const CLIPPED_PERIOD = /\bthis (week|month) (?:or|and) (?:next|last)\b(?! week| month| \w+day)/gi;
+
 const HESITATION =
   /,? ?(?<![\p{L}\d'’-]|\d )(?:[uU]+[mh]+|e+[hm]+|erm?|[hH]?mm+|hm)(?![\p{L}'’-])[,.…]*|, (?:like|you know|o sea|este),/gu;
 
@@ -29,25 +31,17 @@ export function withoutHesitations(text: string): string {
 
 /** "Road map" for a title's "roadmap". */
 function withCompounds(text: string, topics: Topics): string {
-  return text.replace(
-    /(\p{L}+) (?=(\p{L}+))/gu,
-    (spaced: string, first: string, second: string) => {
-      const isCompound = topics.titleWords().includes(fold(first + second));
-      return isCompound && first.length > 1 && topics.find(spaced + second, 'title').length === 0
-        ? first
-        : spaced;
-    },
-  );
+  return text.replace(/(\p{L}{2,}) (?=(\p{L}+))/gu, (spaced, first: string, second: string) => {
+    const isCompound = topics.titleWords().includes(fold(first + second));
+    return isCompound && topics.find(spaced + second, 'title').length === 0 ? first : spaced;
+  });
 }
 
 /** The question with its typos mended and its stammers gone. */
-export function tidyQuestion(
-  typed: string,
-  asker: Asker,
-  lexicon: Lexicon,
-  topics: Topics,
-): string {
-  const text = withCompounds(typed.replace(/\bnon-/gi, 'non '), topics);
+export function tidyQuestion(typed: string, { asker, language }: Setting, topics: Topics): string {
+  const lexicon = lexiconOf(language);
+  const inFull = typed.replace(/\bnon-/gi, 'non ').replace(CLIPPED_PERIOD, '$& $1');
+  const text = withCompounds(inFull, topics);
   const dates = findDates(text, asker);
   const names = [...asker.people, ...asker.groups].flatMap(({ name }) => nameWords(name));
   const isInTasks = (word: string): boolean => topics.find(word, 'anywhere').length > 0;

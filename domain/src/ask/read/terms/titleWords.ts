@@ -2,7 +2,7 @@ import { keywordsOf, type Topics } from '../../topics';
 import { AUXILIARIES, JOINTS, PREPOSITIONS, STATES, type Sense } from '../tables/senses';
 import { has, is, type Term } from '../term';
 
-const GLUE: Sense[] = [...PREPOSITIONS, 'the', 'my', 'filler'];
+const GLUE: Sense[] = [...PREPOSITIONS, 'the', 'my', 'filler', 'rather', 'all'];
 const FRAME: Sense[] = ['what', 'who', 'when', 'how', 'I', 'me', 'it', 'pause'];
 const NEVER_CLAIMED: Sense[] = [...GLUE, ...FRAME, ...AUXILIARIES, ...JOINTS, 'word'];
 
