@@ -120,5 +120,5 @@ const NOT_A_VERB =
 
 /** A verb that no list holds shows itself by its object. */
 export const VERB_WITH_OBJECT = phrase(
-  `(?!${NOT_A_VERB} )[a-z]+ (?:the|an?|our|el|l[ao]s?|una?|al)`,
+  `(?!${NOT_A_VERB} )[a-z]+ (?:the|an?|our|el|l[ao]s?|una?|al)|don'?t forget`,
 );

@@ -37,7 +37,7 @@ function readChange(text: string, action: Action, asker: Asker): Change | null {
   const rest = after(text, ACTIONS[action]);
   if (rest === null) return null;
   if (action === 'move') {
-    const worded = rest.replace(/ (?:to|until) /gi, ' by ');
+    const worded = rest.replace(/ (?:to|until) /gi, ' by ').replace(/ al (?=\S+$)/i, ' para el ');
     const due = findDue(worded, asker);
     return due && { action, target: targetIn(titleWithout(worded, due.spans)), due: due.date };
   }

@@ -4,7 +4,7 @@ import type { WordTable } from './senses';
 export const GRAMMAR: WordTable = {
   what: 'what, which, wat, wut, wht, wich, what (kind|kinds|sort|type) of, where, wheres',
   'what be': 'whats, wats, whatre, whts',
-  'what do': 'whatve, whatd',
+  'what do': 'whatve, whatd, whered',
   who: 'who, whom, whose, (which|what) (person|people|teammate|colleague|team member), whod',
   'who be': 'whos',
   when: `when, whens, (at|) what time, (on|) (what|which) (day|date), how (soon|long), by when,
@@ -106,7 +106,7 @@ export const GRAMMAR: WordTable = {
     keeping, brings, stay, stays, become, became, turned, remember to, remembered to, empty`,
   untracked: `priority, priorities, prioritize, important, critical, hardest, easiest, hard, easy, difficult,
     biggest, smallest, best, fastest, slowest, cheapest, laziest, average, percent, percentage, likely,
-    estimate, estimated, reliable, productive, unassigned, deleted, recurring, snoozed, reassigned, reopened, same,
+    estimate, estimated, reliable, productive, unassigned, deleted, recurring, snoozed, reassigned, reopened, same, (would|could|might) be,
     (a few|) (more|another|extra) (day|days|week|weeks)`,
   elsewhere: `you, your, yours, youre, yourself, how (do|can|should|would) (i|you|we), how to, define, meaning,
     what (is|s) (a|an), whats (a|an), (what|which) (time|day|date) is it, play, near me, nearby, weather, definition,

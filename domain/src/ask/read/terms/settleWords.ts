@@ -38,6 +38,7 @@ function senseAmong(terms: Term[], { sense, word }: Term, at: number): Sense {
   if (sense === 'rather' && at === 0 && !isSentence) return 'and';
   const takesAway = is(terms[at + 1], 'the', 'what', 'person', 'group') && !has(terms, 'who');
   if (word === 'menos' && takesAway) return 'except';
+  if (/^(?:untouched|sin tocar)$/.test(word) && has(terms, 'age')) return 'quiet';
   // "What should I chase" is what is quiet, and "what did I chase" is not.
   const isMyDeed = has(terms, 'I') && terms.slice(0, at).some(lead => lead.word.startsWith('did'));
   return sense === 'quiet' && isMyDeed && isTaskVerb(word.split(' ')[0] ?? '') ? 'chased' : sense;
