@@ -1,6 +1,6 @@
 import { compact, isEqual, uniq, uniqBy } from 'es-toolkit';
 import type { Reply } from './ask';
-import { clarify, reply, type Exchange } from './exchange';
+import { clarify, decline, reply, type Exchange } from './exchange';
 import type { Understood } from './read/reading';
 import { splitTurn } from './read/splitTurn';
 import { runQuery } from './run/runQuery';
@@ -12,11 +12,13 @@ import { understand } from './understand';
 const MOST_QUESTIONS = 4;
 
 export async function answer(
-  { query, skipped = [], remarks = [], taken }: Omit<Understood, 'kind'>,
+  { query, skipped = [], remarks = [], taken, guess }: Omit<Understood, 'kind'>,
   exchange: Exchange,
 ): Promise<Reply> {
   const { asker, library, voice } = exchange;
   const findings = await runQuery(query, asker, library);
+  if (guess && findings.tasks.length === 0)
+    return decline(exchange, { kind: 'puzzle', words: guess });
   const lines = [
     describe(findings, voice),
     taken && voice.say('taken', taken),
@@ -45,6 +47,7 @@ export async function answerEach(exchange: Exchange): Promise<Reply | null> {
     if (reading.kind !== 'query') return null;
     if (corrects || isEqual(reading.query.filters, thread.query?.filters)) replies.pop();
     const latest = await answer(reading, exchange);
+    if (latest.outcome !== 'answer') return latest;
     replies.push(latest);
     thread = latest.thread;
   }

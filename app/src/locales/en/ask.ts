@@ -34,7 +34,7 @@ export const ask = {
     edit: 'Edit',
     complete: 'Fill it in',
     dismissed: 'Left as it was.',
-    confirmed: 'Done.',
+    confirmed: 'Confirmed.',
     movedOn: 'Opened in New task.',
     start: 'Start',
     done: 'Mark done',

@@ -34,7 +34,7 @@ export const ask = {
     edit: 'Editar',
     complete: 'Completarla',
     dismissed: 'Se queda como estaba.',
-    confirmed: 'Hecho.',
+    confirmed: 'Confirmado.',
     movedOn: 'Abierta en Nueva tarea.',
     start: 'Empezar',
     done: 'Terminar',

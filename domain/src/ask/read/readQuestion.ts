@@ -103,7 +103,7 @@ function readSentence(sentence: Term[], text: string, setting: Setting, topics: 
   if (shared) return { kind: 'namesakes', among: shared.named ?? [] };
   if (isImpossible(given) && isImpossible(query.filters))
     return { kind: 'puzzle', isTangled: true };
-  return { kind: 'query', query, skipped: topic.skipped };
+  return { kind: 'query', query, skipped: topic.skipped, guess: topic.guess };
 }
 
 /** Reads a question into a query, or says what stands in the way. Every word has to count. */

@@ -18,6 +18,8 @@ export interface Understood {
   query: Query;
   /** Words that the closest task doesn't have. */
   skipped?: string[];
+  /** Words that were taken as a topic for want of another sense. If nothing is found, they weren't. */
+  guess?: string;
   /** Words that were taken as no part of the question. */
   remarks?: string[];
   /** A short name, and whom it was taken for. */

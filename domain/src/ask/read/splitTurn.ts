@@ -31,8 +31,9 @@ export function splitTurn(
 
   return cuts.map((cut, place) => {
     const part = terms.slice(cut, cuts[place + 1]);
-    // An "and" that is kept makes a follow-up, which "y qué le falta" is.
-    const isApart = place > 0 && is(part[0], 'and') && !part.some(({ word }) => word === 'le');
+    // An "and" that is kept makes a follow-up, which gives "y qué le falta" its person.
+    const lacksPerson = part.some(({ word }) => /^(?:le|tiene|lleva)$/.test(word));
+    const isApart = place > 0 && is(part[0], 'and') && !lacksPerson;
     const question = text.slice(part[Number(isApart)]?.start, part.at(-1)?.end);
     return { question, corrects: is(part[0], 'rather') };
   });

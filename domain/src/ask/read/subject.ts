@@ -27,10 +27,14 @@ function asksForAgenda(terms: Term[]): boolean {
 
 /** Tells "what's on today" from "what day is it today", which is made of known words too. */
 export function isAboutTasks(terms: Term[], clues: Clue[], followsUp: boolean): boolean {
+  // "Who should get the next task?" asks for advice.
+  if (is(terms[0], 'who') && terms[1]?.word === 'should' && !has(terms, 'I', 'quiet')) return false;
   if (has(terms, 'task', 'list')) return true;
   // "Is Ben off tomorrow?" and "where is Ben?" ask about Ben himself.
   const isOfPerson = terms.every(
-    term => (is(term, 'be', 'person', 'date', 'on') && !term.isPossessive) || term.word === 'where',
+    term =>
+      (is(term, 'be', 'person', 'date', 'on') && !term.isPossessive) ||
+      /^(?:where|working)$/.test(term.word),
   );
   if (has(terms, 'elsewhere') || (isOfPerson && has(terms, 'be') && !is(terms.at(-1), 'on')))
     return false;

@@ -49,7 +49,8 @@ export const SPANISH: DateWords = {
     '1st': 'primer, 1o, 1ro, 1ero',
     the: 'el, la, las, los, el dia',
     this: 'este, esta, este mismo, esta misma',
-    coming: 'proximo, proxima, proximos, proximas, prox, que viene, que entra, este proximo',
+    coming:
+      'proximo, proxima, proximos, proximas, prox, que viene, q viene, que entra, este proximo',
     past: 'pasado, pasada',
     last: 'ultimo, ultima, ultimos, ultimas',
     back: 'hace',

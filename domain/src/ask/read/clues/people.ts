@@ -18,7 +18,8 @@ function askerAmong(mentions: Mention[], terms: Term[]): Mention | undefined {
   const theirs = holders.find(({ term }) => is(term, 'person', 'others'));
   if (!mine || !theirs) return undefined;
   const between = terms.slice(Math.min(mine.at, theirs.at), Math.max(mine.at, theirs.at));
-  if (has(between, 'and', 'or', 'not', 'except')) return undefined;
+  if (has(between, 'and', 'or', 'not')) return undefined;
+  if (has(between, 'except')) return mine.at < theirs.at ? theirs : undefined;
   const both = sortBy([mine, theirs], ['at']);
   return both.find(({ at }) => is(termBefore(terms, at), 'for', 'of', 'with')) ?? both[0];
 }

@@ -1,17 +1,16 @@
 import { difference, isEqual } from 'es-toolkit';
 import { keywordsOf, type Topics } from '../../topics';
+import type { Understood } from '../reading';
 import { namesTasks } from '../subject';
 import { has, is, placeOf, termBefore, type Clue, type Term } from '../term';
 import { closestWords, completed, placeInTitle } from './closest';
 import { asksByVerb } from './mood';
 import { asksAfterTask, isDefinite, surelyNamesTopic } from './unknownWords';
 
-export interface TopicReading {
+interface TopicReading extends Pick<Understood, 'skipped' | 'guess'> {
   clues: Clue[];
-  /** Words that were left out to reach the closest task. The answer names them. */
-  skipped: string[];
   /** Words that are no topic either. */
-  unknown: string | null;
+  unknown?: string;
 }
 
 const wordsIn = (terms: Term[]): Term[] => terms.filter(term => is(term, 'word'));
@@ -75,15 +74,15 @@ function foundTopics(terms: Term[], text: string, topics: Topics): Term[][] {
 /** Reads the words that nothing else accounts for as the subject of a task. */
 export function readTopic(sentence: Term[], text: string, topics: Topics): TopicReading {
   const at = placeOf(sentence, 'word');
-  if (at < 0) return { clues: [], skipped: [], unknown: null };
+  if (at < 0) return { clues: [] };
   const mayComplete =
     (asksAfterTask(sentence) || has(sentence, 'when')) && !has(sentence, 'list', 'my');
   const terms = sentence.map(term =>
     mayComplete && is(term, 'word') ? completed(term, topics) : term,
   );
   const parts = foundTopics(terms, text, topics);
-  if (parts.length === 0)
-    return { clues: [], skipped: [], unknown: phraseOf(wordsIn(sentence), text) };
+  const typed = phraseOf(wordsIn(sentence), text);
+  if (parts.length === 0) return { clues: [], unknown: typed };
 
   const isLed = is(termBefore(terms, at), 'on', 'regarding', 'of', 'for');
   const kind = has(terms, 'mention') || (has(terms, 'say') && !isLed) ? 'mention' : 'topic';
@@ -92,6 +91,6 @@ export function readTopic(sentence: Term[], text: string, topics: Topics): Topic
       { at, any: parts.map(part => ({ kind, words: phraseOf(part, text) })), isSubject: !isLed },
     ],
     skipped: difference(wordsIn(terms), parts.flat()).map(word => word.text),
-    unknown: null,
+    guess: isDefinite(terms) || surelyNamesTopic(terms) ? undefined : typed,
   };
 }

@@ -9,7 +9,7 @@ export const GRAMMAR: WordTable = {
   'who be': 'whos',
   when: `when, whens, (at|) what time, (on|) (what|which) (day|date), how (soon|long), by when,
     how (much time|many days)`,
-  how: 'how, hows, howre',
+  how: 'how, how far, hows, howre',
   why: 'why, whys, how come',
   howMany: 'how (many|much), (total|) number of, count, count up, total, tally',
   show: `(show|tell|give|read|get|find|list|fetch|walk|take|run|talk) (me|us), show, tell, read, display,

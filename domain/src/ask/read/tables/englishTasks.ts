@@ -28,7 +28,7 @@ export const TASKS: WordTable = {
 
   give: `give, gives, gave, given, assign, assigned 2, assigns, assigned, ask, asked, asking, (ask|asked|asking) for, hand,
     handed, send, sends, sent, pass, passed, request, requested, told, tasked, create, created, dumped,
-    dump, allocated, throw, thrown, threw`,
+    dump, (came|come) in, allocated, throw, thrown, threw`,
   await: `(wait|waits|waiting|waited) (on|for), waiting, await, awaiting, awaits, expect, expects, expecting,
     (counting|count|depending|relying|blocked) on, waiting to (get|hear) back`,
   need: 'need, needs, needed, want, wants, wanted, require, requires',
@@ -92,7 +92,8 @@ export const TASKS: WordTable = {
     should (already|) have (already|) been (done|finished|completed), (should|supposed to) be (done|finished) (by now|already),
     overdo, slide, slid, slacking, overshot, in arrears,
     gone over, (that|which) should have been`,
-  onTime: `on (time|track|schedule), in time, not (due yet|yet due), before ${DEADLINE}`,
+  onTime: `on (time|track|schedule), in time, not (due yet|yet due), keeping up,
+    (before|meeting|hitting|met|hit|keeping up with) ${DEADLINE}`,
   quiet: `quiet, silent, silence, radio (silent|silence), stale, stalled, stalling, stuck, stagnant, dormant, inactive, idle,
     (gone|went|going) (dark|cold|quite), ghost, ghosted, ghosting, ignoring me, unresponsive, mia, awol, languishing, neglected,
     forgotten, (gathering|collecting) dust, (slipped|slipping|fallen|falling|fell|) through the cracks, crickets,

@@ -2,7 +2,7 @@ import type { WordTable } from './senses';
 
 /** The words that hold a Spanish question together. */
 export const GRAMMAR: WordTable = {
-  what: 'que, que mas, lo que, q, k, ke, cual, cuales, donde',
+  what: 'que, lo que, q, k, ke, cual, cuales, donde',
   who: 'quien, quienes, que (persona|personas)',
   when: '(para|) cuando, (a|) que hora, (para|en|) que (dia|fecha), cuanto tiempo, cuantos dias',
   how: 'como',
@@ -13,7 +13,7 @@ export const GRAMMAR: WordTable = {
     decirme, dar, darme, comprueba, me (dices|muestras|ensenas|lees|das|pasas|recuerdas), pasame, recuerdame,
     (quiero|quisiera|necesito|queria|me gustaria) (saber|ver|oir), sabes, (un|el|) (resumen|listado) (de|), una lista de`,
   do: 'ha, han, hemos, haya, hayan, habia, puede, va a, van a',
-  be: 'es, son, esta, estan, este, esten, sea, sean, sido, estado, ser, estar, hay, ay, sigue, siguen, anda, andan, siendo',
+  be: 'es, son, esta, estan, este, esten, sea, sean, sido, estado, ser, estar, hay, ay, sigue, siguen, siga, sigan, anda, andan, siendo',
   'be past': 'fue, fueron, era, eran, estaba, estaban, hubo, quedo, quedaron, quedado',
   whether: 'si',
 

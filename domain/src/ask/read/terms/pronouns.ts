@@ -28,9 +28,9 @@ export function withReferents({ terms, remarks }: Sentence, setting: Setting): T
     const pointsWithin =
       has(terms, 'person', 'who', 'anyone', 'others') ||
       (isPlural && has(terms.slice(0, at), 'task', 'thing', 'list'));
-    const isObject =
-      isPlural && at === terms.length - 1 && !has(terms, 'task', 'thing', 'list', 'person');
-    if (isObject) return [{ ...term, sense: 'those' }];
+    const isOfTasks = at === terms.length - 1 || is(terms[at + 1], 'due');
+    if (isPlural && isOfTasks && !has(terms, 'task', 'thing', 'list', 'person'))
+      return [{ ...term, sense: 'those' }];
     if (pointsWithin) return [];
     if (spokenOf.length === 0) return [{ ...term, sense: isPlural ? 'those' : 'untracked' }];
     const isPossessive = /^(?:his|hers|their|su)/.test(term.word);

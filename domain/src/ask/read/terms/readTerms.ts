@@ -55,6 +55,7 @@ export function readTerms(text: string, { asker, language }: Setting, topics: To
     const phrase = phraseAt(tokens, at, opening + Number(isLed), lexicon);
     // "Give me" asks to be shown, except in "what did Ben give me".
     const hasSubject = word === 'give' && is(terms.at(-1), 'person', 'them', 'others', 'anyone');
+    if (word === 'no' && tokens[at + 1]?.word === ',') return { senses: ['rather'], next: at + 2 };
     if (phrase) return hasSubject ? { senses: ['give'], next: at + 1 } : phrase;
     if (/[\p{L}\p{N}]/u.test(word)) return { senses: ['word'], next: at + 1 };
     return { senses: [/[,;:.?!¿—–-]/.test(word) ? 'pause' : 'filler'], next: at + 1 };

@@ -37,6 +37,7 @@ function senseAmong(terms: Term[], { sense, word }: Term, at: number): Sense {
   const isSentence = has(terms, ...QUESTION_WORDS, ...AUXILIARIES, 'thing');
   if (sense === 'rather' && at === 0 && !isSentence) return 'and';
   const takesAway = is(terms[at + 1], 'the', 'what', 'person', 'group') && !has(terms, 'who');
+  if (word === 'mas' && terms[at - 1]?.word === 'que' && !is(terms[at - 2], 'the')) return 'filler';
   if (word === 'menos' && takesAway) return 'except';
   if (/^(?:untouched|sin tocar)$/.test(word) && has(terms, 'age')) return 'quiet';
   // "What should I chase" is what is quiet, and "what did I chase" is not.

@@ -19,6 +19,7 @@ export function withoutIdleNegation(terms: Term[]): Term[] {
   if (has(terms, 'what', 'who', 'those')) return terms;
   const isIdle = (at: number): boolean =>
     (has(terms, 'word') && asksAfterOne(terms)) ||
+    terms.slice(at).some(({ word }) => word === 'anything' || word === 'nada') ||
     is(firstBut(terms.slice(at + 1), ...AUXILIARIES, 'I', 'the'), 'thing', 'task');
   return terms.filter((term, at) => !(is(term, 'not') && isIdle(at)));
 }
