@@ -20,6 +20,7 @@ export function leanOf(terms: Term[]): Lean {
 
   const isSentence = has(terms, ...QUESTION_WORDS, 'do', 'be', 'hold', 'about');
   if (!isSentence && (has(terms, 'only') || is(first, 'except', 'not'))) return 'narrows';
+  if (is(first, 'only') && is(terms[1], 'what')) return 'narrows';
   const hasSubject = namesTasks(terms) || has(terms, 'I', 'my', 'me', 'word', 'anyone');
   if (is(first, 'and')) return isSentence && hasSubject ? null : 'varies';
   // "Which are late?" and "how many?" leave out what they choose from.

@@ -61,7 +61,7 @@ export function readNewTask(text: string, asker: Asker): NewTask | null {
   const isErrand =
     isTaskVerb(verb) &&
     object.length > 0 &&
-    (object.length > 2 || !/^(?:open|update|work|list)$/.test(verb)) &&
+    (object.length > 2 || object[0] === 'the' || !/^(?:open|update|work|list)$/.test(verb)) &&
     !contains(text, words.ABOUT_TASKS);
   const isOwner = tokenize(text)[1]?.word === "'s";
   // "I need to pay the rent" is a plan if it has a day, and may be a wish for help if not.

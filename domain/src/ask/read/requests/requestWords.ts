@@ -66,6 +66,11 @@ export const ASKS_SOMEONE = phrase(
 );
 
 const NUDGE = anyOf('nudge, check-?in, check in, follow-?up, follow up, ping, poke');
+/** "I've watered the plants", where the verb is the task's own and nothing is asked. */
+const REPORTS =
+  "(?:i(?:'?ve)?(?: just| have| already)*|ya he)(?! ask| ass?ign| hand| deleg| start| empez| open| cancel| miss| encarg| pedid)" +
+  '(?= [a-z]+(?:ed|[ai]do) (?:the|my|el|l[ao]s?) [^,?]*$)';
+
 const IT = '(?:l[aeo]s?)?';
 
 /** What can be asked of existing tasks, by the verb that opens the request. */
@@ -79,7 +84,7 @@ export const ACTIONS = {
   done: anyPhrase(`(?:mark|set|marca${IT}|marcar|da|pon)(?= .*\\b(?:done|complete|completed|finished|off|hech[ao]s?|terminad[ao]s?|completad[ao]s?)\\b),
     (?:check|tick|cross|scratch|strike)(?= .*\\boff\\b| off\\b)(?! if| whether), cross out, complete, finish, close(?: out)?,
     i(?:'ve)? (?:just |have |already )*(?:finished|completed), (?:i'm|im) done with, (?:completa|termina|tacha|cierra)${IT},
-    ya (?:termine|he terminado|hice)`),
+    ya (?:termine|he terminado|hice), ${REPORTS}`),
   start: anyPhrase(
     `(?:mark|set)(?= .*\\b(?:started|working|in progress)\\b), start(?: working)?(?: on)?, (?:empieza|inicia)${IT}`,
   ),

@@ -31,6 +31,7 @@ export const TASKS: WordTable = {
     dump, (came|come) in, allocated, throw, thrown, threw`,
   await: `(wait|waits|waiting|waited) (on|for), waiting, await, awaiting, awaits, expect, expects, expecting,
     (counting|count|depending|relying|blocked) on, waiting to (get|hear) back`,
+  'await me': '(chasing|nagging|bugging) me',
   need: 'need, needs, needed, want, wants, wanted, require, requires',
   owe: `owe, owes, owed, owing, promise, promised, committed to, (holding|hold) up, blocking,
     (meant|supposed|need|needs|has|have) to get back`,

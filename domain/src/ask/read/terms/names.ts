@@ -27,7 +27,7 @@ export function isPerson({ name, token, before, after, otherwise }: Place): bool
 
   const isFirstName = name.people.some(person => nameWords(person.name)[0] === token.word);
   if (!isFirstName) return !before && !after;
-  if (!otherwise) return !is(before, 'word');
+  if (!otherwise) return !is(before, 'word') || /^(?:see|meet|call)/.test(before?.word ?? '');
   if (!after || THIRD_PERSON_VERB.test(after.word)) return true;
   if (is(before, ...LINKS, 'instead', 'only', 'whether', 'quiet', 'chased')) return true;
   return is(after, ...AFTER_A_NAME) && !is(before, 'what', 'who', 'task');

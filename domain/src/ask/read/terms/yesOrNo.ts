@@ -30,7 +30,13 @@ export function askingForExceptions(terms: Term[]): Term[] {
   const state = terms[at];
   const isOfAll =
     (has(terms, 'all') || is(state, 'onTime')) &&
-    is(firstBut(terms, ...FILLERS, 'pause', 'thing'), ...AUXILIARIES, 'person', 'I', 'onTime') &&
+    is(
+      firstBut(terms, ...FILLERS, 'pause', 'thing', 'planned'),
+      ...AUXILIARIES,
+      'person',
+      'I',
+      'onTime',
+    ) &&
     !has(terms, ...QUESTION_WORDS, 'word', 'it', 'not', 'must') &&
     !terms.some(({ word }) => /^(?:any|some|alg)/.test(word)) &&
     !is(terms[at + 1], 'task', 'thing', 'those');
