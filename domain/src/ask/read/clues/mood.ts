@@ -11,7 +11,9 @@ export function isNegated(terms: Term[], at: number): boolean {
 export function isStillToCome(terms: Term[], at: number): boolean {
   const lead = terms
     .slice(0, at)
-    .findLast(term => !is(term, 'be', 'I', 'person', 'others', 'not', 'only', 'next', 'first'));
+    .findLast(
+      term => !is(term, 'be', 'hold', 'I', 'person', 'others', 'not', 'only', 'next', 'first'),
+    );
   return is(lead, 'must', 'to', 'owe', 'need', 'await') || lead?.word === 'will';
 }
 

@@ -6,6 +6,8 @@ import { isFinishing, isNegated, isStillToCome } from './mood';
 
 const SOON_DAYS = 7;
 const LATELY_DAYS = 7;
+/** In March, "February" is last month and not next year. */
+const FAR_DAYS = 270;
 
 /** What a date near a term would be the date of. `quiet` is the time without an update. */
 type Anchor = Moment | 'quiet';
@@ -46,7 +48,8 @@ function readDate(terms: Term[], at: number, today: Day, usual: Moment): Clue[] 
       return [{ ...clueOf(at, 'due', future.firstDay, null), not: true }];
     const isLateBy = is(terms[at - 1], 'overdue') && !isStillToCome(terms, at - 1);
     const looksBack = (has(terms, 'past') || isLateBy) && !has(terms, 'give', 'or');
-    const { from, to } = looksBack ? past : future;
+    const isFarOff = daysBetween(today, future.firstDay) > FAR_DAYS;
+    const { from, to } = looksBack || isFarOff ? past : future;
     // "What's overdue today" asks how things stand now.
     return isLateBy && from === today && to === today ? [] : [clueOf(at, 'due', from, to)];
   }

@@ -100,8 +100,9 @@ export function roleAt(terms: Term[], at: number, language: AppLanguage): Role |
   const verb = terms[verbAt];
   if (is(before, 'from')) return roleOfSource(terms, at, verb);
   if (is(before, 'by')) return is(verb, 'give', 'handOffs') ? 'creator' : 'assignee';
-  if (verb && !(is(term, 'I') && has(terms, 'list')))
-    return roleInTransfer(terms, at, verbAt, language);
+  // The "I" of "what Ben gave me that I finished" gave nothing.
+  const isOwner = has(terms, 'list') || (at > verbAt && has(terms.slice(0, at), 'me'));
+  if (verb && !(is(term, 'I') && isOwner)) return roleInTransfer(terms, at, verbAt, language);
   if (is(term, 'I')) return roleOfI(terms, at);
   if (is(term, 'me')) return roleOfMe(terms, at);
   return is(before, 'with') && has(terms, 'I') && has(terms, 'hold') ? 'with' : 'assignee';

@@ -90,7 +90,7 @@ export const GRAMMAR: WordTable = {
     there, here, up, out, off, over, back, down, away, along, through, we, us, weve, thats, lets, let s, a lot, lots, a ton, a few, in a while, in ages, for ages, for a while, of late, kinda, kind of,
     sort of, maybe, perhaps, or not, or (something|what|so), (isnt|is|wasnt|hasnt) it ?, dont i ?, out loud, aloud,
     to date, than, as, very, totally, completely, fully, officially, properly, finally, personally, specifically,
-    by (any chance|the way|now), roughly, approximately, according to, per, gone, went, go, gonna, going to,
+    by (any chance|the way|now|person|assignee), roughly, approximately, according to, per, gone, went, go, gonna, going to,
     seem, seems, other, more, many, much, such, way, seriously, technically, pretty, quite, a (bit|little),
     once more, one more time, for later, earlier, previously, anywhere, somewhere, tho, though, damn, the (hell|heck),
     at the (minute|mo), as (it stands|things stand|we speak), for now, for the (moment|time being), between them,
