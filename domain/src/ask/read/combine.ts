@@ -78,7 +78,7 @@ export function isImpossible(filters: Filter[]): boolean {
   const required = uniqWith(requirements(filters), isEqual);
   const dues = periodsOf(filters).filter(({ kind }) => kind === 'due');
   return (
-    required.filter(({ kind }) => kind === 'assignee').length > 1 ||
+    ['assignee', 'status'].some(one => required.filter(({ kind }) => kind === one).length > 1) ||
     dues.some(({ to }) => dues.some(({ from }) => from && to && to < from)) ||
     filters.some(one => filters.some(other => isEqual(other, { ...one, not: !one.not }))) ||
     !(coversActive(filters) || coversClosed(filters))

@@ -4,7 +4,7 @@ import { keywordsOf } from '../topics';
 const THANKS = wordSet('thanks thank thx ty cheers gracias');
 const GREETINGS = wordSet('hi hello hey morning afternoon evening hola buenas buenos');
 const PADDING = wordSet(`
-  you so very much many lot again all that help ok okay great good perfect cool nice there overto
+  no you so very much many lot again all that help ok okay great good perfect cool nice there overto
   muchas mil vale genial perfecto todo ayuda dias tardes noches
 `);
 

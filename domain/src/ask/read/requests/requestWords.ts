@@ -68,7 +68,8 @@ export const ASKS_SOMEONE = phrase(
 const NUDGE = anyOf('nudge, check-?in, check in, follow-?up, follow up, ping, poke');
 /** "I've watered the plants", where the verb is the task's own and nothing is asked. */
 const REPORTS =
-  "(?:i(?:'?ve)?(?: just| have| already)*|ya he)(?! ask| ass?ign| hand| deleg| start| empez| open| cancel| miss| encarg| pedid)" +
+  "(?:i(?:'?ve)?(?: just| have| already)*|ya he)(?! ask| ass?ign| hand| deleg| start| empez| open| cancel| miss)" +
+  '(?! need| want| mov| push| updat| creat| pass| receiv| request| encarg| pedid| asign| mand)' +
   '(?= [a-z]+(?:ed|[ai]do) (?:the|my|el|l[ao]s?) [^,?]*$)';
 
 const IT = '(?:l[aeo]s?)?';

@@ -73,7 +73,7 @@ export const TASKS: WordTable = {
     (waiting|yet) to be (picked up|kicked off), (status|marked|marked as) open, open status`,
   started: `start, starts, starting, started, begin, beginning, began, begun, in (progress|process|flight|motion|the works), underway, under way,
     ongoing, wip, (pick|picked) up, (kick|kicked) off, being (worked on|worked|done|handled), actively (working|being worked) (on|),
-    (marked|marked as|status|set to|in) working, working status, in the middle of, on the go, (get|gotten|got) (around|round) to,
+    (marked|marked as|status|set to|in) working, working status, in the middle of, on the go, (get|gotten|got) (around|round) to (starting|),
     (made|make) a start, (half|partially) (done|finished), halfway through, off the ground, gotten going,
     moving (along|forward), gotten to,  rolling, (dug|dived|dove) into`,
   finish: `done, finish, finishes, finished, finishing, complete, completes, completed, completions, (wrap|wrapped) up,

@@ -17,10 +17,12 @@ export function asksAfterOne(terms: Term[]): boolean {
 /** "Why isn't the lease signed?" asks about the lease, and "nothing is late?" about what is late. */
 export function withoutIdleNegation(terms: Term[]): Term[] {
   if (has(terms, 'what', 'who', 'those')) return terms;
-  const isIdle = (at: number): boolean =>
-    (has(terms, 'word') && asksAfterOne(terms)) ||
+  const isOfOne = has(terms, 'word') && asksAfterOne(terms);
+  const deniesAny = (at: number): boolean =>
     terms.slice(at).some(({ word }) => word === 'anything' || word === 'nada') ||
     is(firstBut(terms.slice(at + 1), ...AUXILIARIES, 'I', 'the'), 'thing', 'task');
+  const isIdle = (at: number): boolean =>
+    isOfOne || (deniesAny(at) && !has(terms.slice(0, at), 'task'));
   return terms.filter((term, at) => !(is(term, 'not') && isIdle(at)));
 }
 
