@@ -2,22 +2,14 @@ import { prepareText } from '@overto/domain/delivery/prepareText';
 import { DAY } from '@overto/domain/time/durations';
 import { expect, test } from 'vitest';
 import { linkRef } from '../../functions/src/links/tokens';
-import { spend } from '../../functions/src/platform/quota';
-import { transact } from '../../functions/src/platform/work';
 import { creation } from '../support/creation';
 import { postOffice } from '../support/postOffice';
+import { useUp } from '../support/useUp';
 import { createWorld } from '../support/world';
 
 const world = await createWorld({ settings: { SMS_GATEWAY: '{number}@sms.example.com' } });
 const { account, contact, handOff, act, submit, task, call, clock, server } = world;
 const { deliveriesOf, latestToken, tap, setStopped } = postOffice(world);
-
-function useUp(name: string, subject: string, count: number) {
-  return transact(server, async work => {
-    for (let used = 0; used < count; used += 1)
-      await spend(work, { name, subject, limit: Infinity, window: DAY });
-  });
-}
 
 test.each([
   { error: 'senderLimit', limit: 300, counter: 'messagesFrom', details: {} },
@@ -28,7 +20,7 @@ test.each([
   async ({ error, limit, counter, details }) => {
     const ana = await account();
     const sam = await contact(ana, 'Sam', details);
-    await useUp(counter, counter === 'messagesTo' ? sam.email : ana.id, limit - 1);
+    await useUp(server, counter, counter === 'messagesTo' ? sam.email : ana.id, limit - 1);
 
     expect((await handOff(ana, sam)).delivery.state).toBe('dispatched');
     const over = await handOff(ana, sam);
@@ -45,7 +37,7 @@ test.each([
 test('an email counts once, however many tasks it holds', async () => {
   const ana = await account();
   const sam = await contact(ana);
-  await useUp('messagesTo', sam.email, 29);
+  await useUp(server, 'messagesTo', sam.email, 29);
   const last = creation(sam, 'Three');
   await submit(ana, creation(sam, 'One'), creation(sam, 'Two'), last);
   expect((await task(last.taskId)).delivery.state).toBe('dispatched');
@@ -54,7 +46,7 @@ test('an email counts once, however many tasks it holds', async () => {
 test('answers stop at 30 a day too, and never keep a hand-off from arriving', async () => {
   const [ana, maya] = [await account('Ana'), await account('Maya')];
   const job = await handOff(ana, await contact(ana, 'Maya', { email: maya.email }));
-  await useUp('answersTo', ana.email, 29);
+  await useUp(server, 'answersTo', ana.email, 29);
   await act(maya, job, { type: 'checkIn', text: 'Nearly' });
   expect((await act(maya, job, { type: 'done' })).delivery).toEqual(job.delivery);
 
@@ -66,7 +58,7 @@ test('a sender can prepare 300 texts a day', async () => {
   const ana = await account();
   const luis = await contact(ana, 'Luis', { phone: '+12025550124' });
   const request = { personId: luis.id, taskIds: [(await handOff(ana, luis)).id] };
-  await useUp('textsPrepared', ana.id, 299);
+  await useUp(server, 'textsPrepared', ana.id, 299);
 
   expect((await call(prepareText, ana, request)).to).toBe(luis.phone);
   await expect(call(prepareText, ana, request)).rejects.toThrow('tooManyMessages');
@@ -77,7 +69,7 @@ test('a link takes 100 changes a day, and can stop its sender even then', async 
   const sam = await contact(ana);
   const job = await handOff(ana, sam);
   const token = await latestToken(sam.email);
-  await useUp('linkChanges', linkRef(server.db, token).id, 99);
+  await useUp(server, 'linkChanges', linkRef(server.db, token).id, 99);
 
   await tap(token, { type: 'open' });
   await tap(token, { type: 'start' });

@@ -10,17 +10,19 @@ import { groups } from '../../functions/src/groups/store';
 import { all } from '../../functions/src/platform/collection';
 import { newAddress, newId } from '../support/makers';
 import { postOffice } from '../support/postOffice';
+import { useUp } from '../support/useUp';
 import { createWorld } from '../support/world';
 
 const world = await createWorld({ now: '2027-01-11T09:00Z' });
-const { db, auth, clock, mail, call, callAuth, account, contact, handOff, act, task } = world;
+const { server, db, auth, clock, mail, call, callAuth, account, contact, handOff, act, task } =
+  world;
 
 async function codeFor(email, { language = 'en', ip = newId() } = {}) {
   await call(requestCode, { ip }, { email, language });
   return mail.all.at(-1).text.match(/\d{6}/)[0];
 }
 
-const verify = (email, code) => call(verifyCode, null, { email, code });
+const verify = (email, code, ip = newId()) => call(verifyCode, { ip }, { email, code });
 const otherThan = code => (code === '000000' ? '000001' : '000000');
 
 function create(email, ticket, profile = {}) {
@@ -198,11 +200,28 @@ describe('a code', () => {
     expect(await verify(email, await codeFor(email))).toMatchObject({ account: 'none' });
   });
 
+  test('still works from where its owner has signed in, after a stranger closed the address', async () => {
+    const email = newAddress();
+    const signInFrom = async ip => verify(email, await codeFor(email, { ip }), ip);
+    const closeIt = () =>
+      Promise.all([useUp(server, 'codesTo', email, 5), useUp(server, 'wrongCodes', email, 20)]);
+    await signInFrom('2001:db8:1:2::7');
+
+    await closeIt();
+    await expect(signInFrom('2001:db8:1:3::7')).rejects.toThrow('tooManyWrongCodes');
+    expect(mail.to(email), 'no code is sent that could not be used').toHaveLength(1);
+    expect(await signInFrom('2001:db8:1:2:a:b:c:d')).toMatchObject({ account: 'none' });
+
+    clock.advance(90 * DAY);
+    await closeIt();
+    await expect(signInFrom('2001:db8:1:2::7')).rejects.toThrow('tooManyWrongCodes');
+  });
+
   test('is sent at most five times an hour to one address, and sixty for one caller', async () => {
     const email = newAddress();
     for (const sent of range(LIMITS.codesPerCallerPerHour)) {
       if (sent < LIMITS.codesPerAddressPerHour) await codeFor(email, { ip: 'one' });
-      else await issueCode(world.server, newAddress(), 'one');
+      else await issueCode(server, newAddress(), 'one');
     }
     await expect(codeFor(email)).rejects.toThrow('tooManyCodes');
     await expect(codeFor(newAddress(), { ip: 'one' })).rejects.toThrow('tooManyCodes');

@@ -1,6 +1,7 @@
 import { FORMER_MEMBER_ID } from '@overto/domain/accounts/formerMember';
 import { assigneeIdOf, type Task } from '@overto/domain/tasks/task';
 import { without } from 'es-toolkit';
+import pMap from 'p-map';
 import { digests } from '../digest/store';
 import { leaveAllGroups } from '../groups/followAccount';
 import { removeKidsOf } from '../kids/removeKid';
@@ -81,5 +82,8 @@ export async function eraseAccount(server: Server, userId: string): Promise<void
 
 /** A trigger is retried for a day at most. This finishes whatever outlasted that. */
 export async function resumeErasures(server: Server): Promise<void> {
-  for (const { id } of await refsOf(deletions(server.db))) await eraseAccount(server, id);
+  await pMap(await refsOf(deletions(server.db)), ({ id }) => eraseAccount(server, id), {
+    concurrency: 1,
+    stopOnError: false,
+  });
 }

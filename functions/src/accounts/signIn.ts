@@ -42,10 +42,10 @@ export async function handleRequestCode(
 
 export async function handleVerifyCode(
   server: Server,
-  _call: CallableRequest<unknown>,
+  call: CallableRequest<unknown>,
   { email, code }: RequestOf<typeof verifyCode>,
 ): Promise<ResponseOf<typeof verifyCode>> {
-  await redeemCode(server, email, code);
+  await redeemCode(server, { email, caller: callerAddress(call) }, code);
   const [user] = await all(userWithEmail(server.db, email));
   return user
     ? { account: 'existing', token: await admit(server, user) }

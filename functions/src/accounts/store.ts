@@ -14,6 +14,10 @@ export interface SignInCode {
   expiresAt: number;
 }
 
+export interface ProvenCaller {
+  expiresAt: number;
+}
+
 export function users(db: Firestore): CollectionReference<User> {
   return collectionOf(db, 'users');
 }
@@ -25,6 +29,11 @@ export function marks(db: Firestore, userId: string): CollectionReference<Mark> 
 /** Keyed by the hash of the address. */
 export function signInCodes(db: Firestore): CollectionReference<SignInCode> {
   return collectionOf(db, 'signInCodes');
+}
+
+/** Keyed by one hash of an email address and the network address that gave a right code for it. */
+export function provenCallers(db: Firestore): CollectionReference<ProvenCaller> {
+  return collectionOf(db, 'provenCallers');
 }
 
 /** One empty document for each deleted account whose records are still being erased. */

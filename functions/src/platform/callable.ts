@@ -63,12 +63,12 @@ export function userCallable<E extends Endpoint>(
   });
 }
 
+/** One IPv6 subscriber has every address that shares these first four groups. */
+const IPV6_NETWORK = /^(\w+:){1,4}/;
+
 /** Google's front end appends the real address; any before it are the caller's own words. */
 export function callerAddress({ rawRequest }: CallableRequest<unknown>): string {
-  return (
-    String(rawRequest.headers['x-forwarded-for'] ?? rawRequest.ip)
-      .split(',')
-      .at(-1)
-      ?.trim() ?? ''
-  );
+  const hops = String(rawRequest.headers['x-forwarded-for'] ?? rawRequest.ip).split(',');
+  const address = hops.at(-1)?.trim() ?? '';
+  return IPV6_NETWORK.exec(address)?.[0] ?? address;
 }

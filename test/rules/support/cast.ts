@@ -46,6 +46,7 @@ export const SERVER_ONLY = [
   'groupJobs',
   'linkTokens',
   'pairingCodes',
+  'provenCallers',
   'receipts',
   'schedules',
   'signInCodes',
