@@ -52,6 +52,11 @@
         <button id="retry" class="primary" data-say="retry"></button>
       </section>
 
+      <section id="list" class="stack" hidden>
+        <h1 id="listTitle"></h1>
+        <div id="listed"></div>
+      </section>
+
       <div id="task" class="stack" hidden>
         <p class="asker"><span id="avatar" aria-hidden="true"></span><span id="asks"></span></p>
 

@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+import { creation } from '../support/creation';
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/screens';
 import { button, inDays } from './support/tasks';
@@ -157,6 +159,26 @@ test('a recipient hands a task back and stops its sender, right to left too', as
   await button(page, 'Allow them again').tap();
   await expect(button(page, 'Stop messages from Ana')).toBeVisible();
   expect((await world.handOff(ana, luis)).delivery.state).toBe('dispatched');
+});
+
+test('one text lists several tasks, and each opens on its own', async ({ world, inbox }) => {
+  const ana = await world.account('Ana Weber');
+  const number = `1628555${randomInt(1_000, 10_000)}`;
+  const luis = await world.contact(ana, 'Luis', { phone: `+${number}` });
+  const roof = creation(luis, 'Clear the <b>gutters</b> before the rain comes');
+  roof.fields.due = inDays(3);
+  await world.submit(ana, creation(luis, SINK.title), roof);
+
+  const list = await world.open(null, (await inbox.waitFor(`${number}@sms.example.com`)).links[0]);
+  const opening = list.context().waitForEvent('page');
+  await list.getByRole('link', { name: SINK.title }).tap();
+  const page = await opening;
+  await button(page, 'Done').tap();
+  await expect(page.getByText('Ana can see that it’s done.')).toBeVisible();
+
+  await list.reload();
+  await expect(list.getByRole('link')).toHaveText([/sink.*Done/, /<b>gutters.*Not started/]);
+  await checkScreen(list, 'link-list');
 });
 
 test('a day set in Tokyo and edited in Los Angeles is the same day in Madrid', async ({

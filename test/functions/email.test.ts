@@ -1,6 +1,7 @@
 import { DEFAULT_NOTICES } from '@overto/domain/accounts/user';
 import { describe, expect, test } from 'vitest';
 import { creation } from '../support/creation';
+import { newAddress } from '../support/makers';
 import { postOffice, tokensIn } from '../support/postOffice';
 import { createWorld } from '../support/world';
 
@@ -51,6 +52,16 @@ describe('a hand-off', () => {
     expect(await deliveriesOf(deck)).toMatchObject([{ state: 'sent', creatorId: null }]);
   });
 
+  test('names the zone of a time, unless it is the reader’s own', async () => {
+    const timeZone = 'America/Chicago';
+    const [ben, maya] = [await account('Ben', { timeZone }), await account('Maya', { timeZone })];
+    const people = [await contact(ben, 'Maya', { email: maya.email }), await contact(ben)];
+    for (const person of people) await handOff(ben, person, { due: { ...friday, time: '09:00' } });
+
+    expect((await inbox(maya.email))[0].text).toMatch(/9:00\sAM\n/);
+    expect((await inbox(people[1].email))[0].text).toMatch(/9:00\sAM CST\n/);
+  });
+
   test('of several tasks at once is one email, with a working link to each', async () => {
     const [sam, ben] = [await contact(ana, 'Sam'), await contact(ana, 'Ben')];
     await submit(ana, creation(sam, 'Chairs'), creation(ben, 'Cake'), creation(sam, 'Banners'));
@@ -69,6 +80,19 @@ describe('a hand-off', () => {
 
     expect(await inbox(sam.email)).toEqual([]);
     expect(await deliveriesOf({ id: slip.taskId })).toEqual([]);
+  });
+
+  test('to an address that is corrected in the same batch goes to the right one alone', async () => {
+    const mistyped = await contact(ana, 'Sam');
+    const details = { name: 'Sam', email: newAddress(), phone: null, language: 'en' };
+    await submit(ana, creation(mistyped, 'Paint'), {
+      type: 'savePerson',
+      personId: mistyped.id,
+      details,
+    });
+
+    expect(await subjects(mistyped.email)).toEqual([]);
+    expect(await subjects(details.email)).toEqual(['Ana Weber asks you: Paint']);
   });
 
   test('keeps users’ words as text, in the body and in the headers', async () => {

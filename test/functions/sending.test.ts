@@ -30,6 +30,21 @@ test('two handlers at once, and a third afterwards, send one message', async () 
   expect(mail.to(sam.email)).toHaveLength(1);
 });
 
+test('after a crash, the second copy has the same Message-ID as the first', async () => {
+  const { mailer } = world.server;
+  const sam = await contact(ana);
+  await handOff(ana, sam);
+  world.server.mailer = { send: sent => mailer.send(sent).then(() => Promise.reject('crash')) };
+  await expect(deliver()).rejects.toBe('crash');
+  world.server.mailer = mailer;
+  await sweepLater();
+
+  const ids = mail
+    .to(sam.email)
+    .map(({ headers }) => headers.find(line => /^Message-ID/.test(line)));
+  expect(ids).toEqual([expect.stringMatching(/<\w+@overto\.example>$/), ids[0]]);
+});
+
 test('a refused address reads as not delivered, and a resend mends it', async () => {
   const sam = await contact(ana);
   mail.refuse(sam.email);

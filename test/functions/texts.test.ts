@@ -1,4 +1,5 @@
 import { prepareText } from '@overto/domain/delivery/prepareText';
+import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { creation } from '../support/creation';
 import { postOffice, tokensIn } from '../support/postOffice';
@@ -6,7 +7,7 @@ import { createWorld } from '../support/world';
 
 const world = await createWorld({ now: '2027-01-11T09:00Z' });
 const { account, contact, handOff, act, submit, task, call, mail, server } = world;
-const { deliver, inbox, deliveriesOf, latestToken, view, setStopped } = postOffice(world);
+const { deliver, inbox, deliveriesOf, latestToken, view, tap, setStopped } = postOffice(world);
 const ana = await account('Ana Weber');
 
 let lastNumber = 12025550100;
@@ -19,16 +20,48 @@ const textFor = (person, ...tasks) =>
 describe('through a gateway', () => {
   beforeEach(() => void (server.settings.SMS_GATEWAY = '{number}@sms.example.com'));
 
-  test('each task is one bare text in the person’s language', async () => {
-    const luis = await phoneContact({ language: 'es' });
-    await submit(ana, creation(luis, 'Pintar'), creation(luis, 'Lijar'));
+  const textsTo = async person =>
+    (await inbox(gatewayOf(person))).map(({ text }) => text.replace(/#\w{43}/, '#').trim());
 
-    const texts = await inbox(gatewayOf(luis));
-    expect(texts.map(({ text }) => text.replace(/#\w{43}\s*$/, '#')).sort()).toEqual([
-      'Ana Weber te pide: Lijar\nhttps://overto.example/t#',
-      'Ana Weber te pide: Pintar\nhttps://overto.example/t#',
+  test('a task is one bare text in the person’s language', async () => {
+    const luis = await phoneContact({ language: 'es' });
+    await submit(ana, creation(luis, 'Pintar'));
+
+    expect(await textsTo(luis)).toEqual(['Ana Weber te pide: Pintar\nhttps://overto.example/t#']);
+    expect(mail.all.at(-1)).toMatchObject({ subject: '', html: '', replyTo: null });
+  });
+
+  test('a hundred tasks at once are one text, whose link lists them all', async () => {
+    const luis = await phoneContact();
+    const titles = range(100).map(index => `Paint room ${index}`);
+    await submit(ana, ...titles.map(title => creation(luis, title)));
+
+    expect(await textsTo(luis)).toEqual([
+      expect.stringMatching(/^Ana Weber handed you 100 tasks: Paint room 0; Paint .*\.\.\.\nhttps/),
     ]);
-    expect(texts[0]).toMatchObject({ subject: '', html: '', replyTo: null });
+    const { listed } = await view(await latestToken(gatewayOf(luis)));
+    expect(listed.map(({ title }) => title.text)).toEqual(titles);
+  });
+
+  test('a listed task has a link of its own, and leaves the list when that ends', async () => {
+    const luis = await phoneContact();
+    const jobs = ['Sand', 'Prime', 'Paint'].map(title => creation(luis, title));
+    await submit(ana, ...jobs);
+    const token = await latestToken(gatewayOf(luis));
+    const [, prime, paint] = (await view(token)).listed;
+
+    expect((await tap(paint.token, { type: 'done' })).view.listed).toEqual([]);
+    await submit(
+      ana,
+      { type: 'delete', taskId: jobs[0].taskId },
+      { type: 'reassign', taskId: jobs[1].taskId, assignee: await phoneContact() },
+    );
+    expect((await view(token)).listed).toEqual([{ ...paint, status: 'Done' }]);
+    expect((await view(prime.token)).task).toBeNull();
+    expect((await textsTo(luis)).slice(1).sort()).toEqual([
+      'Ana Weber cancelled this task: Sand',
+      'Ana Weber took this off your list: Prime',
+    ]);
   });
 
   test('a refused text can be sent by hand instead', async () => {

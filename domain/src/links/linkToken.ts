@@ -4,8 +4,10 @@ import { DAY } from '../time/durations';
 /** What is kept of a link. The token itself is only ever in the message. */
 export interface LinkToken {
   tokenHash: string;
-  /** Null on a link whose only use is to stop the sender. */
+  /** Null on a link that only lists tasks, or whose only use is to stop the sender. */
   taskId: string | null;
+  /** The tasks that one text handed over together. Each has a link of its own behind this one. */
+  listedIds: string[];
   personId: string;
   /** The task's `assignedRev` when it was sent. */
   assignedRev: number;

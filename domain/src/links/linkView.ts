@@ -42,12 +42,19 @@ const linkTaskSchema = z.object({
 
 export type LinkTask = z.infer<typeof linkTaskSchema>;
 
+const listedTaskSchema = linkTaskSchema
+  .pick({ title: true, due: true, status: true })
+  .extend({ token: z.string() });
+
+export type ListedTask = z.infer<typeof listedTaskSchema>;
+
 export const linkViewSchema = z.object({
   language: languageSchema,
   senderName: z.string(),
   stop: z.object({ canUndo: z.boolean() }).nullable(),
-  /** Null once the link is no longer active. It can then only stop the sender. */
+  /** With no task and none listed, the link is no longer active, and can only stop the sender. */
   task: linkTaskSchema.nullable(),
+  listed: z.array(listedTaskSchema),
   wasHandedBack: z.boolean(),
 });
 

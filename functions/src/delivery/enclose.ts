@@ -2,10 +2,11 @@ import type { DeliveryError } from '@overto/domain/delivery/delivery';
 import { isAnswer } from '@overto/domain/delivery/messageKind';
 import { LIMITS } from '@overto/domain/limits';
 import { DAY } from '@overto/domain/time/durations';
+import { keyedHash } from '../platform/hash';
 import { spend, type Quota } from '../platform/quota';
 import type { Batch } from '../tasks/change';
 import { CLAIM_LENGTH } from './claim';
-import { envelopes, type StoredDelivery } from './store';
+import { deliveries, envelopes, type StoredDelivery } from './store';
 
 type Allowance = Quota & { error: DeliveryError };
 
@@ -24,11 +25,28 @@ function allowancesFor({ senderId, to, channel, kind }: StoredDelivery): Allowan
   ];
 }
 
-/** One email holds a batch's news for a person. A text has room for one link, so for one task. */
-function envelopeId(batchId: string, delivery: StoredDelivery): string {
-  const { senderId, recipientId, channel, kind, taskId } = delivery;
-  const topic = isAnswer(kind) ? 'answers' : 'tasks';
-  return [batchId, senderId, recipientId, channel === 'sms' ? taskId : topic].join('_');
+/** One email holds a batch's news for a person. A text holds their new tasks, or news of one. */
+function topicOf({ work }: Batch, delivery: StoredDelivery): string {
+  const { recipientId, channel, kind, taskId } = delivery;
+  if (channel === 'email') return isAnswer(kind) ? 'answers' : 'tasks';
+  const earlier = work
+    .known(deliveries(work.server.db))
+    .filter(({ state }) => state === 'queued')
+    .find(other => other.taskId === taskId && other.recipientId === recipientId);
+  return (earlier ?? delivery).kind === 'handOff' ? 'new' : `about_${taskId}`;
+}
+
+function envelopeId(batch: Batch, delivery: StoredDelivery): string {
+  // The address counts too, because a contact's may be corrected in the middle of a batch.
+  const { senderId, recipientId, to } = delivery;
+  return keyedHash(
+    batch.work.server,
+    batch.id,
+    senderId,
+    recipientId,
+    to,
+    topicOf(batch, delivery),
+  );
 }
 
 /** Puts a delivery in its envelope. Only a new envelope counts against the daily limits. */
@@ -38,7 +56,7 @@ export async function enclose(
 ): Promise<DeliveryError | null> {
   const { work } = batch;
   const collection = envelopes(work.server.db);
-  const id = envelopeId(batch.id, delivery);
+  const id = envelopeId(batch, delivery);
   const open = work.known(collection).find(envelope => envelope.id === id);
   const exhausted = open ? null : await spend(work, ...allowancesFor(delivery));
   if (exhausted) return exhausted.error;

@@ -5,9 +5,9 @@ import { tidyLine } from '@overto/domain/text/schemas';
 import { SECOND } from '@overto/domain/time/durations';
 import { passagesOf } from '@overto/domain/translation/passage';
 import pMap from 'p-map';
-import { knownZone } from '../platform/calendar';
+import { dueOf } from '../platform/calendar';
 import type { Server } from '../platform/server';
-import { translateForRecipient } from '../translation/translateForRecipient';
+import { recipientTranslator } from '../translation/recipientTranslator';
 import type { News } from './news';
 import type { Item } from './wording/item';
 
@@ -24,21 +24,15 @@ export function itemize(
   reader: Reader,
   patience: number = 15 * SECOND,
 ): Promise<Item[]> {
-  const deadline = AbortSignal.timeout(patience);
+  const translate = recipientTranslator(server, reader.language, patience);
 
   async function itemOf({ task, kind, notes, requestedDue, ...gist }: News): Promise<Item> {
     const { title, sourceLang } = task ?? gist;
     const details = task && !isAnswer(kind) ? task.details : '';
-    // Nothing new is cached for a task that may be gone, because nothing would clear it away.
-    const translator = task && !deadline.aborted ? server.translator : null;
+    const passages = [...passagesOf({ title, details, sourceLang }), ...notes];
     const [translations, url] = await Promise.all([
-      translateForRecipient(
-        { ...server, translator },
-        task ?? { id: gist.taskId, creatorId: '' },
-        [...passagesOf({ title, details, sourceLang }), ...notes],
-        reader.language,
-        patience,
-      ),
+      // Nothing new is cached for a task that may be gone, because nothing would clear it away.
+      translate(gist.taskId, passages, task?.creatorId ?? null),
       task && reader.urlOf(task),
     ]);
     const say = (text: string): string => translations.get(text) ?? text;
@@ -47,7 +41,7 @@ export function itemize(
       title: tidyLine(say(title)),
       details: say(details),
       notes: notes.map(({ text }) => say(text)),
-      due: task?.due ? { ...task.due, zone: knownZone(task.due.zone) } : null,
+      due: task && dueOf(task),
       requestedDue,
       isTranslated: translations.size > 0,
       url,

@@ -6,6 +6,8 @@ export interface Mail {
   /** Shown beside our own address. */
   fromName: string;
   replyTo?: string;
+  /** The same on each try, so that a mailbox can drop a second copy. */
+  id?: string;
 }
 
 /** Safe to log: a mail server's own words quote the address, so only its codes are kept. */

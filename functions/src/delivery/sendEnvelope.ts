@@ -20,7 +20,7 @@ export async function sendEnvelope(server: Server, id: string): Promise<void> {
   if (!first || news.length === 0) return settle(server, envelope, [], null);
   if (envelope.attempts > MOST_ATTEMPTS) return settle(server, envelope, news, 'unavailable');
 
-  const error = await post(server, await compose(server, first, news));
+  const error = await post(server, { ...(await compose(server, first, news)), id });
   const willRetry = error === 'unavailable' && envelope.attempts < MOST_ATTEMPTS;
   if (!willRetry) await settle(server, envelope, news, error);
 }

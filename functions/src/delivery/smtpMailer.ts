@@ -24,12 +24,13 @@ export function smtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
     return createTransport({ url: SMTP_URL, ...TIMEOUTS });
   });
   return {
-    async send({ fromName, ...mail }) {
+    async send({ fromName, id, ...mail }) {
       const transport = await connect();
       try {
         await transport.sendMail({
           ...mail,
           from: { name: fromName, address: MAIL_FROM },
+          messageId: id && MAIL_FROM.replace(/.*@(.*)/, `<${id}@$1>`),
           headers: { 'Auto-Submitted': 'auto-generated' },
         });
       } catch (error) {

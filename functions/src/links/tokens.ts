@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes } from 'node:crypto';
 import { expiryOf, type LinkToken } from '@overto/domain/links/linkToken';
 import { encodeToken, TOKEN_BYTES } from '@overto/domain/links/token';
 import type { Task } from '@overto/domain/tasks/task';
@@ -13,29 +13,50 @@ export function linkRef(db: Firestore, token: string): DocumentReference<LinkTok
   return linkTokens(db).doc(createHash('sha256').update(token).digest('hex'));
 }
 
-async function mintToken(server: Server, holder: LinkHolder, task: Task | null): Promise<string> {
-  const token = encodeToken(randomBytes(TOKEN_BYTES));
+export function newToken(): string {
+  return encodeToken(randomBytes(TOKEN_BYTES));
+}
+
+/** No token is stored, so those behind a list are worked out from the list's own. */
+export function listedToken(listToken: string, taskId: string): string {
+  return encodeToken(createHmac('sha256', listToken).update(taskId).digest());
+}
+
+async function store(
+  server: Server,
+  token: string,
+  holder: LinkHolder,
+  { task, listed = [] }: { task?: Task; listed?: Task[] },
+): Promise<void> {
   const ref = linkRef(server.db, token);
   const sentAt = server.now();
   await ref.set({
     ...holder,
     tokenHash: ref.id,
     taskId: task?.id ?? null,
+    listedIds: listed.map(({ id }) => id),
     assignedRev: task?.assignedRev ?? 0,
     sentAt,
-    expiresAt: expiryOf(task?.dueAt ?? null, sentAt),
+    expiresAt: Math.max(...[task, ...listed].map(one => expiryOf(one?.dueAt ?? null, sentAt))),
     revoked: false,
     wasHandedBack: false,
   });
-  return token;
 }
 
 /** The token rides in the fragment, which browsers keep out of requests, logs and referrers. */
-export async function mintLink(server: Server, holder: LinkHolder, task: Task): Promise<string> {
-  return `${server.settings.APP_URL}/t#${await mintToken(server, holder, task)}`;
+export async function mintLink(
+  server: Server,
+  holder: LinkHolder,
+  opens: Task | Task[],
+  token: string = newToken(),
+): Promise<string> {
+  await store(server, token, holder, Array.isArray(opens) ? { listed: opens } : { task: opens });
+  return `${server.settings.APP_URL}/t#${token}`;
 }
 
 /** Deleting a task takes its links with it, and must not take away the way to stop its sender. */
 export async function mintStopLink(server: Server, holder: LinkHolder): Promise<string> {
-  return `${server.settings.APP_URL}/t?stop#${await mintToken(server, holder, null)}`;
+  const token = newToken();
+  await store(server, token, holder, {});
+  return `${server.settings.APP_URL}/t?stop#${token}`;
 }

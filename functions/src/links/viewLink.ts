@@ -10,6 +10,7 @@ import { read } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { tasks } from '../tasks/store';
 import { linkRef } from './tokens';
+import { viewList } from './viewList';
 import { viewTask } from './viewTask';
 
 /** Reads outside any transaction, so that looking at a task never holds up a change to it. */
@@ -35,6 +36,7 @@ export async function viewLink(
     senderName,
     stop: stop && { canUndo: canUndo(stop, link) },
     task: task && (await viewTask(server, task, { language, translate: request.translate })),
+    listed: await viewList(server, link, request.token, language),
     wasHandedBack: link.wasHandedBack,
   };
 }

@@ -4,10 +4,10 @@ import { isOverdue } from '@overto/domain/tasks/quiet';
 import { isByAssignee, type Task } from '@overto/domain/tasks/task';
 import type { Language } from '@overto/domain/text/language';
 import { foreignTexts, passagesOf, type Passage } from '@overto/domain/translation/passage';
-import { knownZone } from '../platform/calendar';
+import { dueOf } from '../platform/calendar';
 import { all } from '../platform/collection';
 import type { Server } from '../platform/server';
-import { translateForRecipient } from '../translation/translateForRecipient';
+import { recipientTranslator } from '../translation/recipientTranslator';
 import { latestEventsAfter } from './store';
 
 const TRANSLATOR_PATIENCE = 20_000;
@@ -28,23 +28,22 @@ async function notesSinceHandOff({ db }: Server, task: Task): Promise<TaskEvent[
 export async function viewTask(server: Server, task: Task, reading: Reading): Promise<LinkTask> {
   const notes = await notesSinceHandOff(server, task);
   const passages = [...passagesOf(task), ...notes];
-  const translations = await translateForRecipient(
-    reading.translate ? server : { ...server, translator: null },
-    task,
+  const translate = recipientTranslator(server, reading.language, TRANSLATOR_PATIENCE);
+  const translations = await translate(
+    task.id,
     passages,
-    reading.language,
-    TRANSLATOR_PATIENCE,
+    reading.translate ? task.creatorId : null,
   );
   const word = ({ text = '', language }: Passage): Wording => ({
     text,
     language,
     translation: translations.get(text) ?? null,
   });
-  const { due, request, sourceLang } = task;
+  const { request, sourceLang } = task;
   return {
     title: word({ text: task.title, language: sourceLang }),
     details: word({ text: task.details, language: sourceLang }),
-    due: due && { ...due, zone: knownZone(due.zone) },
+    due: dueOf(task),
     isOverdue: isOverdue(task, server.now()),
     status: task.status,
     isOpened: task.openedAt !== null,

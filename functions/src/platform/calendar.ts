@@ -1,3 +1,4 @@
+import type { Deadline } from '@overto/domain/tasks/due';
 import { END_OF_DAY, type Calendar } from '@overto/domain/time/calendar';
 import { memoize } from 'es-toolkit';
 import { Temporal } from 'temporal-polyfill';
@@ -10,6 +11,11 @@ export const knownZone = memoize((zone: string): string => {
     return 'UTC';
   }
 });
+
+/** A task's due date, in a zone that is safe to format. */
+export function dueOf({ due }: Deadline): Deadline['due'] {
+  return due && { ...due, zone: knownZone(due.zone) };
+}
 
 export function inZone(instant: number, zone: string): Temporal.ZonedDateTime {
   return Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(knownZone(zone));

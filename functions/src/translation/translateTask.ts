@@ -2,7 +2,7 @@ import type { User } from '@overto/domain/accounts/user';
 import type { RequestOf, ResponseOf } from '@overto/domain/api/endpoint';
 import { foreignTexts, passagesOf } from '@overto/domain/translation/passage';
 import type { translateTask } from '@overto/domain/translation/translateTask';
-import { asRun } from '../assistant/assistantCallable';
+import { inRun, startRun } from '../assistant/runs';
 import { all } from '../platform/collection';
 import type { Server } from '../platform/server';
 import { visibleTask } from '../tasks/visibleTask';
@@ -27,7 +27,9 @@ export async function handleTranslateTask(
   };
   const cached = await readCache(server, job);
   const translations = needsTranslator(server, job, cached)
-    ? await asRun(server, user, 'translate', () => fillCache(server, job, cached, user.id))
+    ? await inRun(await startRun(server, user.id, 'translate'), () =>
+        fillCache(server, job, cached, user.id),
+      )
     : cached;
   return { translations: [...changedOnly(translations)] };
 }

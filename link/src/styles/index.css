@@ -3,3 +3,4 @@
 @import './controls.css';
 @import './task.css';
 @import './avatar.css';
+@import './list.css';

@@ -3,6 +3,7 @@ import { LANGUAGE_NAMES } from '@overto/domain/text/language';
 import { say, state } from '../state';
 import type { Word } from '../words/vocabulary';
 import { byId, each, setText, setVisible } from './dom';
+import { paintList } from './paintList';
 import { paintTask } from './paintTask';
 
 function paintLanguage(): void {
@@ -56,10 +57,12 @@ export function paint(stage: 'unlabelled' | 'whole' = 'whole'): void {
   document.body.className = stage;
   paintLanguage();
   if (view?.task) paintTask(view.task, view.senderName);
+  else if (view?.listed.length) paintList(view.listed, view.senderName);
   else paintNotice();
   paintFooter();
   setVisible('switch', true);
   setVisible('loading', false);
   setVisible('task', view?.task);
-  setVisible('notice', !view?.task);
+  setVisible('list', view?.listed.length);
+  setVisible('notice', !view?.task && !view?.listed.length);
 }

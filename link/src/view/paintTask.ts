@@ -7,7 +7,7 @@ import { byId, create, setText, setVisible } from './dom';
 
 const AVATAR_COLOURS = 6;
 
-function shown({ text, language, translation }: Wording): { text: string; lang: string } {
+export function shown({ text, language, translation }: Wording): { text: string; lang: string } {
   return translation === null || state.showsOriginal
     ? { text, lang: language }
     : { text: translation, lang: state.view?.language ?? language };
@@ -19,7 +19,7 @@ function paintWording(id: string, wording: Wording): void {
   byId(id).lang = lang;
 }
 
-function dateOf(due: DueDate): { date: string } {
+export function dateOf(due: DueDate): { date: string } {
   const zone = due.time ? Intl.DateTimeFormat().resolvedOptions().timeZone : undefined;
   return { date: formatDue(due, { language: state.language, now: Date.now(), zone }) };
 }

@@ -5,6 +5,7 @@ import { LIMITS } from '@overto/domain/limits';
 import { counterpartOf, isActive, type Task } from '@overto/domain/tasks/task';
 import { appLanguageOf, type Language } from '@overto/domain/text/language';
 import { requiredText, tidyLine } from '@overto/domain/text/schemas';
+import { SECOND } from '@overto/domain/time/durations';
 import {
   fitOneCheckIn,
   namedTasks,
@@ -20,7 +21,7 @@ import { calendar } from '../../platform/calendar';
 import { read } from '../../platform/collection';
 import type { Server } from '../../platform/server';
 import { visibleTask } from '../../tasks/visibleTask';
-import { translateForRecipient } from '../../translation/translateForRecipient';
+import { recipientTranslator } from '../../translation/recipientTranslator';
 import { askModel } from '../model/askModel';
 import { checkInInstructions } from './prompts';
 import { withModel } from './withModel';
@@ -40,9 +41,10 @@ async function recipientOf({ db }: Server, sender: User, task: Task): Promise<Re
 /** Quotes each title as the recipient saw it on their link or in their mail. */
 function withTitlesIn(server: Server, tasks: CheckInTasks, to: Language): Promise<CheckInTasks> {
   const named = namedTasks(tasks);
+  const translate = recipientTranslator(server, to, 3 * SECOND);
   async function retitle(task: Task): Promise<Task> {
     const passages = named.includes(task) ? [{ text: task.title, language: task.sourceLang }] : [];
-    const translations = await translateForRecipient(server, task, passages, to);
+    const translations = await translate(task.id, passages, task.creatorId);
     return { ...task, title: tidyLine(translations.get(task.title) ?? task.title) };
   }
   const [first, ...rest] = tasks;

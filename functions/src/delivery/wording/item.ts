@@ -20,6 +20,8 @@ export interface Occasion {
   senderName: string;
   language: Language;
   now: number;
+  /** The reader's own, if they have an account. */
+  zone?: string;
 }
 
 /** Words that were sent about every task alike, as one check-in is. They are said once. */

@@ -14,7 +14,7 @@ const MOST_FULL_CARDS = 10;
 const DETAILS_IN_ALL = 10_000;
 
 function factsOf(item: Item, occasion: Occasion, phrases: Phrasebook): string[] {
-  const reader = { language: phrases.language, now: occasion.now };
+  const reader = { ...occasion, language: phrases.language };
   return compact([
     item.due && phrases.due(formatDue(item.due, reader)),
     !item.due && item.kind === 'dueChanged' && phrases.noDue,

@@ -2,7 +2,7 @@ import { LANGUAGES } from '@overto/domain/text/language';
 import fc from 'fast-check';
 import { SegmentedMessage } from 'sms-segments-calculator';
 import { expect, test } from 'vitest';
-import { gatewayText, ownPhoneText } from './textMessage';
+import { listText, ownPhoneText, taskText } from './textMessage';
 
 const url = `https://overto.example/t#${'aB3'.repeat(14)}z`;
 const occasion = { senderName: 'Ana Weber', language: 'en', now: Date.parse('2027-01-11') };
@@ -16,18 +16,30 @@ const item = (fields = {}) => ({
 });
 
 test('a short text says who, what and when, in the plain encoding', () => {
-  const text = gatewayText([item({ title: 'Fix Mum’s sink' })], occasion);
+  const text = taskText(item({ title: 'Fix Mum’s sink' }), occasion);
   expect(text).toBe(`Ana Weber asks you: Fix Mum's sink (Fri, Jan 15, 5:30 PM EST)\n${url}`);
   expect(new SegmentedMessage(text).encodingName).toBe('GSM-7');
 });
 
 test('a 200-character title fits whole, until one "ó" changes the encoding', () => {
   const plain = 'Revisar la habitacion del fondo '.repeat(7).slice(0, 200);
-  expect(gatewayText([item({ title: plain, due: null })], occasion)).toContain(plain);
+  expect(taskText(item({ title: plain, due: null }), occasion)).toContain(plain);
 
-  const text = gatewayText([item({ title: plain.replace('cion', 'ción'), due: null })], occasion);
+  const text = taskText(item({ title: plain.replace('cion', 'ción'), due: null }), occasion);
   expect(text).toBe(`Ana Weber asks you: Revisar la habitación del fondo Revisar l...\n${url}`);
   expect(new SegmentedMessage(text)).toMatchObject({ encodingName: 'UCS-2', segmentsCount: 2 });
+});
+
+test('a note that would be cut to a stub gives its room to the title', () => {
+  const checkIn = (title, note) =>
+    taskText(item({ kind: 'checkIn', title, notes: [note], due: null }), {
+      ...occasion,
+      language: 'es',
+    });
+  expect(checkIn('Recoger a Mía del colegio', 'Hola Rosa, ¿puedes confirmarme la hora?')).toBe(
+    `Ana Weber pregunta cómo va: Recoger a Mía del colegio\n${url}`,
+  );
+  expect(checkIn('Pintar', 'Y bien...')).toContain('"Y bien..."');
 });
 
 test('any text, in any language, fits two parts with its link and its glyphs whole', () => {
@@ -41,9 +53,14 @@ test('any text, in any language, fits two parts with its link and its glyphs who
   const who = fc.record({ senderName: words(80), language: fc.constantFrom(...LANGUAGES) });
   fc.assert(
     fc.property(fields, who, (given, from) => {
-      const text = gatewayText([item(given)], { ...occasion, ...from });
-      expect(new SegmentedMessage(text).segmentsCount).toBeLessThanOrEqual(2);
-      expect(text.endsWith(`\n${url}`) && text.isWellFormed()).toBe(true);
+      const sent = { ...occasion, ...from };
+      for (const text of [
+        taskText(item(given), sent),
+        listText(Array(100).fill(item(given)), url, sent),
+      ]) {
+        expect(new SegmentedMessage(text).segmentsCount).toBeLessThanOrEqual(2);
+        expect(text.endsWith(`\n${url}`) && text.isWellFormed()).toBe(true);
+      }
     }),
     { seed: 15, numRuns: 60 },
   );
