@@ -61,14 +61,11 @@ function withReason(sentence: string, text: string | undefined, voice: Speaker):
   return text ? `${sentence}: ${voice.quote(text)}` : `${sentence}.`;
 }
 
-export function tellRequest(task: Task, voice: Speaker, form: '' | '.titled'): string {
+export function tellRequest(task: Task, voice: Speaker): string {
   const { request, title } = task;
   if (request?.kind !== 'time') return '';
   const about = { title, name: voice.short(task.assigneeName), day: voice.day(request.due.day) };
-  const sentence = voice.say(
-    `task.wantsTime${form}${toYou(isMine(task, voice.asker.me.id))}`,
-    about,
-  );
+  const sentence = voice.say(`task.wantsTime${toYou(isMine(task, voice.asker.me.id))}`, about);
   return withReason(sentence, request.text, voice);
 }
 
@@ -97,7 +94,7 @@ function news(task: Task, query: Query, voice: Speaker): string {
   if (task.chasedAt && [...query.filters, ...query.claims].some(each => isOfKind(each, 'chased')))
     return voice.say('task.chased', { when: voice.on(voice.dayOf(task.chasedAt)) });
   return (
-    tellRequest(task, voice, '') ||
+    tellRequest(task, voice) ||
     quoteNote(task, query, voice, '') ||
     (isTheirs && isSilent(task, voice.now) ? voice.say('task.silent', silence) : '')
   );

@@ -197,10 +197,8 @@ export const en = {
   'task.with.you': 'It’s on your list.',
   'task.chased': 'The last check-in was {{when}}.',
   'task.silent': 'There’s been no news for {{number}} days.',
-  'task.wantsTime': '{{name}} asks to move it to {{day}}',
-  'task.wantsTime.you': 'You asked to move it to {{day}}',
-  'task.wantsTime.titled': '{{name}} asks to move “{{title}}” to {{day}}',
-  'task.wantsTime.titled.you': 'You asked to move “{{title}}” to {{day}}',
+  'task.wantsTime': '{{name}} asks to move “{{title}}” to {{day}}',
+  'task.wantsTime.you': 'You asked to move “{{title}}” to {{day}}',
   'task.handedBack': '{{name}} handed back “{{title}}” {{when}}',
   'task.handedBack.you': 'You handed back “{{title}}” {{when}}',
   'task.note': '{{name}} wrote {{when}}: “{{text}}”',
@@ -236,8 +234,7 @@ export const en = {
 
   'draft.handOff': 'Here’s a draft for {{name}}. Nothing is sent until you confirm.',
   'draft.handOff.you': 'Here’s a draft for your list. Nothing is saved until you confirm.',
-  'draft.handOff.nobody':
-    'Here’s a draft. Pick who it’s for, and nothing is sent until you confirm.',
+  'draft.handOff.nobody': 'Here’s a draft. Pick who it’s for.',
   'draft.checkIn':
     'I can draft a check-in to {{names}} about {{what}}. You’ll read it before it goes.',
   'draft.start': 'Start {{what}}?',

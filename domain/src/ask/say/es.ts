@@ -199,10 +199,8 @@ export const es: typeof en = {
   'task.with.you': 'Está en tu lista.',
   'task.chased': 'El último seguimiento fue {{when}}.',
   'task.silent': 'Lleva {{number}} días sin noticias.',
-  'task.wantsTime': '{{name}} pide aplazarla hasta {{day}}',
-  'task.wantsTime.you': 'Pediste aplazarla hasta {{day}}',
-  'task.wantsTime.titled': '{{name}} pide aplazar «{{title}}» hasta {{day}}',
-  'task.wantsTime.titled.you': 'Pediste aplazar «{{title}}» hasta {{day}}',
+  'task.wantsTime': '{{name}} pide aplazar «{{title}}» hasta {{day}}',
+  'task.wantsTime.you': 'Pediste aplazar «{{title}}» hasta {{day}}',
   'task.handedBack': '{{name}} devolvió «{{title}}» {{when}}',
   'task.handedBack.you': 'Devolviste «{{title}}» {{when}}',
   'task.note': '{{name}} escribió {{when}}: «{{text}}»',
@@ -237,12 +235,9 @@ export const es: typeof en = {
   'cannot.reassign': 'Solo puedes reasignar una tarea activa que hayas creado.',
 
   'draft.handOff': 'Aquí tienes un borrador para {{name}}. No se envía nada hasta que confirmes.',
-  'draft.handOff.you':
-    'Aquí tienes un borrador para tu lista. No se guarda nada hasta que confirmes.',
-  'draft.handOff.nobody':
-    'Aquí tienes un borrador. Elige para quién es; no se envía nada hasta que confirmes.',
-  'draft.checkIn':
-    'Puedo redactar un mensaje a {{names}} sobre {{what}}. Lo leerás antes de enviarlo.',
+  'draft.handOff.you': 'Aquí tienes un borrador para tu lista. Se guarda cuando confirmes.',
+  'draft.handOff.nobody': 'Aquí tienes un borrador. Elige para quién es.',
+  'draft.checkIn': 'Puedo escribir a {{names}} sobre {{what}}. Lo leerás antes de enviarlo.',
   'draft.start': '¿Empezar {{what}}?',
   'draft.done': '¿Terminar {{what}}?',
   'draft.reopen': '¿Reabrir {{what}}?',

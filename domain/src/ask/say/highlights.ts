@@ -18,7 +18,7 @@ function titles(leading: Task[], count: number, voice: Speaker): string {
 export function tellEach({ query, tasks, leading }: Findings, voice: Speaker): string {
   const kinds = requirements([...query.filters, ...query.claims]).map(({ kind }) => kind);
   const lines = leading.map(task => {
-    if (kinds.includes('wantsTime')) return tellRequest(task, voice, '.titled');
+    if (kinds.includes('wantsTime')) return tellRequest(task, voice);
     if (kinds.includes('handedBack')) return tellHandBack(task, voice);
     if (query.focus === 'when' && tasks.length > 1 && !query.rank)
       return isActive(task) ? deadline(task, voice, '.titled') : standing(task, voice);
