@@ -2,6 +2,7 @@ import { ask, NEW_THREAD } from '@overto/domain/ask/ask';
 import { LIMITS } from '@overto/domain/limits';
 import { DAY } from '@overto/domain/time/durations';
 import { afterEach, describe, expect, it } from 'vitest';
+import { marks } from '../../functions/src/accounts/store';
 import { aiRuns } from '../../functions/src/assistant/store';
 import { all } from '../../functions/src/platform/collection';
 import { spend } from '../../functions/src/platform/quota';
@@ -50,6 +51,27 @@ await act(ben, await handOff(eve, evesBen, { title: 'Shred the merger papers' })
 
 afterEach(() => {
   server.model = null;
+});
+
+it('gives the rows of Needs you for what needs attention, knowing what was read or snoozed', async () => {
+  const [kim, raj] = await Promise.all([account('Kim Park'), account('Raj Rao')]);
+  const kimsRaj = await contact(kim, 'Raj', { email: raj.email });
+  const give = (title, due = null) => handOff(kim, kimsRaj, { title, due });
+  const late = await give('Pay the invoice', on('2027-03-01'));
+  const snoozed = await give('Order the chairs', on('2027-03-02'));
+  const read = await act(raj, await give('Book the venue'), { type: 'note', text: 'Friday?' });
+  const unread = await act(raj, await give('File the taxes'), { type: 'note', text: 'We owe' });
+  await act(raj, unread, { type: 'done' });
+  const mark = ({ id }, fields) =>
+    marks(db, kim.id)
+      .doc(id)
+      .set({ taskId: id, ...fields });
+  await mark(snoozed, { snooze: { rev: snoozed.rev, hiddenUntil: clock.now() + DAY } });
+  await mark(read, { readRev: read.rev });
+
+  expect((await say(kim, 'what needs my attention')).cites).toEqual([late.id, unread.id]);
+  expect((await say(kim, 'does the invoice need my attention?')).text).toMatch(/^Yes/);
+  expect((await say(kim, 'does the venue need my attention?')).text).toMatch(/^No/);
 });
 
 describe('the assistant’s door', () => {

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import { holdUpOf } from '../../tasks/arrival';
 import type { TaskEvent } from '../../tasks/event';
 import { hasGoneQuiet, isOverdue, isSilent } from '../../tasks/quiet';
-import { isActive, isHandedOff, isMine, isSelfAssigned, type Task } from '../../tasks/task';
+import { isActive, isHandedOff, isSelfAssigned, type Task } from '../../tasks/task';
 import type { ClockTime, Day } from '../../time/days';
 import { idsOf, type Asker } from '../asker';
 import type { Condition, Filter, Kind, Moment, Role, Trait } from '../query';
@@ -74,14 +74,7 @@ const BY_INSTANT: Record<Exclude<Moment, 'due'>, Rule<(at: number | null) => boo
 
 const DELIVERY: Field[] = ['delivery', 'openedAt', 'assigneeRev', 'creatorRev'];
 
-const BY_TRAIT: Record<Trait, Rule<Asker>> = {
-  needsMe: {
-    reads: ['lastEventAt', 'request', ...DELIVERY],
-    holds: (task, { me, now }) =>
-      isMine(task, me.id) ||
-      hasGoneQuiet(task, me.id, now) ||
-      (isHandedOff(task, me.id) && Boolean(task.request ?? holdUpOf(task))),
-  },
+const BY_TRAIT: Record<Exclude<Trait, 'needsMe'>, Rule<Asker>> = {
   handedOff: { reads: [], holds: (task, { me }) => isHandedOff(task, me.id) },
   overdue: { reads: [], holds: (task, { now }) => isOverdue(task, now) },
   quiet: { reads: ['lastEventAt'], holds: (task, { me, now }) => hasGoneQuiet(task, me.id, now) },
@@ -107,6 +100,7 @@ const RULES: Partial<Record<Kind, { reads: Field[] }>> = {
   ...BY_INSTANT,
   ...BY_TRAIT,
   due: { reads: ['due'] },
+  needsMe: { reads: ['lastEventAt', 'request', 'recentNotes', 'assignedRev', ...DELIVERY] },
 };
 
 export function fieldsReadBy(filters: Filter[]): Field[] {
@@ -115,7 +109,7 @@ export function fieldsReadBy(filters: Filter[]): Field[] {
 
 export type Test = (task: Task) => boolean;
 
-/** The tasks that a topic or a mention was found in. */
+/** For a condition that a task alone can't settle, such as a topic: the tasks that meet it. */
 export type Hits = ReadonlyMap<Condition, ReadonlySet<string>>;
 
 function testOf(condition: Condition, asker: Asker, hits: Hits): Test {
@@ -124,8 +118,12 @@ function testOf(condition: Condition, asker: Asker, hits: Hits): Test {
     return task => BY_ID[condition.kind].holds(task, ids);
   }
   if ('status' in condition) return task => task.status === condition.status;
-  if ('words' in condition) return task => hits.get(condition)?.has(task.id) ?? false;
-  if (!('from' in condition)) return task => BY_TRAIT[condition.kind].holds(task, asker);
+  const isHit: Test = task => hits.get(condition)?.has(task.id) ?? false;
+  if ('words' in condition) return isHit;
+  if (!('from' in condition)) {
+    const { kind } = condition;
+    return kind === 'needsMe' ? isHit : task => BY_TRAIT[kind].holds(task, asker);
+  }
 
   const { kind, from, to } = condition;
   // A due day is the same for everyone, whatever their zone.
@@ -137,7 +135,7 @@ function testOf(condition: Condition, asker: Asker, hits: Hits): Test {
   return task => BY_INSTANT[kind].holds(task, covers);
 }
 
-export function passes(filters: Filter[], asker: Asker, hits: Hits = new Map()): Test {
+export function passes(filters: Filter[], asker: Asker, hits: Hits): Test {
   const tests = filters.map(({ any, not }): Test => {
     const options = any.map(condition => testOf(condition, asker, hits));
     return task => options.some(holds => holds(task)) !== not;

@@ -1,3 +1,4 @@
+import type { Mark } from '../../tasks/mark';
 import { isActive, type Task } from '../../tasks/task';
 import { addDays, type Day } from '../../time/days';
 import { DAY } from '../../time/durations';
@@ -21,6 +22,7 @@ export interface TaskSource {
   scanActive(narrowing: Narrowing, fields: readonly Field[]): Promise<Task[]>;
   scanClosed(closedAt: Interval, fields: readonly Field[]): Promise<Task[]>;
   get(ids: string[]): Promise<Task[]>;
+  marks(taskIds: string[]): Promise<Mark[]>;
 }
 
 const LOOKS_BACK: Kind[] = ['topic', 'mention', 'closed', 'updated', 'doneLate'];
@@ -56,6 +58,14 @@ export function withRecency(filters: Filter[], today: Day): Filter[] {
 export function closedWithin(filters: Filter[], asker: Asker): Interval {
   const period = periodsOf(filters).find(({ kind }) => kind === 'closed' || kind === 'recent');
   return period ? intervalOf(period, asker) : ALL_TIME;
+}
+
+/** When the closed tasks that could match were closed. Null when none could. */
+export function closedReach(filters: Filter[], asker: Asker): Interval | null {
+  if (coversClosed(filters)) return closedWithin(filters, asker);
+  // A finished task can still wait for an answer, or have an unread note.
+  const wantsNeeds = requirements(filters).some(({ kind }) => kind === 'needsMe');
+  return wantsNeeds ? intervalOf(recentPeriod(asker.today), asker) : null;
 }
 
 /** A day ends at different instants around the world, but never further apart than this. */

@@ -1,12 +1,13 @@
 import { compact, uniq, uniqBy } from 'es-toolkit';
 import { isActive, type Task } from '../../tasks/task';
 import type { Asker } from '../asker';
-import { isOfKind, namesTopic, type Query } from '../query';
+import { isOfKind, namesTopic, type Filter, type Query } from '../query';
 import { findTitled } from '../topics';
 import { fieldsReadBy, passes, type Field, type Hits } from './conditions';
 import type { Library } from './library';
+import { neededAmong } from './needed';
 import { applyRank, RANK_FIELDS } from './rank';
-import { closedWithin, coversActive, coversClosed, narrowingOf } from './reach';
+import { closedReach, closedWithin, coversActive, narrowingOf } from './reach';
 
 /** Enough to count, order and attribute tasks. A scan's time grows with each field. */
 const SUMMARY_FIELDS: Field[] = [
@@ -28,23 +29,41 @@ export interface Findings {
   tasks: Task[];
   /** The first few, whole. */
   leading: Task[];
+  /** Those of which a yes-or-no question's claims are true. */
+  confirming: Task[];
 }
 
-async function scan({ filters, rank, focus }: Query, asker: Asker, from: Library): Promise<Task[]> {
+async function scan(
+  { filters, claims, rank, focus }: Query,
+  asker: Asker,
+  from: Library,
+): Promise<Task[]> {
   const fields = uniq([
     ...SUMMARY_FIELDS,
-    ...fieldsReadBy(filters),
+    ...fieldsReadBy([...filters, ...claims]),
     ...compact([rank?.by, focus === 'who' && 'creator'] as const).flatMap(
       by => RANK_FIELDS[by] ?? [],
     ),
   ]);
+  const closedAt = closedReach(filters, asker);
   const scans = await Promise.all([
-    coversClosed(filters)
-      ? from.scanClosed(closedWithin(filters, asker), uniq([...fields, 'closedAt']))
-      : [],
+    closedAt ? from.scanClosed(closedAt, uniq([...fields, 'closedAt'])) : [],
     coversActive(filters) ? from.scanActive(narrowingOf(filters, asker), fields) : [],
   ]);
   return uniqBy(scans.flat(), ({ id }) => id);
+}
+
+async function sift(
+  tasks: Task[],
+  filters: Filter[],
+  asker: Asker,
+  library: Library,
+  wordHits?: Hits,
+): Promise<Task[]> {
+  const hits = new Map(wordHits);
+  for (const condition of filters.flatMap(({ any }) => any))
+    if (condition.kind === 'needsMe') hits.set(condition, await neededAmong(tasks, asker, library));
+  return tasks.filter(passes(filters, asker, hits));
 }
 
 /** Words count in their likeliest place, and anywhere else only when that finds nothing. */
@@ -58,7 +77,7 @@ async function search(query: Query, asker: Asker, library: Library): Promise<Tas
     const hits: Hits = new Map(wanted.map(condition => [condition, new Set(find(condition))]));
     const ids = required?.any.flatMap(condition => [...(hits.get(condition) ?? [])]);
     const tasks = await (ids ? library.get(uniq(ids)) : scan(query, asker, library));
-    return tasks.filter(passes(filters, asker, hits));
+    return sift(tasks, filters, asker, library, hits);
   }
 
   const likely = await look(({ kind, words }) =>
@@ -85,12 +104,12 @@ export async function runQuery(query: Query, asker: Asker, library: Library): Pr
   const hasWords = filters.some(({ any }) => any.some(condition => 'words' in condition));
   const matches = hasWords
     ? await search(query, asker, library)
-    : (await scan(query, asker, library)).filter(passes(filters, asker));
+    : await sift(await scan(query, asker, library), filters, asker, library);
 
   matches.sort(byPressure);
   if (query.focus === 'doing') matches.sort(startedFirst);
   const tasks = rank ? applyRank(matches, rank, asker.now) : matches;
   const first = tasks.slice(0, MOST_TOLD);
   const leading = namesTopic(filters) ? first : await library.get(first.map(({ id }) => id));
-  return { query, tasks, leading };
+  return { query, tasks, leading, confirming: await sift(tasks, query.claims, asker, library) };
 }

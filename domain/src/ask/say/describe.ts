@@ -2,7 +2,6 @@ import { compact, upperFirst } from 'es-toolkit';
 import { isOverdue } from '../../tasks/quiet';
 import { isActive, type Task } from '../../tasks/task';
 import { isOfKind, namesTopic, requiredId, requirements, type Query } from '../query';
-import { passes } from '../run/conditions';
 import { isOwner } from '../run/rank';
 import type { Findings } from '../run/runQuery';
 import { describeTask, standing } from './describeTask';
@@ -22,10 +21,13 @@ function describeNone({ filters }: Query, voice: Speaker): string {
 }
 
 /** Whether what the question supposed is so. */
-function verdict({ query: { claims, focus }, tasks }: Findings, voice: Speaker): string {
+function verdict(
+  { query: { claims, focus }, tasks, confirming }: Findings,
+  voice: Speaker,
+): string {
   if (focus === 'exceptions') return voice.say(tasks.length === 0 ? 'yes' : 'no');
   if (claims.length === 0 || tasks.length === 0) return '';
-  const count = tasks.filter(passes(claims, voice.asker)).length;
+  const count = confirming.length;
   if (count === 0 || count === tasks.length) return voice.say(count === 0 ? 'no' : 'yes');
   return voice.say('trueOf', { ...voice.amount(count), total: voice.amount(tasks.length).number });
 }

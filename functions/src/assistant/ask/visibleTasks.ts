@@ -2,7 +2,8 @@ import type { Narrowing, TaskSource } from '@overto/domain/ask/run/reach';
 import { CONTACT_ID_PREFIX } from '@overto/domain/people/person';
 import type { Task } from '@overto/domain/tasks/task';
 import type { Firestore, Query } from 'firebase-admin/firestore';
-import { all, converter } from '../../platform/collection';
+import { marks } from '../../accounts/store';
+import { all, converter, readByIds } from '../../platform/collection';
 import { tasks } from '../../tasks/store';
 import { activeTasksSeenBy, closedTasksSeenBy } from '../store';
 import {
@@ -46,12 +47,8 @@ export function visibleTasks(db: Firestore, userId: string): TaskSource {
       return (await Promise.all(scans)).flat();
     },
     scanClosed: ({ from, to }, fields) => scan(closedTasksSeenBy(db, userId, from, to), fields),
-    async get(ids) {
-      if (ids.length === 0) return [];
-      const snapshots = await db.getAll(...ids.map(id => tasks(db).doc(id)));
-      return snapshots
-        .flatMap(snapshot => (snapshot.data() as Task | undefined) ?? [])
-        .filter(task => task.participantIds.includes(userId));
-    },
+    get: async ids =>
+      (await readByIds(tasks(db), ids)).filter(task => task.participantIds.includes(userId)),
+    marks: taskIds => readByIds(marks(db, userId), taskIds),
   };
 }
