@@ -1,6 +1,7 @@
+import { messagesFor } from '@overto/domain/delivery/messagesFor';
 import type { AssigneeRef, TaskCommand } from '@overto/domain/tasks/commands';
 import { assigneeRefOf } from '@overto/domain/tasks/decide';
-import { isActive, type Task } from '@overto/domain/tasks/task';
+import { assigneeIdOf, type Task } from '@overto/domain/tasks/task';
 import { firstName } from '@overto/domain/text/names';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -22,12 +23,10 @@ function addresseeOf(intent: TaskIntent, task: Task | undefined): AssigneeRef | 
     : undefined;
 }
 
-function isNewsToAssignee(intent: TaskIntent, task: Task): boolean {
-  const reopens = intent.type === 'reopen' || (intent.type === 'answer' && intent.accept);
-  if (reopens || intent.type === 'note') return true;
-  const redates = intent.type === 'edit' && 'due' in intent.fields;
-  return (
-    isActive(task) && (redates || ['answer', 'reassign', 'cancel', 'delete'].includes(intent.type))
+function isNewsToAssignee(before: Task, after: Task | null): boolean {
+  const event = after && after.lastEvent.id !== before.lastEvent.id ? after.lastEvent : null;
+  return messagesFor({ before, after, event }).some(
+    ({ party }) => party.id === assigneeIdOf(before),
   );
 }
 
@@ -54,14 +53,18 @@ export function useAct(): (taskIds: string[], intent: TaskIntent) => void {
       name: firstName(name),
       taskIds,
     });
-    if (before?.delivery?.state === 'shared' && isNewsToAssignee(intent, before)) {
+    const addressee = addresseeOf(intent, before);
+    if (
+      before?.delivery?.state === 'shared' &&
+      before.assigneePersonId !== addressee?.id &&
+      isNewsToAssignee(before, sync.view.tasks.get(before.id) ?? null)
+    ) {
       const text = textTo(assigneeRefOf(before));
       toast(t('task.text.offer', { name: text.name }), {
         label: t('task.text.title', { name: text.name }),
         onPress: () => showSheet(text),
       });
     }
-    const addressee = addresseeOf(intent, before);
     if (addressee && persons.get(addressee.id)?.email === null) {
       // With no connection the text waits in Needs you instead.
       cache.fetchQuery(abilities).then(
