@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -44,10 +45,12 @@ const config: ToastConfig = { info: params => <ToastCard {...params} /> };
 
 export function Toasts(): ReactElement {
   return (
-    <Toast
-      config={config}
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + SIZE.dock}
-    />
+    <View style={useStyles().stage}>
+      <Toast
+        config={config}
+        position="bottom"
+        bottomOffset={useSafeAreaInsets().bottom + SIZE.dock}
+      />
+    </View>
   );
 }

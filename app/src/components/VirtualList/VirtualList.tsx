@@ -1,17 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import {
-  use,
-  useCallback,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { use, useCallback, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { InSight } from '../../hooks/inSight';
 import { SIZE, SPACE } from '../../theme/tokens';
 import { Cell } from './Cell';
+import { useListPlace } from './useListPlace';
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
@@ -24,6 +17,8 @@ interface Props<Item> extends Pick<
   empty?: ReactNode;
   /** Room to leave at the end, for what floats over the list. */
   clearance?: number;
+  /** The key of a row that should be in sight at first. */
+  startAt?: string | null;
 }
 
 const KEEP_NO_ANCHOR = { disabled: true };
@@ -49,30 +44,22 @@ export function VirtualList<Item>({
   footer,
   empty,
   clearance = SPACE.section,
+  startAt = null,
   ...rest
 }: Props<Item>): ReactElement | null {
-  const list = useRef<FlashListRef<Item>>(null);
-  const place = useRef<{ index: number; viewOffset: number }>(null);
+  const placeProps = useListPlace<Item>(startAt, clearance);
   const renderItem = useCallback(({ item }: { item: Item }) => cell(render(item)), [render]);
 
   // A browser measures a covered screen's rows as empty, and FlashList would then mount them all.
   const isMounted = use(InSight) || Platform.OS !== 'web';
-  const resumeAt = useMemo(() => (isMounted ? place.current : null), [isMounted]);
   // Rows beyond the edges wait until those in sight have been painted.
   const drawsAhead = useDeferredValue(isMounted, false);
   if (!isMounted) return null;
 
-  function rememberPlace(offset: number): void {
-    if (!list.current) return;
-    const index = list.current.getFirstVisibleIndex();
-    const top = (list.current.getLayout(index)?.y ?? 0) + list.current.getFirstItemOffset();
-    place.current = index > 0 ? { index, viewOffset: offset - top } : null;
-  }
-
   return (
     <FlashList
       {...rest}
-      ref={list}
+      {...placeProps}
       data={items}
       renderItem={renderItem}
       CellRendererComponent={Cell}
@@ -83,9 +70,6 @@ export function VirtualList<Item>({
       contentContainerStyle={{ paddingBottom: clearance }}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_NO_ANCHOR}
-      initialScrollIndex={resumeAt && resumeAt.index < items.length ? resumeAt.index : undefined}
-      initialScrollIndexParams={resumeAt}
-      onScroll={({ nativeEvent }) => rememberPlace(nativeEvent.contentOffset.y)}
     />
   );
 }

@@ -52,7 +52,12 @@ export const lists = {
     },
     clear: { title: 'All clear', body: 'Everything here is finished.' },
     filter: { title: 'None of those', body: 'Try another status.' },
-    search: { title: 'No match for “{{typed}}”', body: 'Try fewer words, or another status.' },
+    search: { title: 'No match for “{{typed}}”', body: 'Try fewer words, or a person’s name.' },
+    elsewhere: {
+      title: 'No match under {{filter}}',
+      body: 'A task with another status does match.',
+      show: 'Look under {{filter}}',
+    },
   },
 };
 
@@ -74,6 +79,7 @@ export const needs = {
   },
   byPerson: 'Show one person',
   wrote: '{{name}} wrote',
+  handedBack: '{{name}} handed it back',
   abandoned: 'The person who had this has left Overto',
   late_zero: 'Late',
   late_one: '1 day late',

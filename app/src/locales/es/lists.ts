@@ -54,7 +54,12 @@ export const lists = {
     filter: { title: 'No hay ninguna', body: 'Prueba con otro estado.' },
     search: {
       title: 'Nada coincide con «{{typed}}»',
-      body: 'Prueba con menos palabras o con otro estado.',
+      body: 'Prueba con menos palabras o con un nombre.',
+    },
+    elsewhere: {
+      title: 'Nada coincide en {{filter}}',
+      body: 'Sí coincide alguna tarea con otro estado.',
+      show: 'Ver en {{filter}}',
     },
   },
 };
@@ -77,6 +82,7 @@ export const needs = {
   },
   byPerson: 'Ver a una persona',
   wrote: '{{name}} ha escrito',
+  handedBack: '{{name}} la ha devuelto',
   abandoned: 'Quien la tenía ha dejado Overto',
   late_zero: 'Atrasada',
   late_one: '1 día de retraso',

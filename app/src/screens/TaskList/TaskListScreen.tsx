@@ -1,10 +1,9 @@
-import { inListOrder, passes, search, type StatusFilter } from '@overto/domain/tasks/lists';
+import { inListOrder, passes, search } from '@overto/domain/tasks/lists';
 import { isHandedOff, isMine } from '@overto/domain/tasks/task';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Search from 'lucide-react-native/icons/search';
-import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AreaScreen } from '../../components/AreaScreen/AreaScreen';
 import { IconButton } from '../../components/Button/IconButton';
@@ -14,7 +13,6 @@ import { LONG_LIST } from '../../components/TaskList/PeopleChips';
 import { TaskList } from '../../components/TaskList/TaskList';
 import { TextField } from '../../components/TextField/TextField';
 import { TwoPanes } from '../../components/TwoPanes/TwoPanes';
-import { usePreference } from '../../hooks/usePreference';
 import { useSession } from '../../hooks/useSession';
 import { useView } from '../../hooks/useView';
 import type { ScreenProps } from '../../routes';
@@ -23,6 +21,7 @@ import { EmptyList } from './components/EmptyList';
 import { Everyone } from './components/Everyone';
 import { NoticeOffer } from './components/NoticeOffer';
 import { StatusFilters } from './components/StatusFilters';
+import { useArrangement } from './useArrangement';
 import { useSections } from './useSections';
 
 export function TaskListScreen({
@@ -30,9 +29,9 @@ export function TaskListScreen({
 }: Pick<ScreenProps<'Mine' | 'HandedOff'>, 'route'>): ReactElement {
   const { t } = useTranslation();
   const { id } = useSession().account;
-  const [grouping, setGrouping] = usePreference('grouping');
-  const [filter, setFilter] = useState<StatusFilter>('Active');
-  const [typed, setTyped] = useState<string | null>(null);
+  const { filter, typed, grouping, key, startAt, arrange } = useArrangement();
+  const setTyped = (text: string | null): void => arrange({ typed: text });
+  const setFilter = (status: typeof filter): void => arrange({ filter: status });
 
   const all = useView(view => view.tasks);
   const belongs = area === 'Mine' ? isMine : isHandedOff;
@@ -53,9 +52,9 @@ export function TaskListScreen({
         <IconButton icon={X} label={t('lists.endSearch')} onPress={() => setTyped(null)} />
       )}
       <IconButton
-        icon={grouping === 'due' ? UserRound : CalendarDays}
+        icon={ArrowDownUp}
         label={t(`lists.groupBy.${otherGrouping}`)}
-        onPress={() => setGrouping(otherGrouping)}
+        onPress={() => arrange({ grouping: otherGrouping })}
       />
     </>
   );
@@ -81,7 +80,8 @@ export function TaskListScreen({
         )}
         {inArea.length > 0 && <StatusFilters tasks={found} value={filter} onChange={setFilter} />}
         <TaskList
-          key={filter + grouping}
+          key={key}
+          startAt={startAt}
           sections={sections}
           clearance={SIZE.dock}
           header={grouping === 'person' && shown.length > LONG_LIST && <Everyone tasks={shown} />}
@@ -89,7 +89,9 @@ export function TaskListScreen({
             <EmptyList
               area={area}
               hasTasks={inArea.length > 0}
+              found={found}
               filter={filter}
+              onFilter={setFilter}
               typed={typed?.trim() ?? ''}
             />
           }

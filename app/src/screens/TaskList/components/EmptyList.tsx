@@ -1,4 +1,6 @@
 import type { StatusFilter } from '@overto/domain/tasks/lists';
+import type { Task } from '@overto/domain/tasks/task';
+import { clip } from '@overto/domain/text/length';
 import { useNavigation } from '@react-navigation/native';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -13,24 +15,40 @@ import { useView } from '../../../hooks/useView';
 interface Props {
   area: 'Mine' | 'HandedOff';
   hasTasks: boolean;
+  /** What the search finds in any status. */
+  found: Task[];
   filter: StatusFilter;
   typed: string;
+  onFilter(filter: StatusFilter): void;
 }
 
-export function EmptyList({ area, hasTasks, filter, typed }: Props): ReactElement {
+export function EmptyList({ area, hasTasks, found, filter, typed, onFilter }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFirstRun = useView(view => view.tasks.size === 0);
   if (!useView(view => view.isComplete)) return <Loading />;
 
-  if (typed)
+  if (typed) {
+    const other = found[0]?.status;
+    const kind = other ? 'elsewhere' : 'search';
     return (
       <EmptyState
         icon={Search}
-        title={t('lists.empty.search.title', { typed })}
-        body={t('lists.empty.search.body')}
-      />
+        title={t(`lists.empty.${kind}.title`, {
+          typed: clip(typed, 40),
+          filter: t(`lists.filters.${filter}`),
+        })}
+        body={t(`lists.empty.${kind}.body`)}
+      >
+        {other && (
+          <Button
+            label={t('lists.empty.elsewhere.show', { filter: t(`lists.filters.${other}`) })}
+            onPress={() => onFilter(other)}
+          />
+        )}
+      </EmptyState>
     );
+  }
   if (hasTasks) {
     const kind = filter === 'Active' ? 'clear' : 'filter';
     return (

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/Icon/Icon';
-import { Column, Row } from '../../../components/Layout/Layout';
+import { Row } from '../../../components/Layout/Layout';
 import { Eyebrow } from '../../../components/Section/Section';
 import { Tag } from '../../../components/Tag/Tag';
 import { Text } from '../../../components/Text/Text';
@@ -25,13 +25,15 @@ export function PersonHeading({
   return (
     <Touchable onPress={() => navigation.navigate('Person', { personId: id })}>
       <Row style={{ minHeight: SIZE.touch }}>
-        <Column fill>
+        <Row fill wrap style={{ justifyContent: 'space-between' }}>
           <Text variant="row" numberOfLines={1}>
             {words.name(name)}
           </Text>
-        </Column>
-        {late > 0 && <Tag tone="late" label={t('lists.late', { count: late })} />}
-        {open > 0 && <Tag tone="plain" label={t('lists.open', { count: open })} />}
+          <Row wrap>
+            {late > 0 && <Tag tone="late" label={t('lists.late', { count: late })} />}
+            {open > 0 && <Tag tone="plain" label={t('lists.open', { count: open })} />}
+          </Row>
+        </Row>
         <Icon of={ChevronRight} ink="muted" />
       </Row>
     </Touchable>
