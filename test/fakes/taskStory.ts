@@ -36,19 +36,20 @@ export function story(title: string, opening: Opening = {}, ...steps: Step[]): T
     sourceLang: 'en',
     groupId: group?.id ?? null,
   };
-  const assignment = {
+  const assignmentOf = (id: Who) => ({
     assigneeKind: 'account',
-    assigneePersonId: to,
-    assigneeUserId: to,
-    assigneeName: NAMES[to],
+    assigneePersonId: id,
+    assigneeUserId: id,
+    assigneeName: NAMES[id],
     assigneeZone: 'UTC',
     isChore: false,
-  };
+  });
   return [[daysAgo, from, { type: 'create', fields }], ...steps].reduce(
     (task, [ago, who, action]) => {
       const actor = { kind: 'user', id: who, name: NAMES[who], language: 'en', timeZone: 'UTC' };
       const envelope = { id: randomUUID(), taskId, at: NOW - ago * DAY };
       const command = { ...envelope, ...(typeof action === 'string' ? { type: action } : action) };
+      const assignment = assignmentOf(command.type === 'handBack' ? from : to);
       const decision = decide(task, command, { actor, calendar, assignment, group });
       if (decision.outcome !== 'changed') throw new Error(`${command.type} changed nothing`);
       return decision.task;

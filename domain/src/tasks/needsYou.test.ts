@@ -95,3 +95,12 @@ test('a snooze ends on its day or with the other person’s next event, but not 
   expect(needs([story('Deck', late)], NOW + DAY, mark).quiet).toHaveLength(1);
   expect(needs([story('Deck', late, [2, 'ben', 'start'])], NOW, mark).quiet).toHaveLength(1);
 });
+
+test('a task that was handed back comes before one’s own, until its creator acts on it', () => {
+  const back = [1, 'ben', { type: 'handBack', text: 'I’m away' }];
+  const tasks = [
+    story('Begun', { due: '2027-01-12' }, back, [0, 'ana', 'start']),
+    story('Deck', {}, back),
+  ];
+  expect(needs(tasks).waiting).toEqual(['Deck: handedBack', 'Begun: mine']);
+});

@@ -5,7 +5,16 @@ import { byUrgency, hasGoneQuiet } from './quiet';
 import { isActive, isByAssignee, isHandedOff, isMine, type Task } from './task';
 
 /** Why a task needs the user, the most pressing kind first. A task gets the first that fits. */
-const REASONS = ['request', 'undelivered', 'unsent', 'abandoned', 'note', 'mine', 'quiet'] as const;
+const REASONS = [
+  'request',
+  'undelivered',
+  'unsent',
+  'abandoned',
+  'handedBack',
+  'note',
+  'mine',
+  'quiet',
+] as const;
 
 export type Reason = (typeof REASONS)[number];
 
@@ -25,6 +34,7 @@ export function unreadNote(task: Task, mark: Mark | undefined): TaskEvent | unde
 }
 
 function reasonFor(task: Task, mark: Mark | undefined, userId: string, now: number): Reason | null {
+  if (isMine(task, userId) && task.lastEvent.type === 'handed_back') return 'handedBack';
   if (isMine(task, userId)) return isActive(task) ? 'mine' : null;
   if (!isHandedOff(task, userId) || task.status === 'Cancelled') return null;
   if (task.request) return 'request';

@@ -11,6 +11,7 @@ const ACTIONS: Record<Reason, ActionName[]> = {
   undelivered: ['resend', 'reassign'],
   unsent: ['text'],
   abandoned: ['reassign', 'takeBack'],
+  handedBack: ['reassign', 'start'],
   note: ['note', 'markRead'],
   mine: ['start', 'done'],
   quiet: ['checkIn', 'snooze'],

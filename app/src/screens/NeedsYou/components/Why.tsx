@@ -41,6 +41,13 @@ export function Why({ task, reason }: Need): ReactElement {
           quote={unreadNote(task, undefined)?.text}
         />
       );
+    case 'handedBack':
+      return (
+        <Said
+          summary={t('needs.handedBack', { name: words.firstName(task.lastEvent.actorName) })}
+          quote={task.lastEvent.text}
+        />
+      );
     case 'abandoned':
       return <Said summary={t('needs.abandoned')} />;
     case 'quiet':
