@@ -102,8 +102,10 @@ test('Needs you is cleared without opening a task', async ({ world }) => {
   await expect(row(page, '')).toHaveText(/Renew the lease.*2 days late.*Chased just now/);
 
   await button(page, 'Snooze').click();
+  await checkScreen(page, 'snooze');
   await button(page, 'Snooze until tomorrow').click();
   await expect(page.getByText('Nothing needs you')).toBeVisible();
+  await checkScreen(page, 'needs-nothing');
   await button(page, 'Show 1 snoozed').click();
   await button(page, 'Unsnooze').click();
   await expect(page.getByRole('heading', { name: 'Gone quiet · 1' })).toBeVisible();

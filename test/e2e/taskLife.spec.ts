@@ -48,6 +48,7 @@ test('a task is given more time, finished by mistake, reopened, edited and hande
 
   await button(assignee, 'Hand back').click();
   await assignee.getByRole('textbox', { name: 'Reason (optional)' }).fill('I’m away');
+  await checkScreen(assignee, 'hand-back');
   await button(assignee, 'Hand back to Ana').click();
   await expect(assignee.getByRole('heading', { name: 'Mine' })).toBeVisible();
   await expect(history(creator)).toContainText(/Maya handed it back.*I’m away/);
@@ -64,8 +65,10 @@ test('a task is reassigned, taken back, cancelled and deleted', async ({ world, 
   await checkScreen(creator, 'menu');
   await button(sheet(creator), 'Reassign').click();
   await expect(sheet(creator)).toContainText('will see its history');
+  await checkScreen(creator, 'reassign');
   await sheet(creator).getByRole('button', { name: 'Ben Ortiz' }).click();
   await expect(assignee.getByText('Task not found')).toBeVisible();
+  await checkScreen(assignee, 'task-missing');
   await inbox.waitFor(ben.email, task.title);
 
   await choose(creator, 'Take back');
@@ -76,6 +79,7 @@ test('a task is reassigned, taken back, cancelled and deleted', async ({ world, 
   );
 
   await choose(creator, 'Delete task');
+  await checkScreen(creator, 'delete-task');
   await button(sheet(creator), 'Delete task').click();
   await expect(creator.getByText('Hand off your first task')).toBeVisible();
 });

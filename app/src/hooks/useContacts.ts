@@ -11,7 +11,7 @@ import { useSubmit } from './useSession';
 import { useMe, useView } from './useView';
 
 interface Contacts {
-  withAddressOf(details: PersonDetails): Person | undefined;
+  at(address: string): Person | undefined;
   /** The same address or number is the same person, so adding it again adds nobody. */
   add(details: PersonDetails): AssigneeRef;
 }
@@ -21,13 +21,13 @@ export function useContacts(): Contacts {
   const myself = useMyself();
   const { email } = useMe();
   const persons = useView(view => view.persons);
-  const withAddressOf: Contacts['withAddressOf'] = details =>
-    [...persons.values()].find(person => addressOf(person).to === addressOf(details).to);
+  const at: Contacts['at'] = address =>
+    [...persons.values()].find(person => addressOf(person).to === address);
   return {
-    withAddressOf,
+    at,
     add(details) {
       if (details.email === email) return myself;
-      const known = withAddressOf(details);
+      const known = at(addressOf(details).to);
       if (known) return { kind: 'contact', id: known.id, name: known.name };
       const personId = CONTACT_ID_PREFIX + newId();
       submit({ type: 'savePerson', personId, details });

@@ -2,6 +2,8 @@ import { localDay, type Day } from '@overto/domain/time/days';
 import { useWindowDimensions } from 'react-native';
 import { useAppState } from '../store/store';
 
+const CRAMPED_WIDTH = 280;
+const NARROW_WIDTH = 360;
 const UNFOLDED_WIDTH = 600;
 const SHORT_HEIGHT = 600;
 const DESK_WIDTH = 1_000;
@@ -16,6 +18,13 @@ export function useNow(): number {
 
 export function useToday(): Day {
   return useAppState(state => localDay(state.surroundings.now));
+}
+
+/** How little a line holds: a small phone is narrow, and one with large text is cramped too. */
+export function useRoom(): { isNarrow: boolean; isCramped: boolean } {
+  const { width, fontScale } = useWindowDimensions();
+  const room = width / fontScale;
+  return { isNarrow: room < NARROW_WIDTH, isCramped: room < CRAMPED_WIDTH };
 }
 
 export function useLayout(): { hasRail: boolean; hasTwoPanes: boolean; isShort: boolean } {

@@ -27,7 +27,6 @@ export const SIZE = {
   /** What the tab bar and the buttons above it cover. */
   dock: 164,
   rail: 220,
-  narrow: 360,
   dialog: 460,
   /** The widest that a column of content grows. */
   column: 720,

@@ -7,6 +7,12 @@ export function firstName(name: string): string {
   return words.find(word => /\p{L}/u.test(word) && !word.endsWith('.')) ?? name;
 }
 
+/** A first name, or the whole name where it is not the only one among `names` to start so. */
+export function nameAmong(name: string, names: string[]): string {
+  const namesakes = names.filter(other => firstName(other) === firstName(name));
+  return namesakes.length > 1 ? name : firstName(name);
+}
+
 /** One or two whole glyphs for an avatar. An emoji stands alone. */
 export function initials(name: string): string {
   const [first = '', ...rest] = name.split(' ').map(word => FIRST_GLYPH.exec(word)?.[0] ?? '');

@@ -12,9 +12,11 @@ interface Props extends ColumnProps {
 
 export function Card({ title, tone, style, children, ...rest }: Props): ReactElement {
   const styles = useStyles();
-  const { tones } = useTheme();
+  const { tones, scheme } = useTheme();
+  // In the dark, a fill that suits a small tag would glare from a whole card.
+  const fill = tone && { backgroundColor: tones[tone].fill + (scheme === 'dark' ? '80' : '') };
   return (
-    <Column {...rest} style={[styles.card, tone && { backgroundColor: tones[tone].fill }, style]}>
+    <Column {...rest} style={[styles.card, fill, style]}>
       {title !== undefined && <Eyebrow>{title}</Eyebrow>}
       {children}
     </Column>

@@ -4,7 +4,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { TYPE } from '../../theme/tokens';
 import { IconButton } from '../Button/IconButton';
 import { Column } from '../Layout/Layout';
 import { Text } from '../Text/Text';
@@ -15,6 +16,7 @@ export function PasswordField<Values extends FieldValues, Output>(
   props: ComponentProps<typeof FormField<Values, Output>>,
 ): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [isShown, setShown] = useState(false);
   return (
     <Column gap="snug">
@@ -37,7 +39,7 @@ export function PasswordField<Values extends FieldValues, Output>(
           icon={isShown ? EyeOff : Eye}
           label={t(isShown ? 'signIn.conceal' : 'signIn.reveal')}
           onPress={() => setShown(!isShown)}
-          style={styles.reveal}
+          style={[styles.reveal, { marginTop: ((fontScale - 1) * TYPE.body.lineHeight) / 2 }]}
         />
       </View>
     </Column>

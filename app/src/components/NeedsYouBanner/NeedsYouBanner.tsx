@@ -45,7 +45,7 @@ export const NeedsYouBanner = memo(function NeedsYouBanner(): ReactElement {
       </View>
       <Column fill gap="none">
         <Text variant="row" ink={count > 0 ? 'onTint' : 'text'}>
-          {t('needs.title')}
+          {t(isShort && isComplete && count === 0 ? 'needs.empty.title' : 'needs.title')}
         </Text>
         {!isShort && (
           <Text variant="meta" ink={ink}>

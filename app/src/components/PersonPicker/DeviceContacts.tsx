@@ -10,13 +10,12 @@ import { Text } from '../Text/Text';
 import { PeopleSection } from './PeopleSection';
 
 interface Props {
-  /** Folded text to look for. */
-  wanted: string;
+  isWanted(foldedWords: string): boolean;
   onPick(contact: { name: string; address: string }): void;
 }
 
 /** One row for each number or address. Only the one that is picked ever leaves the device. */
-export function DeviceContacts({ wanted, onPick }: Props): ReactElement {
+export function DeviceContacts({ isWanted, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const { openSettings } = usePorts();
   const { state, contacts, ask } = useAddressBook();
@@ -47,7 +46,7 @@ export function DeviceContacts({ wanted, onPick }: Props): ReactElement {
       )}
       <PeopleSection
         title={t('people.contacts.title')}
-        people={entries.filter(({ words }) => words.includes(wanted))}
+        people={entries.filter(({ words }) => isWanted(words))}
       />
       {state !== 'askable' && state !== 'settled' && (
         <Text variant="meta" ink="muted">

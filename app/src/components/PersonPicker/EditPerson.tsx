@@ -1,4 +1,5 @@
 import { addressOf, type Person, type PersonDetails } from '@overto/domain/people/person';
+import { writtenAddress } from '@overto/domain/people/writtenAddress';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContacts } from '../../hooks/useContacts';
@@ -9,10 +10,10 @@ export function EditPerson({ person, onSaved }: { person: Person; onSaved(): voi
   const { t } = useTranslation();
   const submit = useSubmit();
   const contacts = useContacts();
-  const address = addressOf(person).to;
+  const address = writtenAddress(person);
 
   function save(details: PersonDetails): string | undefined {
-    const other = addressOf(details).to !== address && contacts.withAddressOf(details);
+    const other = writtenAddress(details) !== address && contacts.at(addressOf(details).to);
     if (other) return t('people.addressTaken', { name: other.name });
     submit({ type: 'savePerson', personId: person.id, details });
     onSaved();

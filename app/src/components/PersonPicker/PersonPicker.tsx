@@ -1,5 +1,6 @@
 import { refOfMember, type Group } from '@overto/domain/groups/group';
-import { addressOf } from '@overto/domain/people/person';
+import { personMatcher } from '@overto/domain/people/personMatcher';
+import { writtenAddress } from '@overto/domain/people/writtenAddress';
 import type { AssigneeRef } from '@overto/domain/tasks/commands';
 import { fold } from '@overto/domain/text/fold';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -7,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAcquaintances, useMyself } from '../../hooks/useAcquaintances';
 import { useContacts } from '../../hooks/useContacts';
+import { useLayout } from '../../hooks/useSurroundings';
 import { useMe } from '../../hooks/useView';
 import { Button } from '../Button/Button';
 import { ListRow } from '../ListRow/ListRow';
@@ -30,6 +32,7 @@ export function PersonPicker({ group, newName = '', hide, onPick }: Props): Reac
   const { t } = useTranslation();
   const { language } = useMe();
   const myself = useMyself();
+  const { hasRail } = useLayout();
   const acquaintances = useAcquaintances();
   const contacts = useContacts();
   const [typed, setTyped] = useState('');
@@ -49,14 +52,14 @@ export function PersonPicker({ group, newName = '', hide, onPick }: Props): Reac
     );
   }
 
-  const wanted = fold(typed.trim());
+  const isWanted = personMatcher(typed);
   const offer = (
     id: string,
     assignee: AssigneeRef,
     detail?: string,
     label = assignee.name,
   ): Candidate[] =>
-    hide?.(id, assignee) || !fold(`${label} ${detail ?? ''}`).includes(wanted)
+    hide?.(id, assignee) || !isWanted(fold(`${label} ${detail ?? ''}`))
       ? []
       : [{ id, name: assignee.name, label, detail, onPress: () => onPick(assignee) }];
 
@@ -64,47 +67,48 @@ export function PersonPicker({ group, newName = '', hide, onPick }: Props): Reac
   const others = acquaintances.filter(
     ({ ids }) => !members.some(({ personId }) => ids.includes(personId)),
   );
+  const inGroup = members.flatMap(member => offer(member.personId, refOfMember(member)));
+  const recent = [
+    ...offer(myself.id, myself, myself.name, t('common.me')),
+    ...others.flatMap(({ id, assignee, contact }) =>
+      offer(id, assignee, contact ? writtenAddress(contact) : undefined),
+    ),
+  ];
   const isAddress = /[@\d]/.test(typed);
+  const addTyped = (): void =>
+    setNewcomer(
+      isAddress ? { name: newName, address: typed } : { name: typed || newName, address: '' },
+    );
+
+  // Enter picks nobody, as a pick can send at once and part of an address can match someone else's.
+  function enter(): void {
+    if (isAddress && inGroup.length + recent.length === 0) addTyped();
+  }
 
   return (
     <>
       <TextField
         round
         hideLabel
+        // On a phone the keyboard would cover the people.
+        autoFocus={hasRail}
         label={t('people.search')}
         placeholder={t('people.search')}
         autoCapitalize="none"
         autoCorrect={false}
         value={typed}
         onChangeText={setTyped}
+        onSubmitEditing={enter}
       />
       <ListRow
         icon={UserPlus}
         label={t('people.someoneNew')}
         detail={t('people.someoneNewDetail')}
-        onPress={() =>
-          setNewcomer({
-            name: isAddress ? newName : typed || newName,
-            address: isAddress ? typed : '',
-          })
-        }
+        onPress={addTyped}
       />
-      {group && (
-        <PeopleSection
-          title={group.name}
-          people={members.flatMap(member => offer(member.personId, refOfMember(member)))}
-        />
-      )}
-      <PeopleSection
-        title={t('people.recent')}
-        people={[
-          ...offer(myself.id, myself, myself.name, t('common.me')),
-          ...others.flatMap(({ id, assignee, contact }) =>
-            offer(id, assignee, contact ? addressOf(contact).to : undefined),
-          ),
-        ]}
-      />
-      <DeviceContacts wanted={wanted} onPick={setNewcomer} />
+      {group && <PeopleSection title={group.name} people={inGroup} />}
+      <PeopleSection title={t('people.recent')} people={recent} />
+      <DeviceContacts isWanted={isWanted} onPick={setNewcomer} />
     </>
   );
 }

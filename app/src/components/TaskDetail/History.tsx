@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
+import { useRoom } from '../../hooks/useSurroundings';
 import { useWords } from '../../hooks/useWords';
 import { Card } from '../Card/Card';
 import { Icon } from '../Icon/Icon';
@@ -25,6 +26,7 @@ function Entry({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useRoom();
   const [who, what] = describeEvent(event, idsOnTask(task, useSession().account.id), t, useWords());
   return (
     <Row top gap="m">
@@ -33,12 +35,13 @@ function Entry({
       </View>
       <Column fill gap="xs">
         <Row top>
-          <Column fill>
+          <Column fill gap="none">
             <Text>
               <Text bold>{who}</Text> {what}
             </Text>
+            {isNarrow && <Moment of={event} />}
           </Column>
-          <Moment of={event} />
+          {!isNarrow && <Moment of={event} />}
         </Row>
         {text ? (
           <Text selectable style={styles.note}>
@@ -50,18 +53,22 @@ function Entry({
   );
 }
 
-export function History({
-  task,
-  events,
-  read,
-}: {
+/** How many entries that were read before stay in sight above the news. */
+const CONTEXT = 2;
+
+interface Props {
   task: Task;
   events: TaskEvent[];
+  /** A long history is folded up to this revision, so that the news needs no scrolling. */
+  readRev: number;
   read(text: string): string;
-}): ReactElement {
+}
+
+export function History({ task, events, readRev, read }: Props): ReactElement {
+  const old = events.filter(({ rev }) => rev <= readRev).length - CONTEXT;
   return (
     <Card gap="m" testID="history">
-      <Latest items={events}>
+      <Latest items={events} folded={old > 1 ? old : 0}>
         {event => (
           <Entry key={event.id} task={task} event={event} text={event.text && read(event.text)} />
         )}

@@ -94,7 +94,7 @@ function ForAssignee({ task }: { task: Task }): ReactElement {
   const { request } = task;
   const name = words.firstName(task.creatorName);
   return (
-    <Column gap="xs">
+    <Column>
       {request && (
         <Callout
           tone="quiet"
@@ -105,7 +105,7 @@ function ForAssignee({ task }: { task: Task }): ReactElement {
           }
         />
       )}
-      <Row gap="row">
+      <Row wrap gap="row">
         {STEPS[task.status].map((step, index) => (
           <Button
             key={step}

@@ -22,10 +22,11 @@ export function Parties({ task }: { task: Task }): ReactElement {
   const isPending = useView(view => view.pending.has(task.id));
   const who = (
     <>
-      <Avatar name={other.name} size={32} />
+      <Avatar name={other.name} size={36} />
       <Column fill gap="none">
-        <TaskByline task={task} />
+        <TaskByline stacked task={task} />
         {task.groupName !== null && <Message icon={Users} text={task.groupName} />}
+        {isPending && <PendingMark />}
       </Column>
     </>
   );
@@ -41,7 +42,6 @@ export function Parties({ task }: { task: Task }): ReactElement {
           {who}
         </Touchable>
       )}
-      {isPending && <PendingMark />}
       <StatusTag status={task.status} />
     </Row>
   );

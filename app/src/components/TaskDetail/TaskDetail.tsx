@@ -35,7 +35,7 @@ function Detail({ task, onClose }: { task: Task; onClose(): void }): ReactElemen
   const translation = useTranslations(task.id, [...passagesOf(task), ...events, ...messages]);
   const [chosen, setChosen] = useState<'note' | 'chat'>('note');
   const thread = task.groupId === null ? 'note' : chosen;
-  useReading(task);
+  const readRev = useReading(task);
 
   return (
     <Screen
@@ -83,7 +83,7 @@ function Detail({ task, onClose }: { task: Task; onClose(): void }): ReactElemen
         />
       )}
       {thread === 'note' ? (
-        <History task={task} events={events} read={translation.read} />
+        <History task={task} events={events} readRev={readRev} read={translation.read} />
       ) : (
         <Chat messages={messages} read={translation.read} />
       )}

@@ -1,4 +1,5 @@
 import type { PersonGroup } from '@overto/domain/tasks/lists';
+import { nameAmong } from '@overto/domain/text/names';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,10 +27,8 @@ export function PeopleChips({ groups, selectedId, onPress }: Props): ReactElemen
 
   function nameOf({ id, name }: PersonGroup): string {
     if (id === account.id) return t('common.me');
-    const isShared = shown.some(
-      other => other.id !== id && words.firstName(other.name) === words.firstName(name),
-    );
-    return isShared ? words.name(name) : words.firstName(name);
+    const names = shown.flatMap(other => other.name ?? []);
+    return name === null ? words.name(null) : nameAmong(name, names);
   }
   return shown.map(group => (
     <Chip

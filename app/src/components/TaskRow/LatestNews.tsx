@@ -13,11 +13,10 @@ import Eye from 'lucide-react-native/icons/eye';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useSession } from '../../hooks/useSession';
+import { useRoom } from '../../hooks/useSurroundings';
 import { useView } from '../../hooks/useView';
 import { useWords } from '../../hooks/useWords';
-import { SIZE } from '../../theme/tokens';
 import { Message } from '../Message/Message';
 import { describeEvent, EVENT_ICONS } from './eventWords';
 
@@ -31,36 +30,30 @@ export function LatestNews({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation();
   const words = useWords();
   const { id } = useSession().account;
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForAge = width / fontScale >= SIZE.narrow;
+  const { isNarrow, isCramped } = useRoom();
   const { lastEvent, delivery, openedAt } = task;
   if (useView(view => view.pending.has(task.id))) return <PendingMark />;
+
+  const lines = isCramped ? 2 : 1;
+  const stage = (name: 'sent' | 'shared' | 'opened', at = lastEvent.at): ReactElement => (
+    <Message
+      icon={name === 'opened' ? Eye : EVENT_ICONS.created}
+      lines={lines}
+      text={t(`lists.${name}`, { ago: words.ago(at) })}
+    />
+  );
 
   if (isHandedOff(task, id) && isActive(task)) {
     if (holdUpOf(task) === 'failed')
       return <Message bold icon={TriangleAlert} ink="error" text={t('task.undelivered')} />;
     if (holdUpOf(task) === 'unsent')
       return <Message bold icon={EVENT_ICONS.created} ink="quiet" text={t('task.unsent')} />;
-    if (openedAt !== null && openedAt > lastEvent.at)
-      return (
-        <Message icon={Eye} lines={1} text={t('lists.opened', { ago: words.ago(openedAt) })} />
-      );
-    if (lastEvent.rev === task.assignedRev) {
-      const text = t(delivery?.state === 'shared' ? 'lists.shared' : 'lists.sent', {
-        ago: words.ago(lastEvent.at),
-      });
-      return <Message icon={EVENT_ICONS.created} lines={1} text={text} />;
-    }
+    if (openedAt !== null && openedAt > lastEvent.at) return stage('opened', openedAt);
+    if (lastEvent.rev === task.assignedRev)
+      return stage(delivery?.state === 'shared' ? 'shared' : 'sent');
   }
-  if (isMine(task, id) && lastEvent.to && lastEvent.actorId !== id) {
-    return (
-      <Message
-        icon={EVENT_ICONS.created}
-        lines={1}
-        text={t('lists.sent', { ago: words.ago(lastEvent.at) })}
-      />
-    );
-  }
+  if (isMine(task, id) && lastEvent.to && lastEvent.actorId !== id) return stage('sent');
+
   const [who, deed] = describeEvent(lastEvent, idsOnTask(task, id), t, words);
   const isNamedAbove = lastEvent.actorId !== id && lastEvent.actorId === counterpartOf(task, id).id;
   const what =
@@ -70,9 +63,9 @@ export function LatestNews({ task }: { task: Task }): ReactElement {
   return (
     <Message
       icon={EVENT_ICONS[lastEvent.type]}
-      lines={1}
+      lines={lines}
       text={what}
-      after={hasRoomForAge ? words.ago(lastEvent.at) : undefined}
+      after={isNarrow ? undefined : words.ago(lastEvent.at)}
     />
   );
 }

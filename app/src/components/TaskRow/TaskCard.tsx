@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { SelectedTask, useOpenTask } from '../../hooks/useOpenTask';
 import { useSession } from '../../hooks/useSession';
 import { useShowSheet } from '../../hooks/useSheet';
+import { useRoom } from '../../hooks/useSurroundings';
 import { useMark } from '../../hooks/useView';
 import { Avatar } from '../Avatar/Avatar';
 import { IconButton } from '../Button/IconButton';
@@ -32,26 +33,35 @@ export function TaskCard({ task, buttons, shortcut, children }: Props): ReactEle
   const openTask = useOpenTask();
   const showSheet = useShowSheet();
   const hasNews = isUnread(task, useMark(task.id), id);
+  const { isNarrow, isCramped } = useRoom();
+  const status = !buttons && <StatusTag status={task.status} />;
   const showMenu = (): void => showSheet({ kind: 'menu', taskId: task.id });
 
   return (
     <View testID="task-row" style={[styles.card, use(SelectedTask) === task.id && styles.selected]}>
       <Touchable style={styles.body} onPress={() => openTask(task.id)} onLongPress={showMenu}>
-        <Avatar name={counterpartOf(task, id).name} />
+        {!isCramped && <Avatar name={counterpartOf(task, id).name} />}
         <Column fill gap="hair">
+          {isCramped && status && <Row>{status}</Row>}
           <Row top>
             <Column fill style={buttons && styles.besideMenu}>
-              <Text variant="row" numberOfLines={2}>
+              <Text variant="row" numberOfLines={isNarrow ? 3 : 2}>
                 {task.title}
               </Text>
             </Column>
-            {!buttons && <StatusTag status={task.status} />}
+            {!isCramped && status}
           </Row>
           {children}
         </Column>
-        {hasNews && <View role="img" aria-label={t('lists.unread')} style={styles.unread} />}
+        {hasNews && (
+          <View
+            role="img"
+            aria-label={t('lists.unread')}
+            style={[styles.unread, isCramped && styles.inCorner]}
+          />
+        )}
       </Touchable>
-      {buttons && <View style={styles.buttons}>{buttons}</View>}
+      {buttons && <View style={[styles.buttons, isNarrow && styles.unindented]}>{buttons}</View>}
       {shortcut}
       <IconButton
         kind="bare"

@@ -1,4 +1,4 @@
-import { counterpartOf, type Task } from '@overto/domain/tasks/task';
+import { counterpartOf, isActive, type Task } from '@overto/domain/tasks/task';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useOpenTask } from '../../hooks/useOpenTask';
@@ -7,6 +7,7 @@ import { useTask } from '../../hooks/useView';
 import { Avatar } from '../Avatar/Avatar';
 import { Icon } from '../Icon/Icon';
 import { Column } from '../Layout/Layout';
+import { StatusTag } from '../Tag/Tag';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { TaskByline } from './TaskByline';
@@ -37,6 +38,7 @@ export function TaskCitation({ id, title, detail }: Props): ReactElement {
           task && <TaskByline task={task} />
         )}
       </Column>
+      {task && !detail && !isActive(task) && <StatusTag status={task.status} />}
       <Icon of={ChevronRight} ink="muted" />
     </Touchable>
   );

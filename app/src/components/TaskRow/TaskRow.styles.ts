@@ -18,6 +18,7 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
   },
   besideMenu: { paddingRight: SPACE.section + SPACE.s },
   buttons: { marginTop: -SPACE.xs, paddingLeft: 68, paddingRight: SPACE.s, paddingBottom: SPACE.m },
+  unindented: { paddingLeft: SPACE.card },
   menu: { position: 'absolute', right: SPACE.snug },
   shortcut: { position: 'absolute', right: SPACE.snug + SIZE.touch, bottom: SPACE.hair },
   besideShortcut: { marginRight: SIZE.touch },
@@ -34,6 +35,7 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
     borderColor: colors.card,
     backgroundColor: colors.accent,
   },
+  inCorner: { left: SPACE.hair, top: SPACE.hair },
   citation: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import type { DueDate } from '@overto/domain/tasks/due';
+import { isSameDue, type DueDate } from '@overto/domain/tasks/due';
 import { deviceCalendar } from '@overto/domain/time/calendar';
 import { addDays } from '@overto/domain/time/days';
 import { useState, type ReactElement } from 'react';
@@ -22,6 +22,7 @@ export function ChangeDue(props: BodyProps): ReactElement {
       <DueChooser value={due} onChange={setDue} />
       <Button
         main
+        disabled={isSameDue(due, props.task.due)}
         label={due ? t('actions.moveTo', { when: words.due(due) }) : t('actions.keepUndated')}
         onPress={() => finish({ type: 'edit', fields: { due } })}
       />

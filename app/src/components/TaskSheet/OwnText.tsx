@@ -1,5 +1,6 @@
 import { prepareText } from '@overto/domain/delivery/prepareText';
 import { LIMITS } from '@overto/domain/limits';
+import { writtenAddress } from '@overto/domain/people/writtenAddress';
 import { useMutation } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -51,7 +52,13 @@ export function OwnText({
     );
   }
   const copyText = (): Promise<void> =>
-    copy(data.text).then(() => toast(t('task.text.copied', { to: data.to ?? name })));
+    copy(data.text).then(() =>
+      toast(
+        t('task.text.copied', {
+          to: data.to ? writtenAddress({ email: null, phone: data.to }) : name,
+        }),
+      ),
+    );
   return (
     <>
       <Text ink="muted">{t('task.text.body', { name })}</Text>

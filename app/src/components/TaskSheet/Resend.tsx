@@ -1,4 +1,5 @@
 import { addressOf } from '@overto/domain/people/person';
+import { writtenAddress } from '@overto/domain/people/writtenAddress';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeliveryError } from '../../hooks/useDeliveryError';
@@ -27,8 +28,8 @@ export function Resend(props: BodyProps): ReactElement {
     <>
       <ErrorMessage text={error} />
       <Text ink="muted">
-        {address
-          ? t('task.resend.bodyTo', { name, to: address.to })
+        {contact
+          ? t('task.resend.bodyTo', { name, to: writtenAddress(contact) })
           : t('task.resend.body', { name })}
       </Text>
       <Button main label={t('actions.resend')} onPress={() => finish({ type: 'resend' })} />

@@ -26,6 +26,7 @@ export const form = {
   noGroup: 'None',
   language: 'Written in',
   startOver: 'Start over',
+  cleared: 'Your changes are cleared.',
   chooseWho: 'Choose who it’s for',
   addToMine: 'Add to my list',
   handOff: 'Hand off to {{name}}',

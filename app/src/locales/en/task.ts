@@ -157,6 +157,7 @@ export const checkIn = {
   drafting: 'Writing a draft…',
   writeOwn: 'Write a few friendly words',
   hint: 'Nothing goes until you tap Send.',
+  offline: 'A draft needs a connection. You can write your own now.',
   useDraft: 'Use the draft instead',
   about: 'About',
   thisTask: 'This task',

@@ -26,6 +26,7 @@ export const form = {
   noGroup: 'Ninguno',
   language: 'Escrita en',
   startOver: 'Empezar de nuevo',
+  cleared: 'Se han borrado tus cambios.',
   chooseWho: 'Elige para quién es',
   addToMine: 'Añadir a mi lista',
   handOff: 'Encargar a {{name}}',

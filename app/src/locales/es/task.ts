@@ -178,6 +178,7 @@ export const checkIn = {
   drafting: 'Escribiendo un borrador…',
   writeOwn: 'Escribe unas palabras amables',
   hint: 'No se envía nada hasta que pulses Enviar.',
+  offline: 'El borrador necesita conexión. Puedes escribirlo tú ahora.',
   useDraft: 'Usar el borrador',
   about: 'Sobre',
   thisTask: 'Esta tarea',

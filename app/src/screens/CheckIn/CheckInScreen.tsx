@@ -2,9 +2,10 @@ import { LIMITS } from '@overto/domain/limits';
 import { noteSchema } from '@overto/domain/tasks/commands';
 import { counterpartOf, type Task } from '@overto/domain/tasks/task';
 import { draftCheckIn } from '@overto/domain/writers/draftCheckIn';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Languages from 'lucide-react-native/icons/languages';
 import Send from 'lucide-react-native/icons/send';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
@@ -38,6 +39,11 @@ function CheckIn({ task, also }: { task: Task; also: string[] }): ReactElement {
   const subjects = coversAll ? related : [task];
   const taskIds = subjects.map(({ id }) => id);
   const draft = useAnswer(draftCheckIn, hasPro ? { taskIds } : null);
+  const redraft = useEffectEvent(() => void (draft.isError && draft.refetch()));
+  useEffect(() => {
+    // After the effects above this screen, one of which tells the sync of the connection.
+    if (isOnline) queueMicrotask(() => redraft());
+  }, [isOnline]);
   const isSent = useRef(false);
   const [own, setOwn] = useDraft<{ text: string } | null>(`checkIn/${task.id}`, null);
   const typed = own?.text ?? draft.data?.text ?? '';
@@ -87,7 +93,10 @@ function CheckIn({ task, also }: { task: Task; also: string[] }): ReactElement {
         {own && draft.data && (
           <Button kind="quiet" label={t('checkIn.useDraft')} onPress={() => setOwn(null)} />
         )}
-        <ErrorMessage text={words.failure(draft.error)} />
+        {hasPro && !isOnline && !draft.data && (
+          <Message icon={CloudOff} text={t('checkIn.offline')} />
+        )}
+        {isOnline && <ErrorMessage text={words.failure(draft.error)} />}
         {draft.isError && isOnline && (
           <Button kind="quiet" label={t('common.retry')} onPress={draft.refetch} />
         )}

@@ -17,6 +17,7 @@ import { useNow } from '../../hooks/useSurroundings';
 import { useView } from '../../hooks/useView';
 import { useWords } from '../../hooks/useWords';
 import type { ScreenProps } from '../../routes';
+import { EditContact } from './components/EditContact';
 import { PersonCard } from './components/PersonCard';
 
 const LATELY = 30 * DAY;
@@ -60,9 +61,15 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
     };
   });
 
+  const contact = person?.contact;
+  // A corrected address may belong to another account, so the page follows the contact.
+  const edit = contact && (
+    <EditContact contact={contact} onSaved={() => navigation.setParams({ personId: contact.id })} />
+  );
+
   return (
     <TwoPanes>
-      <Screen fixed title={words.name(name)}>
+      <Screen fixed title={words.name(name)} action={edit}>
         <TaskList
           sections={sections}
           header={
@@ -70,8 +77,6 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
               name={name}
               person={person}
               handedOff={between.filter(task => isActive(task) && !isMine(task, userId))}
-              // A corrected address may belong to another account, so the page follows the contact.
-              onCorrected={contactId => navigation.setParams({ personId: contactId })}
             />
           }
           empty={

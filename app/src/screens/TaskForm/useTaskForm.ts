@@ -37,7 +37,8 @@ export interface TaskForm {
   set(patch: Partial<TaskValues>): void;
   /** Returns the words of the person or the date to the title. */
   giveBack(part: 'who' | 'due'): void;
-  reset(): void;
+  /** Gives a way to undo it. */
+  reset(): () => void;
 }
 
 /** The state of New and Edit task. It is kept on the device until it is saved or reset. */
@@ -104,6 +105,9 @@ export function useTaskForm(draftName: string, base: TaskValues, readsLine: bool
         leave: { ...leave, [part]: true },
       });
     },
-    reset: () => setTouched(null),
+    reset() {
+      setTouched(null);
+      return () => setTouched(touched);
+    },
   };
 }

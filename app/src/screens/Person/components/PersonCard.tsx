@@ -1,20 +1,17 @@
 import type { Acquaintance } from '@overto/domain/people/acquaintances';
-import { addressOf } from '@overto/domain/people/person';
+import { writtenAddress } from '@overto/domain/people/writtenAddress';
 import type { Task } from '@overto/domain/tasks/task';
 import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar/Avatar';
 import { Button } from '../../../components/Button/Button';
-import { IconButton } from '../../../components/Button/IconButton';
 import { Card } from '../../../components/Card/Card';
 import { Column, Row } from '../../../components/Layout/Layout';
-import { EditPerson } from '../../../components/PersonPicker/EditPerson';
-import { Sheet } from '../../../components/Sheet/Sheet';
 import { Text } from '../../../components/Text/Text';
 import { useRouteTo } from '../../../hooks/useRouteTo';
+import { useRoom } from '../../../hooks/useSurroundings';
 import { MoveAll } from './MoveAll';
 
 interface Props {
@@ -22,39 +19,29 @@ interface Props {
   /** Unset for a former member, and for another user's contact. */
   person: Acquaintance | undefined;
   handedOff: Task[];
-  onCorrected(contactId: string): void;
 }
 
-export function PersonCard({ name, person, handedOff, onCorrected }: Props): ReactElement {
+export function PersonCard({ name, person, handedOff }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRouteTo(person?.assignee ?? null);
-  const [sheet, setSheet] = useState<'edit' | 'move' | null>(null);
-  const close = (): void => setSheet(null);
-  const contact = person?.contact;
+  const { isCramped } = useRoom();
+  const [isMoving, setMoving] = useState(false);
 
   return (
     <Card gap="m">
       <Row gap="m">
-        <Avatar name={name} size={52} />
+        {!isCramped && <Avatar name={name} />}
         <Column fill gap="none">
-          {contact && (
-            <Text selectable bold>
-              {addressOf(contact).to}
+          {person?.contact && (
+            <Text selectable variant="label">
+              {writtenAddress(person.contact)}
             </Text>
           )}
           <Text variant="meta" ink="muted">
             {t(`people.routes.${route ?? (name === null ? 'gone' : 'throughGroup')}`)}
           </Text>
         </Column>
-        {contact && (
-          <IconButton
-            kind="outlined"
-            icon={Pencil}
-            label={t('people.edit')}
-            onPress={() => setSheet('edit')}
-          />
-        )}
       </Row>
       <Row wrap gap="snug">
         {person && (
@@ -68,22 +55,11 @@ export function PersonCard({ name, person, handedOff, onCorrected }: Props): Rea
           <Button
             kind="secondary"
             label={t('people.move.action')}
-            onPress={() => setSheet('move')}
+            onPress={() => setMoving(true)}
           />
         )}
       </Row>
-      {sheet === 'move' && <MoveAll tasks={handedOff} onClose={close} />}
-      {sheet === 'edit' && contact && (
-        <Sheet title={t('people.edit')} onClose={close}>
-          <EditPerson
-            person={contact}
-            onSaved={() => {
-              close();
-              onCorrected(contact.id);
-            }}
-          />
-        </Sheet>
-      )}
+      {isMoving && <MoveAll tasks={handedOff} onClose={() => setMoving(false)} />}
     </Card>
   );
 }

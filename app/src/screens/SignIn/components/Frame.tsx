@@ -40,7 +40,7 @@ function useBackButton(onBack: Props['onBack']): void {
 export function Frame({ title, body, onBack, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isWide = width >= 2 * SIZE.dialog;
   const [language, setLanguage] = useGuestLanguage();
   const other = language === 'en' ? 'es' : 'en';
@@ -63,7 +63,7 @@ export function Frame({ title, body, onBack, children }: Props): ReactElement {
           )}
           <Chip icon={Languages} label={LANGUAGE_NAMES[other]} onPress={() => setLanguage(other)} />
         </Row>
-        {!isWide && !onBack && height >= HEIGHT_FOR_PICTURE && <Picture />}
+        {!isWide && !onBack && height / fontScale >= HEIGHT_FOR_PICTURE && <Picture />}
         <Column gap="card" style={isWide && styles.centred}>
           <Column gap="xs">
             <Text variant="title" heading={1}>

@@ -1,3 +1,4 @@
+import { leadingAddress } from '@overto/domain/people/leadingAddress';
 import type { PersonDetails } from '@overto/domain/people/person';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
@@ -7,33 +8,40 @@ import { Row } from '../../../components/Layout/Layout';
 import { PersonForm } from '../../../components/PersonPicker/PersonForm';
 import { Sheet } from '../../../components/Sheet/Sheet';
 import { useContacts } from '../../../hooks/useContacts';
+import { usePorts } from '../../../hooks/usePorts';
 import { useMe } from '../../../hooks/useView';
 import type { TaskForm } from '../useTaskForm';
 
-const LEADING_ADDRESS = /^\s*([^\s@]+@[^\s@]+\.\w+)[:,]?\s+(?:to\s+)?(.*)$/s;
-
-/** A line that starts with an email address is probably meant for its owner. */
+/** A line that starts with an address or a number is probably meant for its owner. */
 export function AddressOffer({ form }: { form: TaskForm }): ReactElement | null {
   const { t } = useTranslation();
   const { language } = useMe();
   const contacts = useContacts();
   const [isAdding, setAdding] = useState(false);
-  const [, address, title] = LEADING_ADDRESS.exec(form.line) ?? [];
-  if (!address) return null;
+  const lead = leadingAddress(form.line, usePorts().locale().region);
+  if (!lead) return null;
 
-  function add(details: PersonDetails): undefined {
+  const { to, written: address, rest: title } = lead;
+  const known = contacts.at(to);
+
+  function handTo(details: PersonDetails): undefined {
     setAdding(false);
     form.set({ title, assignee: contacts.add(details) });
   }
+
   return (
     <Row>
-      <Chip icon={UserPlus} label={t('form.sendTo', { address })} onPress={() => setAdding(true)} />
+      <Chip
+        icon={UserPlus}
+        label={t('form.sendTo', { address: known?.name ?? address })}
+        onPress={() => (known ? handTo(known) : setAdding(true))}
+      />
       {isAdding && (
         <Sheet title={t('people.someoneNew')} onClose={() => setAdding(false)}>
           <PersonForm
             initial={{ name: '', address, language }}
             saveLabel={t('people.add')}
-            onSave={add}
+            onSave={handTo}
           />
         </Sheet>
       )}

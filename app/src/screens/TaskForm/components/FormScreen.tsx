@@ -10,6 +10,7 @@ import { DueChooser } from '../../../components/DateFields/DueChooser';
 import { ErrorMessage } from '../../../components/Message/Message';
 import { Screen } from '../../../components/Screen/Screen';
 import { useWords } from '../../../hooks/useWords';
+import { toast } from '../../../services/toast';
 import type { TaskForm } from '../useTaskForm';
 import { HowItArrives } from './HowItArrives';
 import { LineCard } from './LineCard';
@@ -55,6 +56,12 @@ export function FormScreen({
     form.reset();
   }
 
+  function startOver(): void {
+    const undo = form.reset();
+    setTried(false);
+    toast(t('form.cleared'), { label: t('actions.undo'), onPress: undo });
+  }
+
   return (
     <Screen
       exit="close"
@@ -62,7 +69,7 @@ export function FormScreen({
       scrollRef={scroll}
       action={
         form.isTouched && (
-          <IconButton icon={Eraser} label={t('form.startOver')} onPress={form.reset} />
+          <IconButton icon={Eraser} label={t('form.startOver')} onPress={startOver} />
         )
       }
       footer={

@@ -1,4 +1,5 @@
 import type { AssigneeRef } from '@overto/domain/tasks/commands';
+import { nameAmong } from '@overto/domain/text/names';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +13,16 @@ import { Sheet } from '../../../components/Sheet/Sheet';
 import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
 import { useAcquaintances, useMyself } from '../../../hooks/useAcquaintances';
+import { useLayout, useRoom } from '../../../hooks/useSurroundings';
 import { useView } from '../../../hooks/useView';
-import { useWords } from '../../../hooks/useWords';
 import { useStyles } from '../TaskForm.styles';
 import type { TaskForm } from '../useTaskForm';
 
-const RECENT_SHOWN = 3;
+function useRoomForFaces(): number {
+  const { isCramped } = useRoom();
+  if (useLayout().hasRail) return 8;
+  return isCramped ? 2 : 3;
+}
 
 function Face({
   label,
@@ -29,7 +34,12 @@ function Face({
   return (
     <Touchable selected={selected} style={styles.face} onPress={onPress}>
       <View style={[styles.ring, selected && styles.chosen]}>{children}</View>
-      <Text variant="tag" ink={selected ? 'accent' : 'text'} numberOfLines={1}>
+      <Text
+        variant="tag"
+        ink={selected ? 'accent' : 'text'}
+        centred
+        numberOfLines={label.includes(' ') ? 2 : 1}
+      >
         {label}
       </Text>
     </Touchable>
@@ -39,17 +49,22 @@ function Face({
 export function WhoCard({ form }: { form: TaskForm }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const words = useWords();
   const myself = useMyself();
   const { assignee, groupId } = form.values;
   const group = useView(view => view.groups).find(({ id }) => id === groupId);
   const [isPicking, setPicking] = useState(false);
 
-  const recent = useAcquaintances()
-    .slice(0, RECENT_SHOWN)
-    .map(person => person.assignee);
+  const room = useRoomForFaces();
+  const everyone = useAcquaintances();
+  const names = everyone.map(({ name }) => name);
+  const recent = everyone.slice(0, room).map(person => person.assignee);
   const isShown = [...recent, myself].some(({ id }) => id === assignee.id);
-  const faces = [...(isShown ? recent : [assignee, ...recent].slice(0, RECENT_SHOWN)), myself];
+  const faces = [...(isShown ? recent : [assignee, ...recent].slice(0, room)), myself];
+
+  function labelOf({ id, name }: AssigneeRef): string {
+    if (id === myself.id) return t('common.me');
+    return name ? nameAmong(name, names) : t('common.formerMember');
+  }
 
   function pick(person: AssigneeRef): void {
     setPicking(false);
@@ -62,7 +77,7 @@ export function WhoCard({ form }: { form: TaskForm }): ReactElement {
         {faces.map(person => (
           <Face
             key={person.id}
-            label={person === myself ? t('common.me') : words.firstName(person.name || null)}
+            label={labelOf(person)}
             selected={person.id === assignee.id && form.candidates.length === 0}
             onPress={() => pick(person)}
           >
