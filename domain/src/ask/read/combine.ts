@@ -1,7 +1,7 @@
 import { isEqual, sortBy, uniqWith } from 'es-toolkit';
 import { ACTIVE_STATUSES } from '../../tasks/task';
 import { inStatus, isOfKind, only, periodsOf, requiredId, requirements } from '../query';
-import type { Condition, Filter } from '../query';
+import type { Condition, Filter, Trait } from '../query';
 import { coversActive, coversClosed } from '../run/reach';
 import { has, is, type Clue, type Term } from './term';
 
@@ -92,6 +92,13 @@ export function withOpeners(filters: Filter[], myId: string): Filter[] {
   const isAsked = filters.some(filter => isOfKind(filter, 'opened'));
   const isScoped = filters.some(filter => !filter.not && isOfKind(filter, 'assignee', 'topic'));
   return isAsked && !isScoped ? [...filters, notMine(myId)] : filters;
+}
+
+/** A finished task is never overdue, so "late" asks of it whether it was finished late. */
+export function withLatenessAs(filters: Filter[], ...kinds: Trait[]): Filter[] {
+  const restate = (condition: Condition): Condition[] =>
+    condition.kind === 'overdue' ? kinds.map(kind => ({ kind })) : [condition];
+  return filters.map(filter => ({ ...filter, any: filter.any.flatMap(restate) }));
 }
 
 /** Says each thing once, so that every chip matters. */

@@ -1,7 +1,7 @@
-import { partition } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import type { Asker } from '../asker';
 import { isOfKind, namesTopic, querySchema, ROLES, type Filter, type Query } from '../query';
-import { withRecency } from '../run/reach';
+import { coversActive, withRecency } from '../run/reach';
 import { NO_TOPICS, type Topics } from '../topics';
 import { readPeople } from './clues/people';
 import { readPeriods } from './clues/periods';
@@ -9,7 +9,7 @@ import { placeOfLack, readFocus, readRank } from './clues/ranking';
 import { readStates } from './clues/states';
 import { readTopic } from './clues/topic';
 import { isTurnOfPhrase } from './clues/unknownWords';
-import { combine, isImpossible, simplify, withOpeners } from './combine';
+import { combine, isImpossible, simplify, withLatenessAs, withOpeners } from './combine';
 import { carryOver, leanOf, momentOf, readShift } from './followUp';
 import { OFF_TOPIC, type Reading, type Setting } from './reading';
 import { isAboutTasks } from './subject';
@@ -31,11 +31,15 @@ export function mayNameTopic(question: string, setting: Setting): boolean {
   );
 }
 
-/** "Is the lease done?" wants the lease, done or not. */
-function splitClaims(filters: Filter[], terms: Term[]): [Filter[], Filter[]] {
-  if (!namesTopic(filters) || !asksAfterOne(terms)) return [filters, []];
-  return partition(filters, filter =>
-    isOfKind(filter, ...ROLES, 'group', 'handedOff', 'topic', 'mention', 'recent'),
+/** "Is the lease done?" wants the lease, done or not. So does "is it done?" */
+function splitClaims(filters: Filter[], terms: Term[], last: Query | null): [Filter[], Filter[]] {
+  const it = has(terms, 'it') && leanOf(terms) === 'narrows' ? last?.filters : undefined;
+  if (!(it || namesTopic(filters)) || !asksAfterOne(terms)) return [filters, []];
+  return partition(
+    filters,
+    filter =>
+      isOfKind(filter, ...ROLES, 'group', 'handedOff', 'topic', 'mention', 'recent') ||
+      Boolean(it?.some(known => isEqual(known, filter))),
   );
 }
 
@@ -63,11 +67,15 @@ function quote(terms: Term[], text: string): string {
 function queryOf(given: Filter[], terms: Term[], last: Query | null, { me, today }: Asker): Query {
   const said = last ? carryOver(last, given, terms, me.id) : given;
   const all = simplify(withOpeners(said, me.id), me.id);
-  const [filters, claims] = splitClaims(all, terms);
+  const [filters, claims] = splitClaims(
+    coversActive(all) ? all : withLatenessAs(all, 'doneLate'),
+    terms,
+    last,
+  );
   const focus = readFocus(terms);
   return {
     filters: withRecency(filters, today),
-    claims,
+    claims: withLatenessAs(claims, 'overdue', 'doneLate'),
     rank: readRank(terms, filters) ?? last?.rank ?? null,
     focus: last && focus === 'list' && leanOf(terms) === 'varies' ? last.focus : focus,
   };

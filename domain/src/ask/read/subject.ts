@@ -28,7 +28,9 @@ function asksForAgenda(terms: Term[]): boolean {
 /** Tells "what's on today" from "what day is it today", which is made of known words too. */
 export function isAboutTasks(terms: Term[], clues: Clue[], followsUp: boolean): boolean {
   // "Who should get the next task?" asks for advice.
-  if (is(terms[0], 'who') && terms[1]?.word === 'should' && !has(terms, 'I', 'quiet')) return false;
+  const asksWhoShould = is(terms[0], 'who') && terms[1]?.word === 'should';
+  if (asksWhoShould && !has(terms, 'quiet') && (has(terms, 'next') || !has(terms, 'I')))
+    return false;
   if (has(terms, 'task', 'list')) return true;
   // "Is Ben off tomorrow?" and "where is Ben?" ask about Ben himself.
   const isOfPerson = terms.every(

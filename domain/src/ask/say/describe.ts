@@ -27,6 +27,11 @@ function verdict(
 ): string {
   if (focus === 'exceptions') return voice.say(tasks.length === 0 ? 'yes' : 'no');
   if (claims.length === 0 || tasks.length === 0) return '';
+  // Neither word would do for a finished task: it was started, and it isn't under way.
+  const asksIfStarted = requirements(claims).some(
+    claim => 'status' in claim && claim.status === 'Working',
+  );
+  if (asksIfStarted && tasks.every(({ status }) => status === 'Done')) return '';
   const count = confirming.length;
   if (count === 0 || count === tasks.length) return voice.say(count === 0 ? 'no' : 'yes');
   return voice.say('trueOf', { ...voice.amount(count), total: voice.amount(tasks.length).number });

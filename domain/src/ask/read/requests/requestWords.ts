@@ -10,7 +10,9 @@ export const ON_A_LIST = phrase(
     `(?:to-?do |to do )?${LIST}(?: list)?(?: (?:of|de) (?:pending )?\\S+)?(?: (?:to|por) (?:do|complete|accomplish|remember|hacer))?`,
 );
 
-export const ABOUT_TASKS = phrase('tasks|items|stuff|due|overdue|what');
+export const ABOUT_TASKS = phrase(
+  'tasks|items|stuff|due|overdue|what|(?:more|else)(?: work)?(?=[ ?]+$)',
+);
 
 export const AN_ENTRY = phrase('reminder|task|to-?do|recordatorio|tarea');
 

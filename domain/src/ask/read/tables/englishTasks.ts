@@ -124,6 +124,7 @@ export const TASKS: WordTable = {
 
   later: '(the|) (day|week|month|one) after (that|), the following (day|week|month)',
   earlier: '(the|) (day|week|month|one) (before|prior) (that|)',
+  'due soon': '(almost|nearly) (due|late|overdue)',
   soon: 'soon, upcoming, coming up, shortly, approaching, imminent, on the horizon, around the corner',
   lately: 'recently, lately, recent',
   most: `most, furthest, farthest, worst, top, highest, (heaviest|biggest|largest|fullest|longest) (load|workload|plate|backlog|list|pile)`,
