@@ -1,7 +1,7 @@
 import { compact, upperFirst } from 'es-toolkit';
 import { isOverdue } from '../../tasks/quiet';
 import { isActive, type Task } from '../../tasks/task';
-import { isOfKind, namesTopic, requiredId, requirements, type Query } from '../query';
+import { isOfKind, namesTopic, requiredId, requirements, type Filter, type Query } from '../query';
 import { isOwner } from '../run/rank';
 import type { Findings } from '../run/runQuery';
 import { describeTask, standing } from './describeTask';
@@ -20,18 +20,22 @@ function describeNone({ filters }: Query, voice: Speaker): string {
   return `${headline(filters, 0, voice) ?? voice.say('matches.none')}.`;
 }
 
+/** Neither yes nor no would do: a finished task "started", or a cancelled one "on track". */
+function isMoot(claims: Filter[], { status }: Task): boolean {
+  if (status === 'Cancelled') return claims.some(({ not }) => not);
+  return (
+    status === 'Done' &&
+    requirements(claims).some(claim => 'status' in claim && claim.status === 'Working')
+  );
+}
+
 /** Whether what the question supposed is so. */
 function verdict(
   { query: { claims, focus }, tasks, confirming }: Findings,
   voice: Speaker,
 ): string {
   if (focus === 'exceptions') return voice.say(tasks.length === 0 ? 'yes' : 'no');
-  if (claims.length === 0 || tasks.length === 0) return '';
-  // Neither word would do for a finished task: it was started, and it isn't under way.
-  const asksIfStarted = requirements(claims).some(
-    claim => 'status' in claim && claim.status === 'Working',
-  );
-  if (asksIfStarted && tasks.every(({ status }) => status === 'Done')) return '';
+  if (claims.length === 0 || tasks.every(task => isMoot(claims, task))) return '';
   const count = confirming.length;
   if (count === 0 || count === tasks.length) return voice.say(count === 0 ? 'no' : 'yes');
   return voice.say('trueOf', { ...voice.amount(count), total: voice.amount(tasks.length).number });
