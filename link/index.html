@@ -41,7 +41,7 @@
 
       <section id="notice" class="card notice" hidden>
         <svg viewBox="0 0 24 24" aria-hidden="true">
-          <path d="M9 17H7A5 5 0 0 1 7 7M15 7h2a5 5 0 0 1 4 8M8 12h4M2 2l20 20" />
+          <path id="noticeIcon" />
         </svg>
         <h1 id="noticeTitle" tabindex="-1"></h1>
         <p id="noticeText" class="muted"></p>
@@ -77,6 +77,7 @@
           </div>
         </article>
 
+        <ol id="unanswered"></ol>
         <p id="request" class="banner quiet" tabindex="-1"></p>
         <div id="finished" class="banner Done" tabindex="-1">
           <svg viewBox="0 0 24 24" aria-hidden="true"><path d="M20 6 9 17l-5-5" /></svg>
@@ -123,10 +124,11 @@
 
     <dialog id="timeSheet" aria-labelledby="timeTitle">
       <form class="stack" novalidate>
-        <h2 id="timeTitle" data-say="moreTime"></h2>
+        <h2 id="timeTitle" tabindex="-1" autofocus data-say="moreTime"></h2>
         <label
           ><span data-say="newDate"></span><input id="day" type="date" max="2199-12-31" required
         /></label>
+        <p id="dayInWords" class="hint"></p>
         <label><span data-say="reason"></span><textarea id="timeReason" rows="2"></textarea></label>
         <p role="alert"></p>
         <div class="pair">
@@ -138,7 +140,7 @@
 
     <dialog id="backSheet" aria-labelledby="backTitle">
       <form class="stack">
-        <h2 id="backTitle" data-say="cannot"></h2>
+        <h2 id="backTitle" tabindex="-1" autofocus data-say="cannot"></h2>
         <p class="muted" data-say="handBackMeans"></p>
         <label><span data-say="reason"></span><textarea id="backReason" rows="2"></textarea></label>
         <p role="alert"></p>

@@ -2,13 +2,13 @@ import { randomInt } from 'node:crypto';
 import { creation } from '../support/creation';
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/screens';
-import { button, inDays } from './support/tasks';
+import { button, inDays, sheet } from './support/tasks';
 
 const SINK = { title: 'Fix the sink', details: 'It drips underneath. The key is at reception.' };
 
 /** Hands a task to someone with no account, and takes the link from their email. */
-async function sendLink({ world, inbox }, fields = {}, person = {}) {
-  const ana = await world.account('Ana Weber');
+async function sendLink({ world, inbox }, fields = {}, person = {}, sender = 'Ana Weber') {
+  const ana = await world.account(sender);
   const luis = await world.contact(ana, 'Luis the plumber', person);
   const task = await world.handOff(ana, luis, { ...SINK, due: inDays(3), ...fields });
   const [link] = (await inbox.waitFor(luis.email)).links;
@@ -68,13 +68,20 @@ test('a recipient starts, writes, asks for time, finishes and owns up to a slip'
   await expect(page.getByRole('alert')).toHaveText('Choose a later date.');
   await page.getByLabel('When can you have it done?').fill(inDays(6).day);
   await page.getByRole('textbox', { name: 'Reason' }).fill('The part comes late');
+  await expect(sheet(page)).toContainText(
+    new Date(inDays(6).day).toLocaleDateString('en', {
+      month: 'long',
+      day: 'numeric',
+      timeZone: 'UTC',
+    }),
+  );
   await checkScreen(page, 'link-more-time');
   await button(page, 'Send request').tap();
   await expect(page.getByText('Ana hasn’t answered yet.')).toBeFocused();
 
   await world.act(ana, task, { type: 'note', text: 'No rush, thank you!' });
   await page.reload();
-  await expect(page.getByRole('listitem').first()).toHaveText(/^Ana Weber.*No rush/);
+  await expect(page.locator('#unanswered')).toHaveText(/^Ana Weber.*No rush/);
   await checkScreen(page, 'link-working');
   expect((await world.task(task.id)).request).toMatchObject({
     due: inDays(6),
@@ -90,6 +97,36 @@ test('a recipient starts, writes, asks for time, finishes and owns up to a slip'
   await expect(page.locator('body')).not.toContainText('plumber');
 });
 
+test('markup and line breaks stay text, and a long task keeps its answers in reach', async ({
+  world,
+  inbox,
+  page,
+}) => {
+  const sender = '<i>Ana</i> {date} $& <img src=x>';
+  const title = '</title><h2>Fix</h2> the "sink" &amp; <script>alert(1)</script>';
+  const details = `<a href="/x">One</a>\n\n  <br>Two${'\nAnd another line.'.repeat(60)}`;
+  const { link } = await sendLink(
+    { world, inbox },
+    { title: title.replace(' the ', '\nthe\r\n'), details },
+    { language: 'es' },
+    sender,
+  );
+  await page.goto(link);
+
+  await expect(page.getByText(`${sender} te pide`)).toBeVisible();
+  await expect(button(page, 'No recibir más mensajes de <i>Ana</i>')).toBeVisible();
+  expect(await page.getByRole('heading', { level: 1 }).innerText()).toBe(title);
+  await expect(page).toHaveTitle(`${title} · Overto`);
+  expect(await page.locator('#details').innerText()).toBe(details);
+  await expect(page.locator('#title *, #details *, #asks b *, footer i')).toHaveCount(0);
+  await expect(button(page, 'Hecho')).toBeInViewport({ ratio: 1 });
+  await checkScreen(page, 'link-long');
+
+  await page.context().setOffline(true);
+  await button(page, 'Hecho').tap();
+  await expect(page.getByRole('alert')).toBeInViewport();
+});
+
 test('a tap that fails keeps its note, and a retry saves it once', async ({
   world,
   inbox,
@@ -99,6 +136,8 @@ test('a tap that fails keeps its note, and a retry saves it once', async ({
   const note = page.getByRole('textbox', { name: 'Add a note' });
   await page.route('**/api/getLink', route => route.abort('internetdisconnected'), { times: 1 });
   await page.goto(link);
+  await expect(button(page, 'Try again')).toBeVisible();
+  await checkScreen(page, 'link-unreachable');
   await button(page, 'Try again').tap();
 
   await note.fill('👍'.repeat(501));
@@ -147,8 +186,10 @@ test('a recipient hands a task back and stops its sender, right to left too', as
 
   await page.getByRole('textbox', { name: 'Add a note' }).fill('I’m away all month');
   await button(page, 'I can’t do it').tap();
+  await checkScreen(page, 'link-hand-back');
   await button(page, 'Hand it back').tap();
   await expect(page.getByRole('heading', { name: 'It’s back with Ana.' })).toBeVisible();
+  await checkScreen(page, 'link-handed-back');
   await inbox.waitFor(ana.email, 'I’m away all month');
 
   await button(page, 'Stop messages from Ana').tap();

@@ -34,7 +34,10 @@ export function lengthProblem(text: string): string | null {
 
 /** Shows a problem beside the controls in `area`, and clears any other. */
 export function report(area: string, problem: string | null): void {
-  each('[role=alert]', alert => (alert.textContent = byId(area).contains(alert) ? problem : null));
+  each('[role=alert]', alert => {
+    alert.textContent = byId(area).contains(alert) ? problem : null;
+    if (alert.textContent) alert.scrollIntoView({ block: 'nearest' });
+  });
 }
 
 interface Attempt {

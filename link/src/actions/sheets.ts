@@ -1,7 +1,8 @@
+import { formatDue } from '@overto/domain/links/formatDue';
 import type { LinkChange } from '@overto/domain/links/updateLink';
 import { DAY, MINUTE } from '@overto/domain/time/durations';
 import { say, state } from '../state';
-import { byId, focusOutcome } from '../view/dom';
+import { byId, focusOutcome, setText } from '../view/dom';
 import { clearNote } from './answers';
 import { attempt, report, typedIn } from './attempt';
 
@@ -68,11 +69,21 @@ function wireMoreTime(): void {
     report('timeSheet', say('laterDate'));
     return null;
   });
+  // The field follows the browser's language, which may read 01/10 otherwise than the reader does.
+  function spellOut(): void {
+    const reader = { language: state.language, now: Date.now() };
+    setText(
+      'dayInWords',
+      day.validity.valid ? formatDue({ day: day.value, time: null }, reader) : null,
+    );
+  }
+  day.oninput = spellOut;
   byId('moreTime').onclick = () => {
     const due = state.view?.task?.due;
     const today = Date.now() - new Date().getTimezoneOffset() * MINUTE;
     day.min = dayAt(due ? Math.max(today, Date.parse(due.day) + DAY) : today);
     if (!day.validity.valid) day.value = day.min;
+    spellOut();
     open();
   };
 }

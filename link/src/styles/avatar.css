@@ -2,8 +2,8 @@
   display: grid;
   place-items: center;
   flex: none;
-  width: 2.25rem;
-  height: 2.25rem;
+  width: 2.75em;
+  height: 2.75em;
   border-radius: 50%;
   font-size: 0.8125rem;
   font-weight: 800;

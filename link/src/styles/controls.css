@@ -98,6 +98,15 @@ footer .plain {
   min-width: fit-content;
 }
 
+/* However long the task, its answers stay in reach. */
+#answers {
+  position: sticky;
+  bottom: 0;
+  margin: -12px -20px;
+  padding: 12px 20px;
+  background: linear-gradient(transparent, var(--page) 12px);
+}
+
 #answers button {
   min-height: 64px;
 }
@@ -114,6 +123,12 @@ label span {
   margin-bottom: 6px;
   font-size: 0.875rem;
   font-weight: 700;
+}
+
+.hint {
+  margin-top: -8px;
+  color: var(--muted);
+  font-size: 0.875rem;
 }
 
 input,

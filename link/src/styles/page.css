@@ -8,6 +8,11 @@
   display: none !important;
 }
 
+/* Focus must leave nothing under the answers. */
+html {
+  scroll-padding-bottom: 6rem;
+}
+
 body {
   display: flex;
   flex-direction: column;
@@ -48,6 +53,10 @@ h1 {
   font-size: 1.625rem;
   font-weight: 800;
   line-height: 1.25;
+}
+
+h1.long {
+  font-size: 1.25rem;
 }
 
 h2 {
@@ -148,6 +157,10 @@ svg {
 .notice h1 {
   font-size: 1.375rem;
   text-wrap: balance;
+}
+
+#unsent {
+  margin-top: 12px;
 }
 
 dialog {

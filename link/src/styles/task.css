@@ -60,6 +60,10 @@ li {
   font-size: 0.8125rem;
 }
 
+#unanswered li {
+  margin-top: 0;
+}
+
 .bubble {
   margin-top: 4px;
   padding: 10px 14px;

@@ -6,6 +6,12 @@ import { byId, each, setText, setVisible } from './dom';
 import { paintList } from './paintList';
 import { paintTask } from './paintTask';
 
+const BROKEN_LINK = 'M9 17H7A5 5 0 0 1 7 7M15 7h2a5 5 0 0 1 4 8M8 12h4M2 2l20 20';
+const NOTICE_ICONS: Partial<Record<Word, string>> = {
+  handedBack: 'M9 14 4 9l5-5M4 9h10.5a5.5 5.5 0 0 1 0 11H11',
+  unreachable: 'M21 12a9 9 0 1 1-3-6.7L21 8M21 3v5h-5',
+};
+
 function paintLanguage(): void {
   const { language } = state;
   Object.assign(document.documentElement, { lang: language, dir: directionOf(language) });
@@ -35,6 +41,7 @@ function paintNotice(): void {
   const unsent = state.view?.wasHandedBack ? '' : [...new Set(typed)].join('\n').trim();
 
   document.title = 'Overto';
+  byId('noticeIcon').setAttribute('d', NOTICE_ICONS[title] ?? BROKEN_LINK);
   setText('noticeTitle', say(title));
   setText('noticeText', say(text));
   setVisible('retry', title === 'unreachable');

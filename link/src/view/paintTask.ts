@@ -6,6 +6,7 @@ import { say, state } from '../state';
 import { byId, create, setText, setVisible } from './dom';
 
 const AVATAR_COLOURS = 6;
+const LONG_TITLE = 60;
 
 export function shown({ text, language, translation }: Wording): { text: string; lang: string } {
   return translation === null || state.showsOriginal
@@ -51,6 +52,7 @@ function paintAsker(senderName: string): void {
 function paintCard({ title, details, notes, due, status, isOverdue }: LinkTask): void {
   document.title = `${shown(title).text} · Overto`;
   paintWording('title', title);
+  byId('title').classList.toggle('long', shown(title).text.length > LONG_TITLE);
   paintWording('details', details);
   setVisible('dueRow', due);
   setText('due', due && say('due', dateOf(due)));
@@ -61,6 +63,20 @@ function paintCard({ title, details, notes, due, status, isOverdue }: LinkTask):
   const wordings = [title, details, ...notes.map(({ wording }) => wording)];
   const toggle = say(state.showsOriginal ? 'showTranslation' : 'showOriginal');
   setText('original', wordings.some(({ translation }) => translation !== null) ? toggle : null);
+}
+
+function paintNotes(id: string, notes: LinkNote[]): void {
+  const list = create('ol', { id, hidden: notes.length === 0 }, ...notes.map(noteItem));
+  if (!list.isEqualNode(byId(id))) byId(id).replaceWith(list);
+}
+
+/** A note that waits for the reader is what brought them here, so it stands above the buttons. */
+function paintThread(notes: LinkNote[]): void {
+  const newestFirst = [...notes].reverse();
+  const waiting = newestFirst[0]?.isMine === false ? 1 : 0;
+  paintNotes('unanswered', newestFirst.slice(0, waiting));
+  paintNotes('notes', newestFirst.slice(waiting));
+  setVisible('thread', notes.length > waiting);
 }
 
 export function paintTask(task: LinkTask, senderName: string): void {
@@ -78,9 +94,5 @@ export function paintTask(task: LinkTask, senderName: string): void {
   for (const id of ['answers', 'moreTime', 'cannot']) setVisible(id, !isDone);
   for (const id of ['finished', 'mistake']) setVisible(id, isDone && !request);
   byId('start').setAttribute('aria-pressed', String(status === 'Working'));
-
-  setVisible('thread', notes.length);
-  // Newest first: a check-in that brought the reader here is the first thing under the buttons.
-  const list = create('ol', { id: 'notes' }, ...notes.map(noteItem).reverse());
-  if (!list.isEqualNode(byId('notes'))) byId('notes').replaceWith(list);
+  paintThread(notes);
 }
