@@ -1,3 +1,4 @@
+import { groupMakers } from '../functions/groupMakers';
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/screens';
 
@@ -9,6 +10,8 @@ test('a plan is edited, outlasts a reload, and becomes a group with its tasks', 
 }) => {
   const ana = await world.account('Ana Weber');
   const sam = await world.contact(ana, 'Sam Okafor');
+  const kim = await world.contact(ana, 'Kim Park');
+  await groupMakers(world).stop(ana, kim.email);
   const saved = async name =>
     (
       await world.db.collection(name).where('participantIds', 'array-contains', ana.id).get()
@@ -29,17 +32,20 @@ test('a plan is edited, outlasts a reload, and becomes a group with its tasks', 
   await draft('Make the guest list').getByRole('checkbox').click();
   await draft('Choose and book the place').getByRole('button', { name: 'Me', exact: true }).click();
   await page.getByRole('button', { name: 'Sam Okafor' }).click();
-  await expect(page.getByText('With you: Sam Okafor')).toBeVisible();
+  await draft('Send the invitations').getByRole('button', { name: 'Me', exact: true }).click();
+  await page.getByRole('button', { name: 'Kim Park' }).click();
+  await expect(page.getByText('With you: Sam Okafor, Kim Park')).toBeVisible();
   expect(await saved('groups')).toEqual([]);
 
   await page.reload();
   await page.getByRole('button', { name: 'Create group and 12 tasks' }).click();
   await expect(page).toHaveURL(/\/groups\/\w+/);
+  await expect(page.getByText('Kim Park has asked not to hear from you')).toBeVisible();
   await inbox.waitFor(sam.email, 'Choose and book the place');
   await checkScreen(page, 'plan-created');
   const [group] = await saved('groups');
   expect(group).toMatchObject({
-    name: 'Leo’s birthday in the park',
+    name: 'Leo’s birthday',
     kind: 'event',
     memberPersonIds: [ana.id, sam.id],
   });

@@ -7,7 +7,7 @@ const TODAY = '2027-01-11';
 const WET_AND_HOT = { city: 'Miami', highCelsius: 33, lowCelsius: 25, wetDays: 14 };
 
 const titlesFor = (description, weather = null, language = 'en') =>
-  outlineEvent(description, weather, language).steps.map(step => step.title);
+  outlineEvent({ description }, weather, language).steps.map(step => step.title);
 
 test.each([
   ['Surprise party for Leo’s 7th BIRTHDAY', 'Order the cake'],
@@ -58,7 +58,17 @@ test.each([
   ['Mrs. Lee’s farewell. About 30 guests.', 'Mrs. Lee’s farewell'],
   [', ', ','],
 ])('names the group for %j', (description, name) => {
-  expect(outlineEvent(description, null, 'en').groupName).toBe(name);
+  expect(outlineEvent({ description }, null, 'en').groupName).toBe(name);
+});
+
+test.each([
+  ['At home', false],
+  ['our house, Chicago', false],
+  ['en casa', false],
+  ['Casa Grande', true],
+])('at “%s”, a place has to be booked: %s', (location, isNeeded) => {
+  const { steps } = outlineEvent({ description: 'Birthday', location }, null, 'en');
+  expect(steps.some(({ title }) => title === 'Choose and book the place')).toBe(isNeeded);
 });
 
 test('dates steps back from the event, and closes them up when time is short', () => {

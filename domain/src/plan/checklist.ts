@@ -2,11 +2,12 @@ import { omit } from 'es-toolkit';
 import { fold } from '../text/fold';
 import type { AppLanguage } from '../text/language';
 import { addDays, daysBetween, type Day } from '../time/days';
+import { isAtHome } from './atHome';
 import { en } from './en';
 import { es } from './es';
 import { leadTimesFor, type LeadTimes } from './eventKinds';
 import { groupNameFor } from './groupName';
-import type { Plan, TypicalWeather } from './planEvent';
+import type { Plan, PlannedEvent, TypicalWeather } from './planEvent';
 
 export interface Step {
   title: string;
@@ -23,10 +24,6 @@ export interface Outline {
 const OUTDOORS =
   /\b(outdoors?|outside|park|garden|(back)?yard|beach|lake|picnic|barbecue|bbq|cookout|camping|hik(e|ing)|aire libre|parque|jardin|playa|lago|barbacoa|asado|parrillada|acampada)\b/;
 
-/** Somewhere that nobody has to choose or book. */
-const AT_HOME =
-  /\b(at (home|mine|ours|work)|(at|in|on) ((my|our|his|her|their) (\S+ )?|\w+['’]s )(place|house|home|flat|apartment|garden|(back)?yard|patio|office)|(at|in) the ((back)?yard|office|house)|housewarming|en (la |mi |su |nuestra )?(casa|oficina)|en (mi|nuestro) (piso|departamento|apartamento|jardin|patio))\b/;
-
 function precautions({ wetDays, highCelsius }: TypicalWeather): LeadTimes {
   return {
     ...(wetDays >= 7 && { rainPlan: 7 }),
@@ -36,7 +33,7 @@ function precautions({ wetDays, highCelsius }: TypicalWeather): LeadTimes {
 }
 
 export function outlineEvent(
-  description: string,
+  { description, location }: PlannedEvent,
   weather: TypicalWeather | null,
   language: AppLanguage,
 ): Outline {
@@ -45,7 +42,7 @@ export function outlineEvent(
     ...leadTimesFor(description),
     ...(weather && OUTDOORS.test(fold(description)) && precautions(weather)),
   };
-  const needed = AT_HOME.test(fold(description)) ? omit(leadTimes, ['venue', 'spot']) : leadTimes;
+  const needed = isAtHome(description, location) ? omit(leadTimes, ['venue', 'spot']) : leadTimes;
   return {
     groupName: groupNameFor(description),
     steps: Object.entries(needed).map(([step, daysBefore]) => ({

@@ -1,5 +1,6 @@
 import type { User } from '@overto/domain/accounts/user';
 import { Failure } from '@overto/domain/api/failure';
+import { isAtHome } from '@overto/domain/plan/atHome';
 import { dateSteps, outlineEvent } from '@overto/domain/plan/checklist';
 import type { Plan, PlannedEvent } from '@overto/domain/plan/planEvent';
 import { taskFieldsSchema } from '@overto/domain/tasks/commands';
@@ -40,11 +41,12 @@ export async function handlePlanEvent(
     description,
     daysLeft: daysBetween(today, day),
     place: surroundings?.name,
+    isAtHome: isAtHome(description, event.location),
     typicalWeather,
   };
   const prompt = { instructions: planInstructions(language), input: JSON.stringify(facts) };
   const { groupName, steps } =
     (await withModel(server, model => askModel(model, prompt, outlineSchema))) ??
-    outlineEvent(description, typicalWeather, language);
+    outlineEvent(event, typicalWeather, language);
   return { groupName, surroundings, checklist: dateSteps(steps, day, today) };
 }

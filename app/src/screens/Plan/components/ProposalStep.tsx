@@ -1,4 +1,5 @@
 import { LIMITS } from '@overto/domain/limits';
+import { meansHome } from '@overto/domain/plan/atHome';
 import type { PlannedEvent } from '@overto/domain/plan/planEvent';
 import { nameSchema } from '@overto/domain/text/schemas';
 import Info from 'lucide-react-native/icons/info';
@@ -54,7 +55,7 @@ export function ProposalStep({ event, proposal, onChange, onCreated }: Props): R
   const header = (
     <Column gap="m">
       {surroundings && <SurroundingsCard surroundings={surroundings} day={event.day} />}
-      {!surroundings && event.location !== '' && (
+      {!surroundings && event.location !== '' && !meansHome(event.location) && (
         <Message icon={Info} text={t('plan.unknownPlace')} />
       )}
       <Card title={t('plan.group')}>
