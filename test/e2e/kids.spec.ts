@@ -1,12 +1,8 @@
-import { DAY } from '@overto/domain/time/durations';
 import { kidMakers } from '../functions/kidMakers';
 import { expect, test } from './support/fixtures';
 import { untilSavedForOffline } from './support/savedForOffline';
 import { checkScreen } from './support/screens';
-
-const button = (within, name) => within.getByRole('button', { name, exact: true });
-const dayIn = days => new Date(Date.now() + days * DAY).toISOString().slice(0, 10);
-const due = days => ({ day: dayIn(days), time: null });
+import { button, inDays } from './support/tasks';
 
 test('acceptance 8: a kid pairs with a code and earns a stamp, and the code works only once', async ({
   world,
@@ -68,10 +64,10 @@ test('a paired device restarts offline, fills a card there and reaches nothing e
   const { kid: leo, code } = await addKid(ana, 'Leo');
   await addKid(ana, 'Mia');
   await world.db.doc(`kids/${leo.id}`).update({ onTimeStamps: 19 });
-  await giveChore(ana, leo, { title: 'Water the plants', due: due(-2) });
+  await giveChore(ana, leo, { title: 'Water the plants', due: inDays(-2) });
   await giveChore(ana, leo, {
     title: 'Feed the cat',
-    due: due(1),
+    due: inDays(1),
     details: 'Half a cup, and fresh water.',
   });
   await giveChore(ana, leo, { title: 'Tidy your room' });
@@ -100,6 +96,17 @@ test('a paired device restarts offline, fills a card there and reaches nothing e
   await parent.getByRole('button', { name: /^Leo/ }).click();
   await expect(parent.getByText('2 full cards')).toBeVisible();
   await checkScreen(parent, 'kid');
+
+  await button(parent, 'Actions for Leo').click();
+  await button(parent, 'Change name').click();
+  await parent.getByLabel('Kid’s name').fill('mia');
+  await button(parent, 'Save').click();
+  await expect(parent.getByRole('alert')).toContainText('You already have a kid with that name.');
+  await checkScreen(parent, 'kid-name');
+  await parent.getByLabel('Kid’s name').fill('Leon');
+  await expect(parent.getByRole('alert')).toHaveCount(0);
+  await button(parent, 'Save').click();
+  await expect(kid.getByText('Hi, Leon!')).toBeVisible();
 
   await button(parent, 'Actions for Feed the cat').click();
   await button(parent, 'Reopen').click();

@@ -1,3 +1,4 @@
+import type { Pairing } from '@overto/domain/kids/changeKid';
 import { inListOrder } from '@overto/domain/tasks/lists';
 import { isActive } from '@overto/domain/tasks/task';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -12,6 +13,7 @@ import { GoneScreen } from '../../components/GoneScreen/GoneScreen';
 import { Column } from '../../components/Layout/Layout';
 import { Screen } from '../../components/Screen/Screen';
 import { Eyebrow } from '../../components/Section/Section';
+import { Sheet } from '../../components/Sheet/Sheet';
 import { StampCard } from '../../components/StampCard/StampCard';
 import { TaskList } from '../../components/TaskList/TaskList';
 import { useView } from '../../hooks/useView';
@@ -19,6 +21,7 @@ import type { ScreenProps } from '../../routes';
 import { DeviceCard } from './components/DeviceCard';
 import { GiveAgain } from './components/GiveAgain';
 import { KidSheet } from './components/KidSheet';
+import { PairingCode } from './components/PairingCode';
 
 /** A parent's page for one kid. */
 export function KidScreen({ route, navigation }: ScreenProps<'Kid'>): ReactElement {
@@ -27,6 +30,8 @@ export function KidScreen({ route, navigation }: ScreenProps<'Kid'>): ReactEleme
   const kid = useView(view => view.kids.find(({ id }) => id === kidId) ?? null);
   const tasks = useView(view => view.tasks);
   const [isMenuOpen, setMenuOpen] = useState(false);
+  const [pairing, setPairing] = useState<Pairing | null>(null);
+  const closePairing = (): void => setPairing(null);
   if (!kid) return <GoneScreen area="Kids" />;
 
   const chores = [...tasks.values()]
@@ -36,7 +41,12 @@ export function KidScreen({ route, navigation }: ScreenProps<'Kid'>): ReactEleme
     { id: 'toDo', heading: <Eyebrow>{t('kids.toDo')}</Eyebrow>, tasks: chores.filter(isActive) },
     {
       id: 'finished',
-      heading: <Eyebrow>{t('kids.finished')}</Eyebrow>,
+      heading: (
+        <Column gap="card">
+          <GiveAgain kid={kid} chores={chores} />
+          <Eyebrow>{t('kids.finished')}</Eyebrow>
+        </Column>
+      ),
       tasks: chores.filter(({ status }) => status === 'Done'),
     },
   ];
@@ -66,10 +76,10 @@ export function KidScreen({ route, navigation }: ScreenProps<'Kid'>): ReactEleme
         header={
           <Column gap="m">
             <StampCard earned={kid.onTimeStamps} />
-            <DeviceCard kid={kid} />
-            <GiveAgain kid={kid} chores={chores} />
+            {!kid.deviceId && <DeviceCard kid={kid} onCode={setPairing} />}
           </Column>
         }
+        footer={kid.deviceId && <DeviceCard kid={kid} onCode={setPairing} />}
         empty={
           <EmptyState
             icon={Stamp}
@@ -78,6 +88,11 @@ export function KidScreen({ route, navigation }: ScreenProps<'Kid'>): ReactEleme
           />
         }
       />
+      {pairing && (
+        <Sheet title={t('kids.code.title', { name: kid.name })} onClose={closePairing}>
+          <PairingCode kid={kid} first={pairing} onClose={closePairing} />
+        </Sheet>
+      )}
       {isMenuOpen && <KidSheet kid={kid} onClose={() => setMenuOpen(false)} />}
     </Screen>
   );

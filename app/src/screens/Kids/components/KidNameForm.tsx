@@ -17,11 +17,14 @@ interface Props {
 
 export function KidNameForm({ name = '', saveLabel, busy, error, onSave }: Props): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, reset, formState } = useForm({
     defaultValues: { name },
     resolver: zodResolver(kidDetailsSchema),
   });
-  const save = handleSubmit(details => busy || onSave(details.name));
+  const save = handleSubmit(details => {
+    reset(details);
+    if (!busy) onSave(details.name);
+  });
   return (
     <>
       <FormField
@@ -31,7 +34,7 @@ export function KidNameForm({ name = '', saveLabel, busy, error, onSave }: Props
         max={LIMITS.name}
         label={t('kids.name')}
         hint={t('kids.nameHint')}
-        error={error}
+        error={formState.isDirty ? undefined : error}
         autoCapitalize="words"
         autoComplete="off"
         onSubmitEditing={() => save()}
