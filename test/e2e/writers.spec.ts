@@ -1,12 +1,11 @@
 import { changeGroup } from '@overto/domain/groups/changeGroup';
-import { addDays } from '@overto/domain/time/days';
 import { DAY } from '@overto/domain/time/durations';
 import { newId } from '../support/makers';
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/screens';
+import { inDays } from './support/tasks';
 
-const inDays = count => addDays(new Date().toISOString().slice(0, 10), count);
-const dueIn = count => ({ day: inDays(count), time: null });
+const WITH_CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
 
 async function launchTeam({ account, contact, call, handOff, act, ago }, profile = {}) {
   const ana = await account('Ana Weber', {
@@ -19,11 +18,11 @@ async function launchTeam({ account, contact, call, handOff, act, ago }, profile
   await call(changeGroup, ana, { type: 'create', groupId, name: 'Launch', kind: 'team', members });
 
   await ago(5 * DAY, () => handOff(ana, ben, { title: 'Interview five customers', groupId }));
-  await handOff(ana, ana, { title: 'Approve the hiring plan', due: dueIn(-2), groupId });
-  await act(ben, await handOff(ben, ben, { title: 'Book the hall', due: dueIn(2), groupId }), {
+  await handOff(ana, ana, { title: 'Approve the hiring plan', due: inDays(-2), groupId });
+  await act(ben, await handOff(ben, ben, { title: 'Book the hall', due: inDays(2), groupId }), {
     type: 'done',
   });
-  await act(ana, await handOff(ana, ana, { title: 'Sign off the budget', due: dueIn(2) }), {
+  await act(ana, await handOff(ana, ana, { title: 'Sign off the budget', due: inDays(2) }), {
     type: 'done',
   });
   return { ana, groupId };
@@ -43,12 +42,16 @@ test('My week leads to a task, and shows the change on the way back', async ({ w
 
 test('a leader gets a summary, and talking points tied to tasks and values', async ({ world }) => {
   const { ana, groupId } = await launchTeam(world);
-  const page = await world.open(ana, `/groups/${groupId}/summary`);
-  await expect(page.getByText('Launch finished one task in the last 7 days.')).toBeVisible();
+  const page = await world.open(ana, `/groups/${groupId}/summary`, WITH_CLIPBOARD);
+  await expect(page.getByText('Launch: one task was finished in the last 7 days.')).toBeVisible();
   await expect(
     page.getByRole('button', { name: /Interview five customers.*no news/ }),
   ).toBeVisible();
   await checkScreen(page, 'group-summary');
+  await page.getByRole('button', { name: 'Copy' }).click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain('• Book the hall (Done today)');
 
   await page.goto('/one-on-one');
   const ben = page.getByRole('button', { name: 'Ben Ortiz' });
@@ -62,13 +65,11 @@ test('a leader gets a summary, and talking points tied to tasks and values', asy
 
 test('a review is drafted for a period, edited, kept and copied', async ({ world }) => {
   const { ana } = await launchTeam(world);
-  const page = await world.open(ana, '/review', {
-    permissions: ['clipboard-read', 'clipboard-write'],
-  });
+  const page = await world.open(ana, '/review', WITH_CLIPBOARD);
   const write = page.getByRole('button', { name: 'Write the draft' });
 
   await page.getByRole('button', { name: 'Pick dates' }).click();
-  await page.getByLabel('To', { exact: true }).fill(inDays(-10));
+  await page.getByLabel('To', { exact: true }).fill(inDays(-10).day);
   await write.click();
   await expect(page.getByText('Nothing was finished between')).toBeVisible();
   await checkScreen(page, 'review-period');

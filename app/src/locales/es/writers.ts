@@ -16,9 +16,9 @@ export const writers = {
       'Convierte lo que terminaste, y lo que delegaste y seguiste hasta el final, en un borrador que puedes editar.',
     period: '¿Qué debe abarcar?',
     spans: {
-      month: 'Últimos 30 días',
-      quarter: 'Últimos 90 días',
-      year: 'Último año',
+      month: '30 días',
+      quarter: '90 días',
+      year: '1 año',
       custom: 'Elegir fechas',
     },
     from: 'Desde',

@@ -14,7 +14,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { useToday } from '../../hooks/useSurroundings';
 import { useHasPro } from '../../hooks/useView';
 import { useWords } from '../../hooks/useWords';
-import { lastPeriod, PeriodCard } from './components/PeriodCard';
+import { lastPeriod, PeriodCard, type Period } from './components/PeriodCard';
 import { ReviewEditor } from './components/ReviewEditor';
 
 function NewReview({ onWritten }: { onWritten(text: string): void }): ReactElement {
@@ -28,6 +28,11 @@ function NewReview({ onWritten }: { onWritten(text: string): void }): ReactEleme
   function onSuccess(report: Report): void {
     if (report.sections.length > 0)
       onWritten(reportAsText(report, count => t('writers.andMore', { count })));
+  }
+
+  function changePeriod(next: Period): void {
+    review.reset();
+    setPeriod(next);
   }
 
   const footer = (
@@ -57,7 +62,7 @@ function NewReview({ onWritten }: { onWritten(text: string): void }): ReactEleme
     <Screen title={t('writers.review.title')} footer={hasPro && footer}>
       <ProGate>
         <Text ink="muted">{t('writers.review.intro')}</Text>
-        <PeriodCard period={period} onChange={setPeriod} />
+        <PeriodCard period={period} onChange={changePeriod} />
       </ProGate>
     </Screen>
   );

@@ -60,10 +60,12 @@ export const en = {
   'week.done_one': 'You finished one task.',
   'week.done_other': 'You finished {{count, number}} tasks.',
 
-  'summary.empty': '{{group}} has nothing open, and finished nothing in the last {{days}} days.',
-  'summary.done_one': '{{group}} finished one task in the last {{days}} days.',
-  'summary.done_other': '{{group}} finished {{count, number}} tasks in the last {{days}} days.',
-  'summary.noneDone': '{{group}} hasn’t finished a task in the last {{days}} days.',
+  'summary.empty':
+    '{{group}}: nothing is open, and nothing was finished in the last {{days}} days.',
+  'summary.done_one': '{{group}}: one task was finished in the last {{days}} days.',
+  'summary.done_other':
+    '{{group}}: {{count, number}} tasks were finished in the last {{days}} days.',
+  'summary.noneDone': '{{group}}: nothing was finished in the last {{days}} days.',
   'summary.open': 'Still open: {{tally}}.',
   'summary.noneOpen': 'Nothing is still open.',
 

@@ -63,10 +63,11 @@ export const es: typeof en = {
   'week.done_other': 'Terminaste {{count, number}} tareas.',
 
   'summary.empty':
-    '{{group}} no tiene nada pendiente ni terminó nada en los últimos {{days}} días.',
-  'summary.done_one': '{{group}} terminó una tarea en los últimos {{days}} días.',
-  'summary.done_other': '{{group}} terminó {{count, number}} tareas en los últimos {{days}} días.',
-  'summary.noneDone': '{{group}} no ha terminado ninguna tarea en los últimos {{days}} días.',
+    '{{group}}: no hay nada pendiente ni se terminó nada en los últimos {{days}} días.',
+  'summary.done_one': '{{group}}: se terminó una tarea en los últimos {{days}} días.',
+  'summary.done_other':
+    '{{group}}: se terminaron {{count, number}} tareas en los últimos {{days}} días.',
+  'summary.noneDone': '{{group}}: no se terminó nada en los últimos {{days}} días.',
   'summary.open': 'Pendiente: {{tally}}.',
   'summary.noneOpen': 'No queda nada pendiente.',
 

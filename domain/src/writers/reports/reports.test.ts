@@ -99,7 +99,7 @@ describe('a group summary', () => {
     ];
     const summary = writeSummary(tasks, 'Launch', READER);
     expect(summary.overview).toBe(
-      'Launch finished one task in the last 7 days. Still open: 1 in progress, 1 late, and 1 gone quiet.',
+      'Launch: one task was finished in the last 7 days. Still open: 1 in progress, 1 late, and 1 gone quiet.',
     );
     expect(Object.entries(outline(summary))).toEqual([
       ['Late', [['Ben Ortiz has one task past its date.', 'Renew the lease']]],

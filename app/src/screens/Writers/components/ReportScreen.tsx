@@ -1,4 +1,4 @@
-import type { Point, Report } from '@overto/domain/writers/report';
+import { reportAsText, type Point, type Report } from '@overto/domain/writers/report';
 import type { ReportRequest } from '@overto/domain/writers/writeReport';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -16,6 +16,7 @@ import { VirtualList } from '../../../components/VirtualList/VirtualList';
 import { useReport } from '../../../hooks/useReport';
 import { useWords } from '../../../hooks/useWords';
 import { SPACE } from '../../../theme/tokens';
+import { CopyAndShare } from './CopyAndShare';
 import { PointCard } from './PointCard';
 
 interface Item {
@@ -62,6 +63,9 @@ export function ReportScreen({ title, request, children }: Props): ReactElement 
   const { data: report, error, isLoading, refetch } = useReport(request);
   const [expanded, setExpanded] = useState<string[]>([]);
 
+  const text =
+    report?.sections.length && reportAsText(report, count => t('writers.andMore', { count }));
+
   const render = ({ key, heading, point }: Item): ReactElement => (
     <Column style={heading !== null && { paddingTop: SPACE.row }}>
       {heading !== null && <Eyebrow>{heading}</Eyebrow>}
@@ -74,7 +78,7 @@ export function ReportScreen({ title, request, children }: Props): ReactElement 
   );
 
   return (
-    <Screen fixed title={title}>
+    <Screen fixed title={title} footer={text ? <CopyAndShare text={text} /> : null}>
       <VirtualList
         items={report ? itemsOf(report) : []}
         keyExtractor={item => item.key}
