@@ -26,7 +26,7 @@ test("acceptance 11: after deletion, sign-in fails, the user's tasks are gone an
   await expect(page.getByText('1 task you made')).toBeVisible();
   await field(page, 'Current password').fill('a wrong guess');
   await button(page, 'Confirm').click();
-  await expect(page.getByRole('alert')).toContainText('don’t match');
+  await expect(page.getByRole('alert')).toContainText('That isn’t your password.');
   await expect(button(page, 'Delete my account')).toHaveCount(0);
   await checkScreen(page, 'delete-account');
   await confirmAndDelete(page, maya);

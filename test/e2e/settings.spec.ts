@@ -6,10 +6,6 @@ import { expect, test } from './support/fixtures';
 import { checkScreen, expectAccessible } from './support/screens';
 import { button, sheet } from './support/tasks';
 
-async function inspect(page, name) {
-  await checkScreen(page, name);
-}
-
 test('preferences are saved, and a new name reaches the tasks that others hold', async ({
   world,
 }) => {
@@ -17,12 +13,13 @@ test('preferences are saved, and a new name reaches the tasks that others hold',
   const task = await world.handOff(maya, await world.contact(maya));
   const page = await world.open(maya, '/settings');
   await expect(page.getByRole('heading', { name: 'Pro ends in 3 days' })).toBeVisible();
-  await inspect(page, 'settings');
+  await checkScreen(page, 'settings');
 
   await openSetting(page, 'Name');
   await field(page, 'Your name').fill('  ');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('This can’t be empty.');
+  await checkScreen(page, 'settings-name');
   await field(page, 'Your name').fill(' Maya  Chen-Ortiz ');
   await page.keyboard.press('Enter');
 
@@ -33,13 +30,13 @@ test('preferences are saved, and a new name reaches the tasks that others hold',
   await field(page, 'What your team stands for').fill('Say it plainly');
   await button(page, 'Back').click();
   await openSetting(page, 'Company values');
-  await inspect(page, 'settings-values');
+  await checkScreen(page, 'settings-values');
   await button(page, 'Save').click();
 
   await openSetting(page, 'Notices');
   await page.getByRole('switch', { name: 'Someone starts a task' }).press('Space');
   await page.getByText('A morning list of what has gone quiet').tap();
-  await inspect(page, 'settings-notices');
+  await checkScreen(page, 'settings-notices');
   await button(page, 'Back').click();
 
   await openSetting(page, 'Appearance');
@@ -52,7 +49,7 @@ test('preferences are saved, and a new name reaches the tasks that others hold',
   await openSetting(page, 'Language');
   await button(page, 'Español').click();
   await expect(page.getByRole('heading', { name: 'Idioma' })).toBeVisible();
-  await inspect(page, 'settings-language');
+  await checkScreen(page, 'settings-language');
 
   await expect
     .poll(async () => (await world.db.doc(`users/${maya.id}`).get()).data())
@@ -78,7 +75,7 @@ test('a user downloads their data, and allows a stopped sender again', async ({ 
 
   await openSetting(page, 'Privacy');
   await expect(page.getByRole('heading', { name: 'No ads, no tracking' })).toBeVisible();
-  await inspect(page, 'settings-privacy');
+  await checkScreen(page, 'settings-privacy');
   await page.goBack();
 
   await openSetting(page, 'Download my data');
@@ -91,12 +88,13 @@ test('a user downloads their data, and allows a stopped sender again', async ({ 
     users: [{ email: maya.email }],
     tasks: [{ title: task.title, events: [{ type: 'created' }] }],
   });
-  await inspect(page, 'settings-export');
+  await expect(page.getByText('Your file is ready.')).toBeVisible();
+  await checkScreen(page, 'settings-export');
   await page.goBack();
 
   await openSetting(page, 'Stopped senders');
   await expect(button(page, 'Allow Ben Ortiz')).toBeVisible();
-  await inspect(page, 'settings-stopped');
+  await checkScreen(page, 'settings-stopped');
   await button(page, 'Allow Ben Ortiz').click();
   await expect(page.getByText('You haven’t stopped anyone')).toBeVisible();
 });
@@ -117,7 +115,7 @@ test('a forgotten password is replaced after a code, and signing out asks about 
   await field(page, 'New password').fill('battery staple');
   await button(page, 'Save').click();
   await expect(field(page, 'Current password')).toBeVisible();
-  await inspect(page, 'settings-password');
+  await checkScreen(page, 'settings-password');
   await button(page, 'Email me a code').click();
   await field(page, 'Six-digit code').fill((await inbox.waitFor(maya.email)).subject);
   await expect(page.getByText('Your new password is saved.')).toBeVisible();

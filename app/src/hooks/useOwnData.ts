@@ -9,6 +9,7 @@ import { usePorts } from './usePorts';
 import { useSession } from './useSession';
 
 export function useExport(): UseMutationResult<void, Error, void> {
+  const { t } = useTranslation();
   const call = useCaller();
   const { now, sharing } = usePorts();
   return useMutation({
@@ -16,6 +17,7 @@ export function useExport(): UseMutationResult<void, Error, void> {
       const json = await assembleExport(request => call(exportData, request), now());
       await sharing.saveJson(`overto-${localDay(now())}.json`, json);
     },
+    onSuccess: () => toast(t('settings.export.done')),
   });
 }
 

@@ -20,6 +20,7 @@ export const settings = {
   identity: {
     title: 'Confirm that it’s you',
     password: 'Current password',
+    wrong: 'That isn’t your password. Try again, or use a code.',
     hint: 'No password, or forgot it? Use a code.',
     submit: 'Confirm',
   },
@@ -76,6 +77,7 @@ export const settings = {
     heading: 'Everything, in one file',
     body: 'Your profile, people, groups, kids and every task with its history, as a JSON file to keep or take elsewhere.',
     start: 'Download',
+    done: 'Your file is ready.',
     working: 'Gathering your data…',
   },
   privacy: {

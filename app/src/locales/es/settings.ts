@@ -20,6 +20,7 @@ export const settings = {
   identity: {
     title: 'Confirma que eres tú',
     password: 'Contraseña actual',
+    wrong: 'Esa no es tu contraseña. Prueba otra vez o usa un código.',
     hint: '¿No tienes o la olvidaste? Usa un código.',
     submit: 'Confirmar',
   },
@@ -31,7 +32,7 @@ export const settings = {
   appearance: {
     title: 'Aspecto',
     mode: 'Claro u oscuro',
-    modes: { system: 'Automático', light: 'Claro', dark: 'Oscuro' },
+    modes: { system: 'Auto', light: 'Claro', dark: 'Oscuro' },
     accent: 'Color',
     accents: { teal: 'Turquesa', indigo: 'Índigo', plum: 'Ciruela', ember: 'Brasa' },
   },
@@ -79,6 +80,7 @@ export const settings = {
     heading: 'Todo en un solo archivo',
     body: 'Tu perfil, personas, grupos, peques y cada tarea con su historial, en un archivo JSON para guardarlo o llevarlo a otro sitio.',
     start: 'Descargar',
+    done: 'Tu archivo está listo.',
     working: 'Reuniendo tus datos…',
   },
   privacy: {

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { passwordFormSchema } from '@overto/domain/accounts/forms';
+import { reasonOf } from '@overto/domain/api/failure';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -44,7 +45,11 @@ export function ConfirmIdentity({ onConfirmed }: { onConfirmed(): void }): React
             name="password"
             label={t('settings.identity.password')}
             hint={t('settings.identity.hint')}
-            error={words.failure(signIn.error)}
+            error={
+              reasonOf(signIn.error) === 'wrongPassword'
+                ? t('settings.identity.wrong')
+                : words.failure(signIn.error)
+            }
             autoComplete="current-password"
             onSubmitEditing={() => submit()}
           />
