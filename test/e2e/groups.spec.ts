@@ -1,10 +1,7 @@
-import { DAY } from '@overto/domain/time/durations';
 import { groupMakers } from '../functions/groupMakers';
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/screens';
-
-const button = (within, name) => within.getByRole('button', { name, exact: true });
-const row = (within, title) => within.getByTestId('task-row').filter({ hasText: title });
+import { button, inDays, row } from './support/tasks';
 
 test('a leader makes a group, its members share a board and a chat, and one is removed', async ({
   world,
@@ -52,6 +49,7 @@ test('a leader makes a group, its members share a board and a chat, and one is r
   await row(leader, 'Book the venue').click();
   await button(leader, 'Chat · 1').click();
   await expect(leader.getByText('The loft is free')).toBeVisible();
+  await checkScreen(leader, 'chat');
 
   await button(member, 'Back').click();
   await button(leader, 'Start').click();
@@ -68,6 +66,7 @@ test('a leader makes a group, its members share a board and a chat, and one is r
   await expect(leader.getByText('Remove Ben Ortiz?')).toBeVisible();
   await button(leader, 'Remove from group').click();
   await expect(member.getByText('This group isn’t here')).toBeVisible();
+  await checkScreen(member, 'group-gone');
 });
 
 test('a wide board shows three columns, and a leader who leaves is succeeded', async ({
@@ -76,8 +75,7 @@ test('a wide board shows three columns, and a leader who leaves is succeeded', a
   const { ana, ben, cy, group } = await groupMakers(world).team();
   const give = (from, to, title, due = null) =>
     world.handOff(from, to, { title, due, groupId: group.id });
-  const past = { day: new Date(Date.now() - 2 * DAY).toISOString().slice(0, 10), time: null };
-  await give(ana, ben, 'Renew the lease', past);
+  await give(ana, ben, 'Renew the lease', inDays(-2));
   await give(ben, ana, 'Approve the hiring plan');
   await world.act(cy, await give(ben, cy, 'Send the Q2 deck'), { type: 'start' });
   await world.act(cy, await give(ana, cy, 'Order the banners'), { type: 'done' });

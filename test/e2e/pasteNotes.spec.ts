@@ -1,10 +1,9 @@
-import { addDays } from '@overto/domain/time/days';
 import { range } from 'es-toolkit';
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/screens';
+import { button, inDays } from './support/tasks';
 
 const notesField = page => page.getByRole('textbox', { name: 'Meeting notes' });
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 
 async function findTasks(page, notes) {
   await notesField(page).fill(notes);
@@ -28,7 +27,7 @@ test('acceptance 6: pasted notes become tasks with their people and dates, in on
   await Promise.all(
     ['Ben Ortiz', 'Sam Whitlow', 'Sam Iwasaki'].map(name => world.contact(ana, name)),
   );
-  const [soon, later] = [9, 20].map(days => addDays(new Date().toISOString().slice(0, 10), days));
+  const [soon, later] = [9, 20].map(days => inDays(days).day);
   const page = await world.open(ana, '/paste-notes');
   await expect(button(page, 'Find tasks')).toBeDisabled();
   await checkScreen(page, 'notes-empty');

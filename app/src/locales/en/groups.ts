@@ -27,7 +27,7 @@ export const groups = {
     columns: 'Columns',
     summarize: 'Summarize',
     empty: {
-      Open: { title: 'Nothing waiting', body: 'Add a task, and everyone here can follow it.' },
+      Open: { title: 'Nothing waiting', body: 'Add a task for everyone here to follow.' },
       Working: { title: 'Nothing under way', body: 'A task moves here when someone starts it.' },
       Done: { title: 'Nothing finished lately', body: 'A task moves here when it’s done.' },
     },
@@ -40,7 +40,7 @@ export const groups = {
     member: 'Member',
     linksOnly: 'Gets links to their own tasks',
     whoSees:
-      'Members with an account see all the group’s tasks and chats. The others get links to their own tasks only.',
+      'Members with an account see all the group’s tasks and chats. The others get links to their own tasks, until they sign up with the same email.',
     leadersCan: 'Leaders manage the group and its people.',
     promote: 'Make a leader',
     demote: 'Make a regular member',

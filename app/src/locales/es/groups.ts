@@ -40,7 +40,7 @@ export const groups = {
     member: 'Miembro',
     linksOnly: 'Recibe enlaces a sus tareas',
     whoSees:
-      'Los miembros con cuenta ven todas las tareas y los chats del grupo. Los demás solo reciben enlaces a sus propias tareas.',
+      'Los miembros con cuenta ven todas las tareas y los chats del grupo. Los demás reciben enlaces a sus tareas, hasta que se registren con el mismo correo.',
     leadersCan: 'Quien lidera gestiona el grupo y sus miembros.',
     promote: 'Nombrar líder',
     demote: 'Dejar como miembro',

@@ -3,9 +3,9 @@ import { RADIUS, SIZE, SPACE } from '../../theme/tokens';
 
 export const useStyles = makeStyles(({ colors, shadows }) => ({
   kind: { padding: SPACE.m, borderRadius: RADIUS.button, backgroundColor: colors.tint },
-  faces: { paddingLeft: SPACE.snug },
+  faces: { paddingLeft: SPACE.xs },
   face: {
-    marginLeft: -SPACE.snug,
+    marginLeft: -SPACE.xs,
     borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: colors.card,

@@ -51,14 +51,15 @@ export function MemberSheet({ group, member, onClose }: Props): ReactElement {
   const leads = isLeader(group, personId);
   const demotion = isMe ? 'stepDown' : 'demote';
   const items = compact([
-    !isMe && {
-      icon: Sparkles,
-      label: t('writers.oneOnOne.title'),
-      onPress(): void {
-        onClose();
-        navigation.navigate('OneOnOne', { personId });
+    !isMe &&
+      group.kind !== 'family' && {
+        icon: Sparkles,
+        label: t('writers.oneOnOne.title'),
+        onPress(): void {
+          onClose();
+          navigation.navigate('OneOnOne', { personId });
+        },
       },
-    },
     userId !== null && {
       icon: Crown,
       label: t(`groups.members.${leads ? demotion : 'promote'}`),
