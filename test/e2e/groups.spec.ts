@@ -46,8 +46,7 @@ test('a leader makes a group, its members share a board and a chat, and one is r
   await button(member, 'Send').click();
   await expect(member.getByText('1 change is waiting')).toBeVisible();
   await member.context().setOffline(false);
-  await row(leader, 'Book the venue').click();
-  await button(leader, 'Chat · 1').click();
+  await row(leader, 'Book the venue').getByText('New in the chat').click();
   await expect(leader.getByText('The loft is free')).toBeVisible();
   await checkScreen(leader, 'chat');
 
@@ -57,6 +56,8 @@ test('a leader makes a group, its members share a board and a chat, and one is r
   await expect(row(member, 'Book the venue')).toBeVisible();
 
   await button(leader, 'Back').click();
+  await button(leader, '1 Working').click();
+  await expect(row(leader, 'Book the venue')).not.toContainText('New in the chat');
   await button(leader, '3 people').click();
   await expect(leader.getByText('Gets links to their own tasks', { exact: true })).toBeVisible();
   await checkScreen(leader, 'members');

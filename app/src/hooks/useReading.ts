@@ -1,4 +1,4 @@
-import { isUnread } from '@overto/domain/tasks/mark';
+import { isUnread, readMark } from '@overto/domain/tasks/mark';
 import { isMine, isSelfAssigned, type Task } from '@overto/domain/tasks/task';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { InSight } from './inSight';
@@ -20,10 +20,10 @@ export function useReading(task: Task): number {
   const read = useEffectEvent(() => {
     if (isMine(task, userId) && !isSelfAssigned(task) && task.openedAt === null)
       submit({ type: 'open', taskId: task.id });
-    if (hasNews) submit({ type: 'mark', mark: { taskId: task.id, readRev: task.lastEvent.rev } });
+    if (hasNews) submit({ type: 'mark', mark: readMark(task) });
   });
   useEffect(() => {
     if (isInSight) read();
-  }, [isInSight, task.lastEvent.id]);
+  }, [isInSight, task.lastEvent.id, task.lastChat?.rev]);
   return readBefore;
 }

@@ -1,7 +1,7 @@
 import { userActor } from '@overto/domain/tasks/actor';
 import { holdUpOf } from '@overto/domain/tasks/arrival';
 import { may } from '@overto/domain/tasks/decide';
-import { isSnoozed, isUnread } from '@overto/domain/tasks/mark';
+import { isSnoozed, isUnread, readMark } from '@overto/domain/tasks/mark';
 import { isActive, isMine, type Task } from '@overto/domain/tasks/task';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -95,9 +95,7 @@ export function useTaskActions(task: Task, names: ActionName[]): TaskAction[] {
     reopen: can('reopen') && status === 'Done' && !request && run({ type: 'reopen' }),
     cancel: can('cancel') && status !== 'Cancelled' && show('cancel'),
     delete: can('delete') && show('delete'),
-    markRead:
-      isUnread(task, mark, me.id) &&
-      (() => submit({ type: 'mark', mark: { taskId, readRev: task.lastEvent.rev } })),
+    markRead: isUnread(task, mark, me.id) && (() => submit({ type: 'mark', mark: readMark(task) })),
     snooze:
       !snoozed &&
       (isActive(task) || request !== null) &&

@@ -27,10 +27,12 @@ export function recreditMessage(message: ChatMessage, creditOf: Recredit): ChatM
 
 /** A task carries copies of its latest events. */
 export function recreditExcerpts(
-  { lastEvent, recentNotes }: Task,
+  { lastEvent, recentNotes, lastChat }: Task,
   creditOf: Recredit,
-): Pick<Task, 'lastEvent' | 'recentNotes'> {
+): Pick<Task, 'lastEvent' | 'recentNotes' | 'lastChat'> {
+  const chatter = lastChat && creditOf(lastChat.authorId);
   return {
+    ...(chatter && { lastChat: { ...lastChat, authorId: chatter.id } }),
     lastEvent: recreditEvent(lastEvent, creditOf),
     recentNotes: recentNotes.map(note => recreditEvent(note, creditOf)),
   };

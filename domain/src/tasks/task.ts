@@ -67,6 +67,8 @@ export interface Task extends Deadline {
   lastEvent: TaskEvent;
   /** The latest events that carried words, oldest first and shortened. */
   recentNotes: TaskEvent[];
+  /** Absent until someone writes in the chat. */
+  lastChat?: { rev: number; authorId: string };
   request: TaskRequest | null;
   delivery: DeliveryMark | null;
 }

@@ -11,7 +11,7 @@ import { maintainLinks } from '../links/maintainLinks';
 import { calendar } from '../platform/calendar';
 import type { Batch, TaskChange, TaskEffect } from './change';
 import { mayPick, resolveAssignee } from './resolveAssignee';
-import { deleteTask, saveTask } from './saveTask';
+import { amendTask, deleteTask, saveTask } from './saveTask';
 import { events, messages, tasks, tombstones } from './store';
 
 const EFFECTS: TaskEffect[] = [maintainLinks, stampChore, queueMessages];
@@ -57,7 +57,8 @@ export async function applyCommand(batch: Batch, command: TaskCommand): Promise<
       return { id, status: 'applied', rev };
     case 'posted':
       work.set(messages(db, taskId).doc(), decision.message);
-      return { id, status: 'applied', rev };
+      if (before) amendTask(work, before, { lastChat: { rev: rev + 1, authorId: batch.actor.id } });
+      return { id, status: 'applied', rev: rev + 1 };
     case 'deleted':
       if (before) deleteTask(work, before);
       await announce(batch, { before, after: null, event: null });

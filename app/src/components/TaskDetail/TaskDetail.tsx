@@ -1,3 +1,4 @@
+import { hasNewChat } from '@overto/domain/tasks/mark';
 import type { Task } from '@overto/domain/tasks/task';
 import { passagesOf } from '@overto/domain/translation/passage';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -7,9 +8,10 @@ import type { ScrollView } from 'react-native';
 import { useChat, useHistory } from '../../hooks/useHistory';
 import { PaneContext } from '../../hooks/useOpenTask';
 import { useReading } from '../../hooks/useReading';
+import { useSession } from '../../hooks/useSession';
 import { useShowSheet } from '../../hooks/useSheet';
 import { useTranslations } from '../../hooks/useTranslations';
-import { useView } from '../../hooks/useView';
+import { useMark, useView } from '../../hooks/useView';
 import { IconButton } from '../Button/IconButton';
 import { Choices } from '../Chip/Choices';
 import { TaskComposer } from '../Composer/TaskComposer';
@@ -33,7 +35,8 @@ function Detail({ task, onClose }: { task: Task; onClose(): void }): ReactElemen
   const events = useHistory(task);
   const messages = useChat(task);
   const translation = useTranslations(task.id, [...passagesOf(task), ...events, ...messages]);
-  const [chosen, setChosen] = useState<'note' | 'chat'>('note');
+  const opensOnChat = hasNewChat(task, useMark(task.id), useSession().account.id);
+  const [chosen, setChosen] = useState<'note' | 'chat'>(opensOnChat ? 'chat' : 'note');
   const thread = task.groupId === null ? 'note' : chosen;
   const readRev = useReading(task);
 

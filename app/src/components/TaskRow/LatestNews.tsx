@@ -1,4 +1,5 @@
 import { holdUpOf } from '@overto/domain/tasks/arrival';
+import { hasNewChat } from '@overto/domain/tasks/mark';
 import {
   counterpartOf,
   idsOnTask,
@@ -10,12 +11,13 @@ import {
 import { upperFirst } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/useSession';
 import { useRoom } from '../../hooks/useSurroundings';
-import { useView } from '../../hooks/useView';
+import { useMark, useView } from '../../hooks/useView';
 import { useWords } from '../../hooks/useWords';
 import { Message } from '../Message/Message';
 import { describeEvent, EVENT_ICONS } from './eventWords';
@@ -31,6 +33,7 @@ export function LatestNews({ task }: { task: Task }): ReactElement {
   const words = useWords();
   const { id } = useSession().account;
   const { isNarrow, isCramped } = useRoom();
+  const mark = useMark(task.id);
   const { lastEvent, delivery, openedAt } = task;
   if (useView(view => view.pending.has(task.id))) return <PendingMark />;
 
@@ -43,11 +46,18 @@ export function LatestNews({ task }: { task: Task }): ReactElement {
     />
   );
 
-  if (isHandedOff(task, id) && isActive(task)) {
+  const isAwaited = isHandedOff(task, id) && isActive(task);
+  if (isAwaited) {
     if (holdUpOf(task) === 'failed')
       return <Message bold icon={TriangleAlert} ink="error" text={t('task.undelivered')} />;
     if (holdUpOf(task) === 'unsent')
       return <Message bold icon={EVENT_ICONS.created} ink="quiet" text={t('task.unsent')} />;
+  }
+  if (hasNewChat(task, mark, id))
+    return (
+      <Message bold icon={MessagesSquare} ink="accent" lines={lines} text={t('groups.newChat')} />
+    );
+  if (isAwaited) {
     if (openedAt !== null && openedAt > lastEvent.at) return stage('opened', openedAt);
     if (lastEvent.rev === task.assignedRev)
       return stage(delivery?.state === 'shared' ? 'shared' : 'sent');

@@ -1,5 +1,6 @@
 export const groups = {
   new: 'New group',
+  newChat: 'New in the chat',
   kinds: { team: 'Team', family: 'Family', event: 'Event' },
   people_one: '1 person',
   people_other: '{{count}} people',

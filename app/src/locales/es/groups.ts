@@ -1,5 +1,6 @@
 export const groups = {
   new: 'Nuevo grupo',
+  newChat: 'Chat sin leer',
   kinds: { team: 'Equipo', family: 'Familia', event: 'Evento' },
   people_one: '1 persona',
   people_other: '{{count}} personas',
