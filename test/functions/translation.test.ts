@@ -1,6 +1,8 @@
+import { Failure } from '@overto/domain/api/failure';
 import { passagesOf } from '@overto/domain/translation/passage';
 import { translateTask } from '@overto/domain/translation/translateTask';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { range } from 'es-toolkit';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { aiRunsOf, users } from '../../functions/src/accounts/store';
 import { chatCompletionsModel } from '../../functions/src/assistant/model/chatCompletionsModel';
 import { all } from '../../functions/src/platform/collection';
@@ -120,11 +122,30 @@ test('a slow, failing or babbling model leaves the original, and nothing is cach
 });
 
 test('one bad reply costs one text, and an unchanged one is not called a translation', async () => {
-  const { inLanguage } = await handedToLuis();
+  const { luis, task, inLanguage } = await handedToLuis();
   modelServer.reply(({ input }) => (input === 'It drips' ? '{' : { translation: 'Arreglar' }));
   expect(await inLanguage('es')).toEqual(['Arreglar']);
+  expect(await call(translateTask, luis, { taskId: task.id })).toEqual({
+    translations: [['Fix the sink', 'Arreglar']],
+  });
   modelServer.reply(({ input }) => ({ translation: input }));
   expect(await inLanguage('fr')).toEqual([]);
+});
+
+test('a long thread that the model drops halfway goes on from there', async () => {
+  const { ana, luis, task } = await handedToLuis();
+  await submit(
+    ana,
+    ...range(18).map(index => ({ type: 'note', taskId: task.id, text: `Note ${index}` })),
+  );
+  const translate = vi.fn(async texts => texts.map(text => `¡${text}!`));
+  translate.mockImplementationOnce(translate.getMockImplementation());
+  translate.mockRejectedValueOnce(new Failure('modelUnavailable'));
+  server.translator = { translate };
+
+  await expect(call(translateTask, luis, { taskId: task.id })).rejects.toThrow('modelUnavailable');
+  expect((await call(translateTask, luis, { taskId: task.id })).translations).toHaveLength(20);
+  expect(translate.mock.calls.map(([texts]) => texts.length)).toEqual([12, 8, 8]);
 });
 
 test('translations go with their task, even one deleted while the translator works', async () => {

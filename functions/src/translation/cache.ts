@@ -1,8 +1,12 @@
+import { reasonOf } from '@overto/domain/api/failure';
 import type { Language } from '@overto/domain/text/language';
 import type { Translations } from '@overto/domain/translation/passage';
+import { chunk } from 'es-toolkit';
 import type { Server } from '../platform/server';
 import { tasks } from '../tasks/store';
 import { cachedTranslation } from './store';
+
+const TEXTS_PER_STEP = 12;
 
 export interface Job {
   taskId: string;
@@ -36,16 +40,12 @@ export function needsTranslator(
   return translator !== null && known.size < texts.length;
 }
 
-/** Runs the translator on what `known` lacks, and keeps its results. */
-export async function fillCache(
-  { db, translator }: Server,
-  { taskId, texts, to }: Job,
-  known: Translations,
+async function keep(
+  { db }: Server,
+  { taskId, to }: Job,
+  fresh: Translations,
   ownerId: string,
-): Promise<Translations> {
-  const missing = texts.filter(text => !known.has(text));
-  if (!translator || missing.length === 0) return known;
-  const fresh = paired(missing, await translator.translate(missing, to));
+): Promise<void> {
   const entries = [...fresh].map(([original, text]) => ({
     ref: cachedTranslation(db, taskId, original, to),
     text,
@@ -54,7 +54,27 @@ export async function fillCache(
   // The task may have been deleted and cleared away while the translator worked.
   const { exists } = await tasks(db).doc(taskId).get();
   if (!exists) await Promise.all(entries.map(({ ref }) => ref.delete()));
-  return new Map([...known, ...fresh]);
+}
+
+/** Runs the translator on what `known` lacks. A run that is cut short keeps its finished steps. */
+export async function fillCache(
+  server: Server,
+  job: Job,
+  known: Translations,
+  ownerId: string,
+): Promise<Translations> {
+  const missing = job.texts.filter(text => !known.has(text));
+  let all = known;
+  for (const texts of chunk(missing, TEXTS_PER_STEP)) {
+    const results = await server.translator?.translate(texts, job.to).catch((error: unknown) => {
+      // A note that the model can't manage must not hide all that it could.
+      if (reasonOf(error) !== 'unreadable' || all.size === 0) throw error;
+    });
+    const fresh = paired(texts, results ?? []);
+    await keep(server, job, fresh, ownerId);
+    all = new Map([...all, ...fresh]);
+  }
+  return all;
 }
 
 /** A text that came back as it went in is cached, but isn't passed off as a translation. */
