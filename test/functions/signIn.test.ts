@@ -236,8 +236,10 @@ describe('a code', () => {
     const email = newAddress();
     mail.refuse(email);
     await expect(codeFor(email)).rejects.toThrow('mailFailed');
-    mail.refuse(email, 451);
-    await expect(codeFor(email)).rejects.toThrow('server');
+    for (const notAboutTheAddress of [451, 530]) {
+      mail.refuse(email, notAboutTheAddress);
+      await expect(codeFor(email)).rejects.toThrow('server');
+    }
     await expect(codeFor('maya@example.com\r\nBcc: all@example.com')).rejects.toThrow('invalid');
   });
 });

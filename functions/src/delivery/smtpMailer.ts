@@ -12,8 +12,12 @@ const TIMEOUTS = {
   socketTimeout: 20 * SECOND,
 };
 
+/** Servers give this at the recipient too, though it is about our own settings. */
+const SIGN_IN_REQUIRED = 530;
+
 function mailErrorOf({ code, command, responseCode = 0 }: NodemailerError): MailError {
-  const isRejected = command === 'RCPT TO' && responseCode >= 500;
+  const isRejected =
+    command === 'RCPT TO' && responseCode >= 500 && responseCode !== SIGN_IN_REQUIRED;
   const codes = compact([code, command, responseCode]).join(' ');
   return new MailError(isRejected ? 'rejected' : 'unavailable', codes);
 }
