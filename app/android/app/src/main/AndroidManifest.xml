@@ -78,6 +78,7 @@
         <data android:pathPrefix="/tasks/" />
         <data android:path="/needs-you" />
         <data android:path="/new" />
+        <data android:path="/settings" />
       </intent-filter>
 
       <meta-data android:name="android.app.shortcuts" android:resource="@xml/shortcuts" />
