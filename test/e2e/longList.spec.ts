@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/screens';
 import { button, inDays, row } from './support/tasks';
 
-test('a long list keeps its place behind a task, and shows a new one whatever was searched for', async ({
+test('a long list keeps its place and its Tab order, and shows a new one whatever was searched for', async ({
   world,
 }) => {
   const ana = await world.account('Ana Weber');
@@ -21,6 +21,14 @@ test('a long list keeps its place behind a task, and shows a new one whatever wa
   await button(page, 'Back').click();
   await expect.poll(() => topOf('Step 19')).toBe(top);
   await expect(row(page, 'Step 20')).toBeInViewport();
+
+  await button(page, 'Actions for Step 20').focus();
+  for (let step = 19; step > 11; step--) {
+    await page.keyboard.press('Shift+Tab');
+    await expect(row(page, `Step ${step}`)).toBeVisible();
+    await page.keyboard.press('Shift+Tab');
+    await expect(button(page, `Actions for Step ${step}`)).toBeFocused();
+  }
 
   await button(page, 'Done').click();
   await button(page, 'Search tasks').click();

@@ -149,7 +149,11 @@ test('a wide window has a rail and two panes, works by keyboard, and keeps its p
   });
   await page.getByRole('tab', { name: 'Handed off' }).press('Enter');
   await expect(page).toHaveTitle('Handed off · Overto');
-  await row(page, 'Send the Q2 deck').getByRole('button').first().press('Enter');
+  const opener = row(page, 'Send the Q2 deck').getByRole('button').first();
+  await opener.press('Enter');
+  await button(page, 'Close').press('Enter');
+  await expect(opener).toBeFocused();
+  await opener.press('Enter');
   await page.getByRole('textbox', { name: 'Add a note' }).fill('Half a thought');
   await expect(row(page, '')).toHaveCount(4);
   await expectAccessible(page);

@@ -5,7 +5,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNow, useToday } from '../../hooks/useSurroundings';
+import { useNow, useRoom, useToday } from '../../hooks/useSurroundings';
 import { useWords } from '../../hooks/useWords';
 import { Button } from '../Button/Button';
 import { IconButton } from '../Button/IconButton';
@@ -38,7 +38,7 @@ export function DueChooser({ value, from = '', dayOnly, onChange }: Props): Reac
   const today = useToday();
   const [isPicking, setPicking] = useState(false);
   const first = from > today ? from : today;
-  const suggested = suggestionsFrom(first);
+  const suggested = suggestionsFrom(first).slice(0, useRoom().isNarrow ? 2 : 3);
   const days =
     value && !suggested.includes(value.day) ? [...suggested.slice(0, -1), value.day] : suggested;
   const time = value?.time ?? null;

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -15,6 +15,7 @@ import {
   usePanGesture,
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { rememberFocus } from '../../hooks/useFocusOnArrival';
 import { SIZE } from '../../theme/tokens';
 import { IconButton } from '../Button/IconButton';
 import { Column, Row } from '../Layout/Layout';
@@ -37,6 +38,9 @@ export function SheetPanel({ title, onClose, footer, tall, children }: Props): R
   const { top, bottom } = useSafeAreaInsets();
   const isDialog = useWindowDimensions().width > SIZE.column;
   const [pulled] = useState(() => new Animated.Value(0));
+  // The modal does this too, but too late for a field that takes the focus as it appears.
+  const [giveFocusBack] = useState(rememberFocus);
+  useEffect(() => giveFocusBack, [giveFocusBack]);
   const pull = usePanGesture({
     enabled: !isDialog,
     activeOffsetY: 10,

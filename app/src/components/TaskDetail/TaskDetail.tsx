@@ -19,6 +19,7 @@ import { Screen } from '../Screen/Screen';
 import { Eyebrow } from '../Section/Section';
 import { Text } from '../Text/Text';
 import { Chat } from './Chat';
+import { Details } from './Details';
 import { History } from './History';
 import { NextStep } from './NextStep';
 import { Parties } from './Parties';
@@ -67,7 +68,7 @@ function Detail({ task, onClose }: { task: Task; onClose(): void }): ReactElemen
         {translation.read(task.title)}
       </Text>
       <Parties task={task} />
-      {task.details !== '' && <Text selectable>{translation.read(task.details)}</Text>}
+      {task.details !== '' && <Details text={translation.read(task.details)} />}
       <TranslationToggle view={translation} />
       <Progress task={task} />
       <NextStep task={task} />

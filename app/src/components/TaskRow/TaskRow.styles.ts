@@ -18,7 +18,7 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
   },
   besideMenu: { paddingRight: SPACE.section + SPACE.s },
   buttons: { marginTop: -SPACE.xs, paddingLeft: 68, paddingRight: SPACE.s, paddingBottom: SPACE.m },
-  unindented: { paddingLeft: SPACE.card },
+  unindented: { paddingLeft: SPACE.card, paddingRight: SPACE.m },
   menu: { position: 'absolute', right: SPACE.snug },
   shortcut: { position: 'absolute', right: SPACE.snug + SIZE.touch, bottom: SPACE.hair },
   besideShortcut: { marginRight: SIZE.touch },

@@ -48,6 +48,8 @@ export function Toasts(): ReactElement {
     <View style={useStyles().stage}>
       <Toast
         config={config}
+        // Until the first toast, the library would otherwise draw an unseen button of its own.
+        type="info"
         position="bottom"
         bottomOffset={useSafeAreaInsets().bottom + SIZE.dock}
       />

@@ -1,5 +1,8 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
+import { tabInOrder } from './tabInOrder';
+
+const KEYS: object = Platform.OS === 'web' ? { onKeyDown: tabInOrder } : {};
 
 /**
  * A browser reports a layout a moment late. By then the list may have shrunk, and FlashList's old
@@ -10,5 +13,5 @@ export function Cell({ onLayout, ...rest }: ViewProps): ReactElement {
   useLayoutEffect(() => {
     newest.current = onLayout;
   });
-  return <View {...rest} onLayout={event => newest.current?.(event)} />;
+  return <View {...rest} {...KEYS} onLayout={event => newest.current?.(event)} />;
 }

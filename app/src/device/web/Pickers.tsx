@@ -31,7 +31,7 @@ function Field({ type, min, max, label, value, onChange, look }: FieldProps): Re
         padding: '0 12px',
         border: `1px solid ${look.border}`,
         borderRadius: 14,
-        font: '600 1rem system-ui, sans-serif',
+        font: '500 16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif',
         color: look.text,
         background: look.fill,
         outlineColor: look.accent,

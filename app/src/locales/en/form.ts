@@ -2,6 +2,7 @@ export const form = {
   editTitle: 'Edit task',
   what: 'What needs doing?',
   example: 'Maya send the deck by Friday',
+  exampleWithoutName: 'Water the plants by Friday',
   blank: 'Say what needs doing.',
   savedAs: 'Saved as “{{title}}”',
   giveBack: 'Put “{{words}}” back in the title',

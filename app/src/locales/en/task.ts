@@ -7,6 +7,8 @@ export const task = {
   },
   finished: 'Done: {{title}}',
   moreActions: 'More actions',
+  allDetails: 'Show all details',
+  lessDetails: 'Show less',
   progress: 'Progress',
   steps: {
     added: 'Added',

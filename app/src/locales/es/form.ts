@@ -2,6 +2,7 @@ export const form = {
   editTitle: 'Editar tarea',
   what: '¿Qué hay que hacer?',
   example: 'Ana: enviar el plan el viernes',
+  exampleWithoutName: 'Regar las plantas el viernes',
   blank: 'Escribe qué hay que hacer.',
   savedAs: 'Se guarda como «{{title}}»',
   giveBack: 'Devolver «{{words}}» al título',

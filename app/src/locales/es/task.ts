@@ -10,6 +10,8 @@ export const task = {
   },
   finished: 'Hecha: {{title}}',
   moreActions: 'Más acciones',
+  allDetails: 'Ver todos los detalles',
+  lessDetails: 'Ver menos',
   progress: 'Progreso',
   steps: {
     added: 'Añadida',

@@ -7,6 +7,7 @@ import { RemovableChip } from '../../../components/Chip/RemovableChip';
 import { Column, Row } from '../../../components/Layout/Layout';
 import { Text } from '../../../components/Text/Text';
 import { GrowingField } from '../../../components/TextField/GrowingField';
+import { useMe } from '../../../hooks/useView';
 import { useWords } from '../../../hooks/useWords';
 import type { TaskForm } from '../useTaskForm';
 import { AddressOffer } from './AddressOffer';
@@ -24,6 +25,7 @@ export function LineCard({ form, isNew, wasTried, onEnter }: Props): ReactElemen
   const words = useWords();
   const { values, candidates } = form;
   const { who, due } = form.reading;
+  const isForMe = values.assignee.id === useMe().id;
   const [problem] = form.problems.title ?? [];
   const blankError = wasTried ? t('form.blank') : undefined;
 
@@ -33,7 +35,7 @@ export function LineCard({ form, isNew, wasTried, onEnter }: Props): ReactElemen
         hideLabel
         autoFocus={isNew}
         label={t('form.what')}
-        placeholder={isNew ? t('form.example') : undefined}
+        placeholder={isNew ? t(isForMe ? 'form.example' : 'form.exampleWithoutName') : undefined}
         enterKeyHint="done"
         value={form.line}
         error={problem === 'required' ? blankError : words.problem(problem, LIMITS.title)}
