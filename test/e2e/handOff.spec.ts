@@ -115,6 +115,7 @@ test('one typed line hands off a dated task, and a half-written one survives a r
   await button(page, 'Start over').click();
 
   await titleField(page).fill('Maya send the Q2 deck tomorrow');
+  await button(page, 'Details, language').click();
   await checkScreen(page, 'new-task');
   await page.reload();
   await expect(page.getByText('Saved as “Send the Q2 deck”')).toBeVisible();

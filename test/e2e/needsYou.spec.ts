@@ -132,8 +132,12 @@ test('the list is searched, filtered and grouped, and a person’s tasks move at
   await button(page, 'Ben Ortiz 1 late 2 open').click();
   await expect(page.getByRole('heading', { name: 'Waiting on Ben · 1' })).toBeVisible();
   await checkScreen(page, 'person');
+  await button(page, 'Edit details').click();
+  await checkScreen(page, 'edit-person');
+  await button(sheet(page), 'Close').click();
   await button(page, 'Reassign all').click();
   await sheet(page).getByRole('button', { name: 'Maya Chen' }).click();
+  await checkScreen(page, 'move-all');
   await button(page, 'Move 2 tasks to Maya').click();
   await expect(page.getByText('Nothing open between you')).toBeVisible();
   await page.goBack();

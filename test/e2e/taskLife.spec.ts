@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/screens';
-import { button, choose, history, inDays, row, sheet } from './support/tasks';
+import { banner, button, choose, history, inDays, row, sheet } from './support/tasks';
 
 async function twoPeopleOnATask(world, fields = {}) {
   const [ana, maya] = await Promise.all([world.account('Ana Weber'), world.account('Maya Chen')]);
@@ -17,7 +17,13 @@ async function twoPeopleOnATask(world, fields = {}) {
 test('a task is given more time, finished by mistake, reopened, edited and handed back', async ({
   world,
 }) => {
-  const { task, creator, assignee } = await twoPeopleOnATask(world, { due: inDays(0) });
+  const { task, creator, assignee } = await twoPeopleOnATask(world, {
+    due: inDays(0),
+    details: 'Use the new template.\n'.repeat(40),
+  });
+  await expect(button(assignee, 'Start')).toBeInViewport();
+  await button(assignee, 'Show all details').click();
+  await button(assignee, 'Show less').click();
 
   await button(assignee, 'Ask for more time').click();
   await assignee.getByRole('textbox', { name: 'Reason (optional)' }).fill('Finance closes late');
@@ -40,18 +46,23 @@ test('a task is given more time, finished by mistake, reopened, edited and hande
     .fill('Send the Q2 deck by Friday');
   await button(creator, 'Pick a date and time').click();
   await button(creator, 'Add a time').click();
-  await button(creator, 'Details, language').click();
   await checkScreen(creator, 'edit-task');
   await button(creator, 'Save changes').click();
   await expect(assignee.getByRole('heading', { name: 'Send the Q2 deck by Friday' })).toBeVisible();
   await expect(assignee.getByText(/Due tomorrow at 5:00/)).toBeVisible();
 
+  await button(creator, 'Back').click();
+  await banner(creator).click();
   await button(assignee, 'Hand back').click();
   await assignee.getByRole('textbox', { name: 'Reason (optional)' }).fill('I’m away');
   await checkScreen(assignee, 'hand-back');
   await button(assignee, 'Hand back to Ana').click();
   await expect(assignee.getByRole('heading', { name: 'Mine' })).toBeVisible();
-  await expect(history(creator)).toContainText(/Maya handed it back.*I’m away/);
+  await button(creator, /Maya handed it back.*I’m away/).click();
+  await expect(history(creator)).toContainText(/^Show earlier.*Maya handed it back.*I’m away/);
+  await checkScreen(creator, 'detail-news');
+  await button(creator, 'Show earlier').click();
+  await expect(history(creator)).toContainText(/^You handed it to Maya/);
   await expect(row(assignee, task.title)).toHaveCount(0);
   await expect(button(creator, 'Start')).toBeVisible();
 });
@@ -85,7 +96,7 @@ test('a task is reassigned, taken back, cancelled and deleted', async ({ world, 
 });
 
 test('an assignee stops a sender, whose later hand-offs are not delivered', async ({ world }) => {
-  const { creator, assignee } = await twoPeopleOnATask(world);
+  const { task, creator, assignee } = await twoPeopleOnATask(world);
   await choose(assignee, 'Stop this sender');
   await button(assignee, 'Stop Ana').click();
   await expect(assignee.getByText('You won’t get new tasks from Ana.')).toBeVisible();
@@ -96,4 +107,8 @@ test('an assignee stops a sender, whose later hand-offs are not delivered', asyn
   await expect(creator.getByText('Maya has asked not to get messages from you.')).toBeVisible();
   await button(assignee, 'Back').click();
   await expect(row(assignee, '')).toHaveCount(1);
+
+  await assignee.goto(`/tasks/${task.id}/edit`);
+  await expect(assignee.getByText('This task can’t be edited')).toBeVisible();
+  await checkScreen(assignee, 'edit-locked');
 });

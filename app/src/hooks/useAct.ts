@@ -2,14 +2,12 @@ import { messagesFor } from '@overto/domain/delivery/messagesFor';
 import type { AssigneeRef, TaskCommand } from '@overto/domain/tasks/commands';
 import { assigneeRefOf } from '@overto/domain/tasks/decide';
 import { assigneeIdOf, type Task } from '@overto/domain/tasks/task';
-import { firstName } from '@overto/domain/text/names';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../services/toast';
-import type { OwnText } from '../store/sheet';
 import { useAbilitiesQuery } from './useServerAbilities';
 import { useSession } from './useSession';
-import { useShowSheet } from './useSheet';
+import { ownTextTo, useShowSheet } from './useSheet';
 
 export type TaskIntent<C = TaskCommand> = C extends unknown
   ? Omit<C, 'id' | 'at' | 'taskId'>
@@ -47,19 +45,13 @@ export function useAct(): (taskIds: string[], intent: TaskIntent) => void {
     sync.submit(...taskIds.map(taskId => ({ ...intent, taskId })));
     if (before && before.creatorId !== account.id) return;
 
-    const textTo = ({ id, name }: AssigneeRef): OwnText => ({
-      kind: 'text',
-      personId: id,
-      name: firstName(name),
-      taskIds,
-    });
     const addressee = addresseeOf(intent, before);
     if (
       before?.delivery?.state === 'shared' &&
       before.assigneePersonId !== addressee?.id &&
       isNewsToAssignee(before, sync.view.tasks.get(before.id) ?? null)
     ) {
-      const text = textTo(assigneeRefOf(before));
+      const text = ownTextTo(assigneeRefOf(before), taskIds);
       toast(t('task.text.offer', { name: text.name }), {
         label: t('task.text.title', { name: text.name }),
         onPress: () => showSheet(text),
@@ -68,7 +60,7 @@ export function useAct(): (taskIds: string[], intent: TaskIntent) => void {
     if (addressee && persons.get(addressee.id)?.email === null) {
       // With no connection the text waits in Needs you instead.
       cache.fetchQuery(abilities).then(
-        ({ sendsTexts }) => sendsTexts || showSheet(textTo(addressee)),
+        ({ sendsTexts }) => sendsTexts || showSheet(ownTextTo(addressee, taskIds)),
         () => undefined,
       );
     }

@@ -3,7 +3,7 @@ import type { Group } from '@overto/domain/groups/group';
 import { useMemo } from 'react';
 import { useView } from './useView';
 
-export function useGroup(groupId: string): Group | null {
+export function useGroup(groupId: string | null | undefined): Group | null {
   return useView(view => view.groups.find(({ id }) => id === groupId) ?? null);
 }
 

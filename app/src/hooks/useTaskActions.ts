@@ -1,6 +1,6 @@
 import { userActor } from '@overto/domain/tasks/actor';
 import { holdUpOf } from '@overto/domain/tasks/arrival';
-import { may } from '@overto/domain/tasks/decide';
+import { assigneeRefOf, may } from '@overto/domain/tasks/decide';
 import { isSnoozed, isUnread, readMark } from '@overto/domain/tasks/mark';
 import { isActive, isMine, type Task } from '@overto/domain/tasks/task';
 import { useNavigation } from '@react-navigation/native';
@@ -10,7 +10,7 @@ import { useMyself } from './useAcquaintances';
 import { useAct, type TaskIntent } from './useAct';
 import { useFinishFromRow } from './useFinishFromRow';
 import { useSubmit } from './useSession';
-import { useShowSheet } from './useSheet';
+import { ownTextTo, useShowSheet } from './useSheet';
 import { useNow } from './useSurroundings';
 import { useMark, useMe } from './useView';
 import { useWords } from './useWords';
@@ -71,13 +71,7 @@ export function useTaskActions(task: Task, names: ActionName[]): TaskAction[] {
     text:
       can('resend') &&
       holdUpOf(task) === 'unsent' &&
-      (() =>
-        showSheet({
-          kind: 'text',
-          personId: task.assigneePersonId,
-          name: words.firstName(task.assigneeName),
-          taskIds: [taskId],
-        })),
+      (() => showSheet(ownTextTo(assigneeRefOf(task), [taskId]))),
     checkIn:
       can('checkIn') &&
       !task.isChore &&

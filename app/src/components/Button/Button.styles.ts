@@ -11,7 +11,8 @@ export const useStyles = makeStyles(({ colors, shadows }) => ({
     paddingHorizontal: SPACE.card,
     paddingVertical: SPACE.xs,
   },
-  pill: { minHeight: SIZE.touch, borderRadius: RADIUS.pill },
+  // Round on one line, and still clear of a label that wraps.
+  pill: { minHeight: SIZE.touch, borderRadius: RADIUS.banner },
   main: { minHeight: SIZE.mainButton, borderRadius: RADIUS.button },
   round: {
     width: SIZE.touch,

@@ -10,7 +10,8 @@ export const useStyles = makeStyles(({ colors }) => ({
     minWidth: SIZE.touch,
     maxWidth: '100%',
     paddingHorizontal: SPACE.m,
-    borderRadius: RADIUS.pill,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.banner,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.card,
@@ -22,7 +23,7 @@ export const useStyles = makeStyles(({ colors }) => ({
   reading: {
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.banner,
     backgroundColor: colors.tint,
   },
 }));

@@ -19,7 +19,7 @@ import { PersonForm } from './PersonForm';
 
 interface Props {
   /** Its members are offered first. */
-  group?: Group;
+  group?: Group | null;
   /** What to call someone new, where a name is already known. */
   newName?: string;
   /** Leaves people out. `id` is their account's id, or else their contact's. */

@@ -61,7 +61,7 @@ export function Screen({
           </View>
           <Column fill>
             {!hideTitle && (
-              <Text variant="section" heading={1} centred numberOfLines={2}>
+              <Text variant="section" heading={1} centred numberOfLines={2} style={styles.title}>
                 {title}
               </Text>
             )}

@@ -1,5 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,

@@ -30,7 +30,11 @@ function Callout({
       <Text variant="row" ink={tone}>
         {title}
       </Text>
-      {body ? <Text ink={tone} numberOfLines={6}>{body}</Text> : null}
+      {body ? (
+        <Text ink={tone} numberOfLines={6}>
+          {body}
+        </Text>
+      ) : null}
       {children}
     </Card>
   );

@@ -36,10 +36,15 @@ function Detail({ task, onClose }: { task: Task; onClose(): void }): ReactElemen
   const events = useHistory(task);
   const messages = useChat(task);
   const translation = useTranslations(task.id, [...passagesOf(task), ...events, ...messages]);
-  const opensOnChat = hasNewChat(task, useMark(task.id), useSession().account.id);
+  const [opensOnChat] = useState(hasNewChat(task, useMark(task.id), useSession().account.id));
   const [chosen, setChosen] = useState<'note' | 'chat'>(opensOnChat ? 'chat' : 'note');
   const thread = task.groupId === null ? 'note' : chosen;
   const readRev = useReading(task);
+  const showLatest = (): void => void requestAnimationFrame(() => scroll.current?.scrollToEnd());
+  const hasChatToShow = opensOnChat && messages.length > 0;
+  useEffect(() => {
+    if (hasChatToShow) showLatest();
+  }, [hasChatToShow]);
 
   return (
     <Screen
@@ -60,7 +65,7 @@ function Detail({ task, onClose }: { task: Task; onClose(): void }): ReactElemen
           key={thread}
           taskId={task.id}
           type={thread}
-          onSent={() => requestAnimationFrame(() => scroll.current?.scrollToEnd())}
+          onSent={showLatest}
         />
       }
     >

@@ -30,7 +30,9 @@ export function TaskByline({ task, stacked }: Props): ReactElement {
   const who = isMine(task, id) ? sender : name;
   const when = task.due && (
     <Text variant="meta" ink={isLate ? 'error' : 'muted'} bold={isLate}>
-      {t(isLate || !isActive(task) ? 'dates.wasDue' : 'dates.due', { when: words.due(task.due) })}
+      {isActive(task)
+        ? t(isLate ? 'dates.wasDue' : 'dates.due', { when: words.due(task.due) })
+        : t('dates.wasDue', { when: t('dates.on', { date: words.fixedDue(task.due) }) })}
     </Text>
   );
   return stacked ? (

@@ -1,7 +1,7 @@
 import { assigneeIdOf } from '@overto/domain/tasks/task';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useView } from '../../hooks/useView';
+import { useGroup } from '../../hooks/useGroup';
 import { PersonPicker } from '../PersonPicker/PersonPicker';
 import { Text } from '../Text/Text';
 import { useFinish, type BodyProps } from './bodyProps';
@@ -10,7 +10,7 @@ export function Reassign(props: BodyProps): ReactElement {
   const { t } = useTranslation();
   const { task } = props;
   const finish = useFinish(props);
-  const group = useView(view => view.groups).find(({ id }) => id === task.groupId);
+  const group = useGroup(task.groupId);
   return (
     <>
       <Text ink="muted">{t('task.reassignNote')}</Text>

@@ -1,9 +1,10 @@
 import { addressOf } from '@overto/domain/people/person';
 import { writtenAddress } from '@overto/domain/people/writtenAddress';
+import { assigneeRefOf } from '@overto/domain/tasks/decide';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeliveryError } from '../../hooks/useDeliveryError';
-import { useShowSheet } from '../../hooks/useSheet';
+import { ownTextTo, useShowSheet } from '../../hooks/useSheet';
 import { useView } from '../../hooks/useView';
 import { useWords } from '../../hooks/useWords';
 import { Button } from '../Button/Button';
@@ -45,9 +46,7 @@ export function Resend(props: BodyProps): ReactElement {
         <Button
           kind="quiet"
           label={t('task.resend.textInstead')}
-          onPress={() =>
-            showSheet({ kind: 'text', personId: task.assigneePersonId, name, taskIds: [task.id] })
-          }
+          onPress={() => showSheet(ownTextTo(assigneeRefOf(task), [task.id]))}
         />
       )}
     </>

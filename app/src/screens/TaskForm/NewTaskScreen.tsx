@@ -6,7 +6,8 @@ import { useAcquaintances, useMyself } from '../../hooks/useAcquaintances';
 import { useAct } from '../../hooks/useAct';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useGoToArea } from '../../hooks/useGoToArea';
-import { useMe, useView } from '../../hooks/useView';
+import { useGroup } from '../../hooks/useGroup';
+import { useMe } from '../../hooks/useView';
 import { useWords } from '../../hooks/useWords';
 import { AREAS, type Routes, type ScreenProps } from '../../routes';
 import { newId } from '../../services/newId';
@@ -38,7 +39,7 @@ function NewTask({
     details: '',
     due: dueDateSchema.safeParse({ day, time: time ?? null }).data ?? null,
     sourceLang: useMe().language,
-    groupId: useView(view => view.groups.find(({ id }) => id === groupId)?.id ?? null),
+    groupId: useGroup(groupId)?.id ?? null,
     assignee: useAcquaintances().find(({ ids }) => ids.includes(personId))?.assignee ?? myself,
   };
   const form = useTaskForm(draftName, base, true);

@@ -29,7 +29,7 @@ export function PersonCard({ name, person, handedOff }: Props): ReactElement {
   const [isMoving, setMoving] = useState(false);
 
   return (
-    <Card gap="m">
+    <Card gap={person || handedOff.length > 0 ? 'm' : 'none'}>
       <Row gap="m">
         {!isCramped && <Avatar name={name} />}
         <Column fill gap="none">

@@ -1,5 +1,5 @@
 import type { AssigneeRef, TaskFields } from '@overto/domain/tasks/commands';
-import Eraser from 'lucide-react-native/icons/eraser';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -69,7 +69,7 @@ export function FormScreen({
       scrollRef={scroll}
       action={
         form.isTouched && (
-          <IconButton icon={Eraser} label={t('form.startOver')} onPress={startOver} />
+          <IconButton icon={RotateCcw} label={t('form.startOver')} onPress={startOver} />
         )
       }
       footer={

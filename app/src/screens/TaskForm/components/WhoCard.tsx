@@ -14,7 +14,7 @@ import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
 import { useAcquaintances, useMyself } from '../../../hooks/useAcquaintances';
 import { useLayout, useRoom } from '../../../hooks/useSurroundings';
-import { useView } from '../../../hooks/useView';
+import { useGroup } from '../../../hooks/useGroup';
 import { useStyles } from '../TaskForm.styles';
 import type { TaskForm } from '../useTaskForm';
 
@@ -51,7 +51,7 @@ export function WhoCard({ form }: { form: TaskForm }): ReactElement {
   const styles = useStyles();
   const myself = useMyself();
   const { assignee, groupId } = form.values;
-  const group = useView(view => view.groups).find(({ id }) => id === groupId);
+  const group = useGroup(groupId);
   const [isPicking, setPicking] = useState(false);
 
   const room = useRoomForFaces();
