@@ -17,8 +17,8 @@ test('acceptance 1: a new task is in Handed off for its creator and in Mine for 
   await titleField(page).fill('Maya send the Q2 deck');
   await button(page, 'Someone').click();
   await checkScreen(page, 'picker');
-  await sheet(page).getByRole('button', { name: 'Someone new' }).click();
-  await sheet(page).getByRole('textbox', { name: 'Name' }).fill('Maya');
+  await button(sheet(page), 'Close').click();
+  await button(page, 'Send to Maya').click();
   const address = sheet(page).getByRole('textbox', { name: 'Email or mobile number' });
   await address.fill('maya@');
   await button(page, 'Add person').click();

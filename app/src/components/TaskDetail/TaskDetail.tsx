@@ -60,14 +60,7 @@ function Detail({ task, onClose }: { task: Task; onClose(): void }): ReactElemen
           onPress={() => showSheet({ kind: 'menu', taskId: task.id })}
         />
       }
-      footer={
-        <TaskComposer
-          key={thread}
-          taskId={task.id}
-          type={thread}
-          onSent={showLatest}
-        />
-      }
+      footer={<TaskComposer key={thread} taskId={task.id} type={thread} onSent={showLatest} />}
     >
       <Text selectable variant={task.title.length > LONG_TITLE ? 'section' : 'title'} heading={1}>
         {translation.read(task.title)}

@@ -6,7 +6,7 @@ export const form = {
   blank: 'Say what needs doing.',
   savedAs: 'Saved as “{{title}}”',
   giveBack: 'Put “{{words}}” back in the title',
-  sendTo: 'Send to {{address}}',
+  sendTo: 'Send to {{whom}}',
   past: 'That’s already past, so it will show as late.',
   whichOne: 'Which one do you mean?',
   who: 'Who',

@@ -6,7 +6,7 @@ export const form = {
   blank: 'Escribe qué hay que hacer.',
   savedAs: 'Se guarda como «{{title}}»',
   giveBack: 'Devolver «{{words}}» al título',
-  sendTo: 'Enviar a {{address}}',
+  sendTo: 'Enviar a {{whom}}',
   past: 'Ya ha pasado, así que saldrá como atrasada.',
   whichOne: '¿A quién te refieres?',
   who: 'Quién',

@@ -1,5 +1,6 @@
 import { LIMITS } from '@overto/domain/limits';
 import type { Acquaintance } from '@overto/domain/people/acquaintances';
+import { leadingStranger } from '@overto/domain/people/leadingStranger';
 import { taskFieldsSchema, type AssigneeRef, type TaskFields } from '@overto/domain/tasks/commands';
 import { localTime } from '@overto/domain/time/days';
 import { readLine, type LineReading } from '@overto/domain/words/line/readLine';
@@ -30,6 +31,8 @@ export interface TaskForm {
   values: TaskValues;
   /** People who share the typed name, until one is picked. */
   candidates: Acquaintance[];
+  /** A name that leads the line, and that belongs to nobody the user has added. */
+  stranger: string | null;
   /** Tidied fields, or null while there are `problems`. */
   fields: TaskFields | null;
   problems: Partial<Record<keyof TaskFields, string[]>>;
@@ -59,18 +62,14 @@ export function useTaskForm(draftName: string, base: TaskValues, readsLine: bool
 
   const reading = useMemo(() => {
     // A paste far past the limit only needs its error.
-    if (!readsLine || line.length > 4 * LIMITS.title) return { title: line, who: null, due: null };
-    return readLine(line, {
-      today,
-      clock,
-      locale: tag,
-      people,
-      myName: myself.name,
-      leave,
-    });
-  }, [readsLine, line, today, clock, tag, people, myself, leave]);
+    if (!readsLine || line.length > 4 * LIMITS.title)
+      return { title: line, who: null, due: null, stranger: null };
+    const context = { today, clock, locale: tag, people, myName: myself.name, leave };
+    const read = readLine(line, context);
+    return { ...read, stranger: read.who || isSettled ? null : leadingStranger(line, context) };
+  }, [isSettled, readsLine, line, today, clock, tag, people, myself, leave]);
 
-  const { who, due, title } = reading;
+  const { who, due, title, stranger } = reading;
   const values: TaskValues = {
     ...base,
     ...(who?.kind === 'person' && { assignee: who.person.assignee }),
@@ -85,6 +84,7 @@ export function useTaskForm(draftName: string, base: TaskValues, readsLine: bool
     reading,
     values,
     candidates: who?.kind === 'several' && !chosen.assignee ? who.candidates : [],
+    stranger,
     fields: data ?? null,
     problems: error ? z.flattenError(error).fieldErrors : {},
     isTouched: Object.keys(touched).length > 0,

@@ -10,7 +10,7 @@ import { GrowingField } from '../../../components/TextField/GrowingField';
 import { useMe } from '../../../hooks/useView';
 import { useWords } from '../../../hooks/useWords';
 import type { TaskForm } from '../useTaskForm';
-import { AddressOffer } from './AddressOffer';
+import { SendToOffer } from './SendToOffer';
 
 interface Props {
   form: TaskForm;
@@ -42,7 +42,7 @@ export function LineCard({ form, isNew, wasTried, onEnter }: Props): ReactElemen
         onChangeText={title => form.set({ title })}
         onEnter={onEnter}
       />
-      {isNew && <AddressOffer form={form} />}
+      {isNew && <SendToOffer form={form} />}
       {(who ?? due) && (
         <Column gap="none" aria-live="polite">
           <Row wrap gap="snug">

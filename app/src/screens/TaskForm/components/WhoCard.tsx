@@ -13,8 +13,8 @@ import { Sheet } from '../../../components/Sheet/Sheet';
 import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
 import { useAcquaintances, useMyself } from '../../../hooks/useAcquaintances';
-import { useLayout, useRoom } from '../../../hooks/useSurroundings';
 import { useGroup } from '../../../hooks/useGroup';
+import { useLayout, useRoom } from '../../../hooks/useSurroundings';
 import { useStyles } from '../TaskForm.styles';
 import type { TaskForm } from '../useTaskForm';
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { fold } from '../text/fold';
 import { leadingAddress } from './leadingAddress';
+import { leadingStranger } from './leadingStranger';
 import { personMatcher } from './personMatcher';
 import { writtenAddress } from './writtenAddress';
 
@@ -26,6 +27,19 @@ test.each([
   ['jose 9', false],
 ])('a search for %j finds José: %s', (typed, isFound) => {
   expect(personMatcher(typed)(fold('José Muñoz +1 201 555 0177'))).toBe(isFound);
+});
+
+test.each([
+  ['Maya send the deck by Friday', 'Maya'],
+  ['please ask Luis Ramos to fix the sink', 'Luis Ramos'],
+  ['Rosa: enviar el plan el viernes', 'Rosa'],
+  ['Call Maya', null],
+  ['Urgent: send the deck', null],
+  ['Dentist appointment friday', null],
+  ['Ana send the deck', null],
+])('%j is for the newcomer %s', (line, name) => {
+  const context = { today: '2027-01-11', locale: 'en-US', people: [], myName: 'Ana Weber' };
+  expect(leadingStranger(line, context)).toBe(name);
 });
 
 test('a number is written in groups', () => {

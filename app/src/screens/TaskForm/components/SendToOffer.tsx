@@ -12,17 +12,18 @@ import { usePorts } from '../../../hooks/usePorts';
 import { useMe } from '../../../hooks/useView';
 import type { TaskForm } from '../useTaskForm';
 
-/** A line that starts with an address or a number is probably meant for its owner. */
-export function AddressOffer({ form }: { form: TaskForm }): ReactElement | null {
+/** A line that starts with an address, a number or a new name is probably meant for that person. */
+export function SendToOffer({ form }: { form: TaskForm }): ReactElement | null {
   const { t } = useTranslation();
   const { language } = useMe();
   const contacts = useContacts();
   const [isAdding, setAdding] = useState(false);
   const lead = leadingAddress(form.line, usePorts().locale().region);
-  if (!lead) return null;
+  if (!lead && !form.stranger) return null;
 
-  const { to, written: address, rest: title } = lead;
-  const known = contacts.at(to);
+  const { written: address = '', rest: title = form.line } = lead ?? {};
+  const name = lead ? '' : (form.stranger ?? '');
+  const known = lead && contacts.at(lead.to);
 
   function handTo(details: PersonDetails): undefined {
     setAdding(false);
@@ -33,13 +34,13 @@ export function AddressOffer({ form }: { form: TaskForm }): ReactElement | null 
     <Row>
       <Chip
         icon={UserPlus}
-        label={t('form.sendTo', { address: known?.name ?? address })}
+        label={t('form.sendTo', { whom: known?.name ?? (address || name) })}
         onPress={() => (known ? handTo(known) : setAdding(true))}
       />
       {isAdding && (
         <Sheet title={t('people.someoneNew')} onClose={() => setAdding(false)}>
           <PersonForm
-            initial={{ name: '', address, language }}
+            initial={{ name, address, language }}
             saveLabel={t('people.add')}
             onSave={handTo}
           />
