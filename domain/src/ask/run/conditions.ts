@@ -100,7 +100,9 @@ const RULES: Partial<Record<Kind, { reads: Field[] }>> = {
   ...BY_INSTANT,
   ...BY_TRAIT,
   due: { reads: ['due'] },
-  needsMe: { reads: ['lastEventAt', 'request', 'recentNotes', 'assignedRev', ...DELIVERY] },
+  needsMe: {
+    reads: ['lastEvent', 'lastEventAt', 'request', 'recentNotes', 'assignedRev', ...DELIVERY],
+  },
 };
 
 export function fieldsReadBy(filters: Filter[]): Field[] {
