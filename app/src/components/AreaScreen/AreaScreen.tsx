@@ -21,10 +21,12 @@ interface Props extends PropsWithChildren {
   actions?: ReactNode;
   /** For a VirtualList, which should then leave `SIZE.dock` of clearance. */
   fixed?: boolean;
+  /** An open search field. The banner and tab bar give way, or the keyboard would leave no room. */
+  search?: ReactNode;
 }
 
 /** One of the five tabs: its title, the Needs you banner, its content and the tab bar. */
-export function AreaScreen({ area, actions, fixed, children }: Props): ReactElement | null {
+export function AreaScreen({ area, actions, fixed, search, children }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useWords().date(useToday(), 'long');
@@ -54,7 +56,7 @@ export function AreaScreen({ area, actions, fixed, children }: Props): ReactElem
           </Column>
           {actions}
         </Row>
-        <NeedsYouBanner />
+        {search ?? <NeedsYouBanner />}
       </Column>
       <Column fill gap="none">
         {fixed ? (
@@ -67,7 +69,7 @@ export function AreaScreen({ area, actions, fixed, children }: Props): ReactElem
             {children}
           </ScrollView>
         )}
-        {!hasRail && <TabBar current={area} />}
+        {!hasRail && !search && <TabBar current={area} />}
       </Column>
     </SafeAreaView>
   );

@@ -5,62 +5,61 @@ interface PlaceProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | 'onCo
   ref: Ref<FlashListRef<Item>>;
 }
 
+/** A row, and how far the list is scrolled past its top. */
 interface Place {
   index: number;
-  viewOffset: number;
+  past: number;
 }
 
 function topOf<Item>(list: FlashListRef<Item>, index: number): number {
   return list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0);
 }
 
-async function scrollTo<Item>(list: FlashListRef<Item>, place: Place): Promise<void> {
-  await list.scrollToIndex(place);
-  // That goes no further than the last row's edge, which may lie under the tab bar.
-  const offset = topOf(list, place.index) + place.viewOffset;
-  const end = topOf(list, 0) + list.getChildContainerDimensions().height;
-  if (offset + list.getWindowSize().height > end) list.scrollToOffset({ offset, animated: true });
+/** Where the list shows a row, or null if the row is in sight from the top. */
+function placeFor<Item>(list: FlashListRef<Item>, key: string, clearance: number): Place | null {
+  const { data, keyExtractor } = list.props;
+  const index = data?.findIndex((item, at) => keyExtractor?.(item, at) === key) ?? -1;
+  const bottom = topOf(list, index) + (list.getLayout(index)?.height ?? 0);
+  const { height } = list.getWindowSize();
+  return index >= 0 && bottom + clearance > height ? { index, past: -height / 4 } : null;
 }
 
 /**
  * Props that open a list at the row with the key `startAt`, and where it was left when it is mounted
- * again. FlashList's `initialScrollIndex` leaves gaps after that row, where it guessed heights.
+ * again. FlashList's own ways guess the heights above that row, and miss it or leave gaps. So this
+ * follows the row as those are measured, until the user scrolls.
  */
 export function useListPlace<Item>(startAt: string | null, clearance: number): PlaceProps<Item> {
   const ref = useRef<FlashListRef<Item>>(null);
+  const scroller = useRef<unknown>(null);
   const place = useRef<Place>(null);
-  const placed = useRef<unknown>(null);
-
-  function goToPlace(list: FlashListRef<Item>): void {
-    const { data, keyExtractor } = list.props;
-    const items = data ?? [];
-    const { height } = list.getWindowSize();
-    const isBelowFold = (index: number): boolean =>
-      topOf(list, index) + (list.getLayout(index)?.height ?? 0) + clearance > height;
-
-    if (place.current) {
-      if (isBelowFold(items.length - 1)) void scrollTo(list, place.current);
-    } else if (startAt) {
-      const index = items.findIndex((item, at) => keyExtractor?.(item, at) === startAt);
-      if (isBelowFold(index)) void scrollTo(list, { index, viewOffset: -height / 4 });
-    }
-  }
+  const followed = useRef<number>(null);
 
   return {
     ref,
     onCommitLayoutEffect() {
-      const scroller = ref.current?.getNativeScrollRef();
-      if (!ref.current || placed.current === scroller) return;
-      placed.current = scroller;
-      goToPlace(ref.current);
+      const list = ref.current;
+      if (!list) return;
+      const isNew = scroller.current !== list.getNativeScrollRef();
+      scroller.current = list.getNativeScrollRef();
+      if (isNew && startAt) place.current ??= placeFor(list, startAt, clearance);
+      if (!place.current || (!isNew && followed.current === null)) return;
+
+      const index = Math.min(place.current.index, (list.props.data?.length ?? 0) - 1);
+      const offset = Math.max(topOf(list, index) + place.current.past, 0);
+      if (isNew || offset !== followed.current) list.scrollToOffset({ offset, animated: false });
+      followed.current = offset;
     },
-    onScroll({ nativeEvent }) {
-      if (!ref.current) return;
-      const index = ref.current.getFirstVisibleIndex();
-      place.current = {
-        index,
-        viewOffset: nativeEvent.contentOffset.y - topOf(ref.current, index),
-      };
+    onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+      const list = ref.current;
+      const end = contentSize.height - layoutMeasurement.height;
+      const isOurs =
+        followed.current !== null &&
+        Math.abs(contentOffset.y - Math.min(followed.current, end)) < 2;
+      if (!list || isOurs) return;
+      const index = list.getFirstVisibleIndex();
+      place.current = { index, past: contentOffset.y - topOf(list, index) };
+      followed.current = null;
     },
   };
 }

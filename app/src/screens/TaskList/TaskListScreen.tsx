@@ -7,7 +7,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AreaScreen } from '../../components/AreaScreen/AreaScreen';
 import { IconButton } from '../../components/Button/IconButton';
-import { Gutters } from '../../components/Screen/Screen';
 import { OlderTasks } from '../../components/TaskList/OlderTasks';
 import { LONG_LIST } from '../../components/TaskList/PeopleChips';
 import { TaskList } from '../../components/TaskList/TaskList';
@@ -59,25 +58,31 @@ export function TaskListScreen({
     </>
   );
 
+  const searchField =
+    typed === null ? null : (
+      <TextField
+        round
+        hideLabel
+        autoFocus
+        role="searchbox"
+        label={t('lists.search')}
+        placeholder={t('lists.searchHint')}
+        autoCapitalize="none"
+        value={typed}
+        enterKeyHint="search"
+        onChangeText={setTyped}
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && setTyped(null)}
+      />
+    );
+
   return (
     <TwoPanes>
-      <AreaScreen fixed area={area} actions={inArea.length > 0 && actions}>
-        {typed !== null && (
-          <Gutters>
-            <TextField
-              round
-              hideLabel
-              autoFocus
-              role="searchbox"
-              label={t('lists.search')}
-              placeholder={t('lists.searchHint')}
-              autoCapitalize="none"
-              value={typed}
-              onChangeText={setTyped}
-              onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && setTyped(null)}
-            />
-          </Gutters>
-        )}
+      <AreaScreen
+        fixed
+        area={area}
+        actions={(inArea.length > 0 || typed !== null) && actions}
+        search={searchField}
+      >
         {inArea.length > 0 && <StatusFilters tasks={found} value={filter} onChange={setFilter} />}
         <TaskList
           key={key}

@@ -40,7 +40,7 @@ export function useArrangement(): Arrangement {
     filter,
     typed,
     grouping,
-    key: [filter, grouping, newestId].join(),
+    key: [filter, grouping, typed === null, newestId].join(),
     startAt: chosen ? null : newestId,
     arrange(change) {
       setChosen({ ...chosen, ...change });
