@@ -77,12 +77,15 @@ test('a wide board shows three columns, and a leader who leaves is succeeded', a
   const give = (from, to, title, due = null) =>
     world.handOff(from, to, { title, due, groupId: group.id });
   await give(ana, ben, 'Renew the lease', inDays(-2));
-  await give(ben, ana, 'Approve the hiring plan');
+  await world.act(cy, await give(ben, ana, 'Approve the hiring plan'), {
+    type: 'chat',
+    text: 'Any news?',
+  });
   await world.act(cy, await give(ben, cy, 'Send the Q2 deck'), { type: 'start' });
   await world.act(cy, await give(ana, cy, 'Order the banners'), { type: 'done' });
 
   const page = await world.open(ana, '/groups', { viewport: { width: 1280, height: 800 } });
-  const card = page.getByRole('button', { name: /Launch.*3 to do.*1 late/ });
+  const card = page.getByRole('button', { name: /Launch.*New in the chat.*3 to do.*1 late/ });
   await expect(card).toBeVisible();
   await checkScreen(page, 'groups');
   await card.click();

@@ -1,5 +1,6 @@
+import { hasNewChat } from '@overto/domain/tasks/mark';
 import { fold } from '@overto/domain/text/fold';
-import { sortBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import House from 'lucide-react-native/icons/house';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
@@ -12,8 +13,9 @@ import { AreaScreen } from '../../components/AreaScreen/AreaScreen';
 import { Button } from '../../components/Button/Button';
 import { EmptyState, Loading } from '../../components/EmptyState/EmptyState';
 import { Icon } from '../../components/Icon/Icon';
+import { Tag } from '../../components/Tag/Tag';
 import { TallyCard } from '../../components/TallyCard/TallyCard';
-import { useView } from '../../hooks/useView';
+import { useMe, useView } from '../../hooks/useView';
 import type { ScreenProps } from '../../routes';
 import { Faces } from './components/Faces';
 import { useStyles } from './Groups.styles';
@@ -27,7 +29,9 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactElemen
     useView(view => view.groups),
     [({ name }) => fold(name)],
   );
-  const tasks = [...useView(view => view.tasks).values()];
+  const me = useMe();
+  const tasks = groupBy([...useView(view => view.tasks).values()], task => task.groupId ?? '');
+  const marks = useView(view => view.marks);
   const isComplete = useView(view => view.isComplete);
   const create = { label: t('groups.new'), onPress: () => navigation.navigate('NewGroup') };
 
@@ -46,8 +50,16 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactElemen
           }
           title={name}
           detail={`${t(`groups.kinds.${kind}`)} · ${t('groups.people', { count: members.length })}`}
-          tasks={tasks.filter(task => task.groupId === id)}
-          glance={<Faces members={members} most={5} />}
+          tasks={tasks[id] ?? []}
+          glance={
+            tasks[id]?.some(
+              task => task.status !== 'Cancelled' && hasNewChat(task, marks.get(task.id), me.id),
+            ) ? (
+              <Tag tone="tint" label={t('groups.newChat')} />
+            ) : (
+              <Faces members={members} most={5} />
+            )
+          }
           onPress={() => navigation.navigate('Group', { groupId: id })}
         />
       ))}
