@@ -14,6 +14,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button/Button';
 import { Card } from '../../../components/Card/Card';
+import { Fetched } from '../../../components/Fetched/Fetched';
 import { ErrorMessage } from '../../../components/Message/Message';
 import { Screen } from '../../../components/Screen/Screen';
 import { Text } from '../../../components/Text/Text';
@@ -21,7 +22,6 @@ import { useAnswer } from '../../../hooks/useCall';
 import { useDeleteAccount } from '../../../hooks/useOwnData';
 import { useWords } from '../../../hooks/useWords';
 import { ConfirmIdentity } from '../components/ConfirmIdentity';
-import { Fetched } from '../components/Fetched';
 import { Point } from '../components/Point';
 
 const LOSSES = [

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/Avatar/Avatar';
 import { Button } from '../../../components/Button/Button';
 import { EmptyState } from '../../../components/EmptyState/EmptyState';
+import { Fetched } from '../../../components/Fetched/Fetched';
 import { ListCard } from '../../../components/ListRow/ListCard';
 import { ListRow } from '../../../components/ListRow/ListRow';
 import { ErrorMessage } from '../../../components/Message/Message';
@@ -13,7 +14,6 @@ import { Text } from '../../../components/Text/Text';
 import { useAnswer, useCall } from '../../../hooks/useCall';
 import { useWords } from '../../../hooks/useWords';
 import { toast } from '../../../services/toast';
-import { Fetched } from '../components/Fetched';
 
 function Senders({ listed }: { listed: StoppedSender[] }): ReactElement {
   const { t } = useTranslation();

@@ -3,18 +3,16 @@ import type { ReportRequest } from '@overto/domain/writers/writeReport';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button/Button';
 import { Card } from '../../../components/Card/Card';
-import { EmptyState, Loading } from '../../../components/EmptyState/EmptyState';
+import { EmptyState } from '../../../components/EmptyState/EmptyState';
+import { Fetched } from '../../../components/Fetched/Fetched';
 import { Column } from '../../../components/Layout/Layout';
-import { ErrorMessage } from '../../../components/Message/Message';
 import { ProGate } from '../../../components/ProGate/ProGate';
 import { Screen } from '../../../components/Screen/Screen';
 import { Eyebrow } from '../../../components/Section/Section';
 import { Text } from '../../../components/Text/Text';
 import { VirtualList } from '../../../components/VirtualList/VirtualList';
 import { useReport } from '../../../hooks/useReport';
-import { useWords } from '../../../hooks/useWords';
 import { SPACE } from '../../../theme/tokens';
 import { CopyAndShare } from './CopyAndShare';
 import { PointCard } from './PointCard';
@@ -59,8 +57,8 @@ interface Props {
 /** Asks for a report, and shows its sections of points with each cited task one tap away. */
 export function ReportScreen({ title, request, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const words = useWords();
-  const { data: report, error, isLoading, refetch } = useReport(request);
+  const answer = useReport(request);
+  const report = answer.data;
   const [expanded, setExpanded] = useState<string[]>([]);
 
   const text =
@@ -87,14 +85,7 @@ export function ReportScreen({ title, request, children }: Props): ReactElement 
           <ProGate>
             <Column>
               {children}
-              {isLoading && <Loading />}
-              {error && (
-                <Card>
-                  <ErrorMessage text={words.failure(error)} />
-                  <Button kind="secondary" label={t('common.retry')} onPress={refetch} />
-                </Card>
-              )}
-              {report && <Overview report={report} />}
+              <Fetched answer={answer}>{written => <Overview report={written} />}</Fetched>
             </Column>
           </ProGate>
         }

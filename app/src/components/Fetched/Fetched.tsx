@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button/Button';
-import { Card } from '../../../components/Card/Card';
-import { Loading } from '../../../components/EmptyState/EmptyState';
-import { ErrorMessage } from '../../../components/Message/Message';
-import { useWords } from '../../../hooks/useWords';
+import { useWords } from '../../hooks/useWords';
+import { Button } from '../Button/Button';
+import { Card } from '../Card/Card';
+import { Loading } from '../EmptyState/EmptyState';
+import { ErrorMessage } from '../Message/Message';
 
 interface Props<T> {
   answer: UseQueryResult<T>;
