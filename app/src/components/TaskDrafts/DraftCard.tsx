@@ -67,7 +67,9 @@ export function DraftCard({
             <Text variant="row" ink={isChosen ? 'text' : 'muted'}>
               {title}
             </Text>
-            <Icon of={Pencil} ink="muted" size={SIZE.smallIcon} />
+            <View style={styles.pencil}>
+              <Icon of={Pencil} ink="muted" size={SIZE.smallIcon} />
+            </View>
           </Touchable>
           <Column>
             <ErrorMessage text={words.problem(titleProblemOf(draft), LIMITS.title)} />

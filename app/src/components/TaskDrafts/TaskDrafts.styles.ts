@@ -18,11 +18,11 @@ export const useStyles = makeStyles(({ colors }) => ({
   ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
   title: {
     flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACE.s,
     paddingVertical: SPACE.m,
     minHeight: SIZE.touch,
   },
+  pencil: { paddingTop: SPACE.hair },
   source: { paddingLeft: SPACE.s, borderLeftWidth: 2, borderLeftColor: colors.divider },
 }));
