@@ -43,6 +43,14 @@ test('acceptance 8: a kid pairs with a code and earns a stamp, and the code work
   await expect(button(kid, 'Done: Feed the cat')).toBeVisible();
 
   await button(parent, 'Actions for Leo').click();
+  await checkScreen(parent, 'kid-menu');
+  await button(parent, /^Pair another device/).click();
+  await checkScreen(parent, 'kid-new-device');
+  await button(parent, 'Get a code').click();
+  await expect(parent.getByTestId('pairing-code')).toHaveText(/^\d{3} \d{3}$/);
+  await button(parent, 'Do this later').click();
+
+  await button(parent, 'Actions for Leo').click();
   await button(parent, 'Unpair device').click();
   await expect(parent.getByText('It will stop showing chores')).toBeVisible();
   await button(parent, 'Unpair device').click();

@@ -51,7 +51,7 @@ export const groups = {
     stopped: '{{name}} has asked not to hear from you, so wasn’t added.',
     unknownPerson: '{{name}} can no longer be reached, so wasn’t added.',
   },
-  edit: { action: 'Edit group', title: 'Edit group' },
+  edit: 'Edit group',
   leave: {
     action: 'Leave group',
     title: 'Leave {{name}}?',

@@ -23,10 +23,10 @@ export const kids = {
     action: 'See your kids',
   },
   device: {
-    paired: 'Device paired',
+    paired: 'Last paired {{ago}}',
     none: 'No device yet',
-    pair: 'Get a code',
-    replace: 'New code',
+    pair: 'Pair one, so that chores show up',
+    replace: 'Pair another device',
   },
   code: {
     title: 'Pair {{name}}’s device',
@@ -37,8 +37,11 @@ export const kids = {
     paired: 'Paired',
     pairedBody: '{{name}} can now see chores and tap Done, on that device only.',
     finish: 'See chores',
+    ready: 'Have their device at hand',
+    get: 'Get a code',
+    replaces: 'The one paired now keeps working until a new one takes its place.',
     expired: 'That code ran out',
-    expiredBody: 'A code lasts 15 minutes.',
+    lasts: 'A code lasts 15 minutes.',
     renew: 'Get a new code',
   },
   again: {
@@ -48,7 +51,7 @@ export const kids = {
     givenFor: 'Given to {{name}}, due {{when}}',
     undo: 'Undo',
   },
-  rename: { action: 'Change name', title: 'Change name' },
+  rename: 'Change name',
   unpair: {
     action: 'Unpair device',
     title: 'Unpair {{name}}’s device?',

@@ -51,7 +51,7 @@ export const groups = {
     stopped: 'No se añadió a {{name}}: ha pedido no recibir nada tuyo.',
     unknownPerson: 'No se añadió a {{name}}: ya no está disponible.',
   },
-  edit: { action: 'Editar grupo', title: 'Editar grupo' },
+  edit: 'Editar grupo',
   leave: {
     action: 'Salir del grupo',
     title: '¿Salir de {{name}}?',

@@ -23,10 +23,10 @@ export const kids = {
     action: 'Ver tus peques',
   },
   device: {
-    paired: 'Vinculado',
+    paired: 'Se vinculó uno {{ago}}',
     none: 'Sin vincular',
-    pair: 'Vincular',
-    replace: 'Otro código',
+    pair: 'Vincula un dispositivo para que vea sus tareas',
+    replace: 'Vincular otro dispositivo',
   },
   code: {
     title: 'Vincula el dispositivo de {{name}}',
@@ -37,8 +37,11 @@ export const kids = {
     paired: 'Vinculado',
     pairedBody: '{{name}} ya puede ver sus tareas y tocar Hecho, solo en ese dispositivo.',
     finish: 'Ver tareas',
+    ready: 'Ten su dispositivo a mano',
+    get: 'Pedir un código',
+    replaces: 'El anterior funciona hasta que se vincule el nuevo.',
     expired: 'Ese código ha caducado',
-    expiredBody: 'Un código dura 15 minutos.',
+    lasts: 'Un código dura 15 minutos.',
     renew: 'Pedir otro código',
   },
   again: {
@@ -48,7 +51,7 @@ export const kids = {
     givenFor: 'Encargada a {{name}} para {{when}}',
     undo: 'Deshacer',
   },
-  rename: { action: 'Cambiar el nombre', title: 'Cambiar el nombre' },
+  rename: 'Cambiar el nombre',
   unpair: {
     action: 'Desvincular dispositivo',
     title: '¿Desvincular el dispositivo de {{name}}?',

@@ -1,8 +1,8 @@
-import type { Pairing } from '@overto/domain/kids/changeKid';
 import { inListOrder } from '@overto/domain/tasks/lists';
 import { isActive } from '@overto/domain/tasks/task';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Stamp from 'lucide-react-native/icons/stamp';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,8 @@ import { IconButton } from '../../components/Button/IconButton';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { GoneScreen } from '../../components/GoneScreen/GoneScreen';
 import { Column } from '../../components/Layout/Layout';
+import { ListCard } from '../../components/ListRow/ListCard';
+import { ListRow } from '../../components/ListRow/ListRow';
 import { Screen } from '../../components/Screen/Screen';
 import { Eyebrow } from '../../components/Section/Section';
 import { Sheet } from '../../components/Sheet/Sheet';
@@ -18,7 +20,6 @@ import { StampCard } from '../../components/StampCard/StampCard';
 import { TaskList } from '../../components/TaskList/TaskList';
 import { useView } from '../../hooks/useView';
 import type { ScreenProps } from '../../routes';
-import { DeviceCard } from './components/DeviceCard';
 import { GiveAgain } from './components/GiveAgain';
 import { KidSheet } from './components/KidSheet';
 import { PairingCode } from './components/PairingCode';
@@ -30,8 +31,8 @@ export function KidScreen({ route, navigation }: ScreenProps<'Kid'>): ReactEleme
   const kid = useView(view => view.kids.find(({ id }) => id === kidId) ?? null);
   const tasks = useView(view => view.tasks);
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const [pairing, setPairing] = useState<Pairing | null>(null);
-  const closePairing = (): void => setPairing(null);
+  const [isPairing, setPairing] = useState(false);
+  const closePairing = (): void => setPairing(false);
   if (!kid) return <GoneScreen area="Kids" />;
 
   const chores = [...tasks.values()]
@@ -76,10 +77,18 @@ export function KidScreen({ route, navigation }: ScreenProps<'Kid'>): ReactEleme
         header={
           <Column gap="m">
             <StampCard earned={kid.onTimeStamps} />
-            {!kid.deviceId && <DeviceCard kid={kid} onCode={setPairing} />}
+            {!kid.deviceId && (
+              <ListCard>
+                <ListRow
+                  icon={Smartphone}
+                  label={t('kids.device.none')}
+                  detail={t('kids.device.pair')}
+                  onPress={() => setPairing(true)}
+                />
+              </ListCard>
+            )}
           </Column>
         }
-        footer={kid.deviceId && <DeviceCard kid={kid} onCode={setPairing} />}
         empty={
           <EmptyState
             icon={Stamp}
@@ -88,9 +97,9 @@ export function KidScreen({ route, navigation }: ScreenProps<'Kid'>): ReactEleme
           />
         }
       />
-      {pairing && (
+      {isPairing && (
         <Sheet title={t('kids.code.title', { name: kid.name })} onClose={closePairing}>
-          <PairingCode kid={kid} first={pairing} onClose={closePairing} />
+          <PairingCode kid={kid} first={null} onClose={closePairing} />
         </Sheet>
       )}
       {isMenuOpen && <KidSheet kid={kid} onClose={() => setMenuOpen(false)} />}

@@ -1,60 +1,65 @@
 import { changeKid } from '@overto/domain/kids/changeKid';
 import type { Kid } from '@overto/domain/kids/kid';
-import { noop } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmBody } from '../../../components/Sheet/Confirm';
-import { Menu } from '../../../components/Sheet/Menu';
-import { Sheet } from '../../../components/Sheet/Sheet';
+import { StepsSheet, type Step } from '../../../components/Sheet/StepsSheet';
 import { useChange } from '../../../hooks/useChange';
 import { useGoToArea } from '../../../hooks/useGoToArea';
+import { useWords } from '../../../hooks/useWords';
 import { KidNameForm } from './KidNameForm';
+import { PairingCode } from './PairingCode';
 
-const ICONS = { rename: Pencil, unpair: Unlink, remove: Trash };
-
-type Step = keyof typeof ICONS;
-
-/** A kid's menu, and what each of its items asks next. */
 export function KidSheet({ kid, onClose }: { kid: Kid; onClose(): void }): ReactElement {
   const { t } = useTranslation();
+  const words = useWords();
   const goToArea = useGoToArea();
   const { send, ...progress } = useChange(changeKid);
-  const [step, setStep] = useState<Step | null>(null);
-  const { id: kidId, name } = kid;
+  const { id: kidId, name, pairedAt } = kid;
 
-  const offered: Step[] = kid.deviceId ? ['rename', 'unpair', 'remove'] : ['rename', 'remove'];
-  const items = offered.map(next => ({
-    label: t(`kids.${next}.action`),
-    icon: ICONS[next],
-    danger: next === 'remove',
-    onPress: () => setStep(next),
-  }));
-
-  return (
-    <Sheet title={step ? t(`kids.${step}.title`, { name }) : name} onClose={onClose}>
-      {step === null && <Menu items={items} onClose={noop} />}
-      {step === 'rename' && (
+  const ending = (type: 'unpair' | 'remove', onDone: () => void): Omit<Step, 'icon'> => ({
+    id: type,
+    label: t(`kids.${type}.action`),
+    title: t(`kids.${type}.title`, { name }),
+    body: (
+      <ConfirmBody
+        {...progress}
+        body={t(`kids.${type}.body`, { name })}
+        confirmLabel={t(`kids.${type}.action`)}
+        onConfirm={() => send({ type, kidId }, onDone)}
+        onClose={onClose}
+      />
+    ),
+  });
+  const steps = [
+    {
+      id: 'rename',
+      icon: Pencil,
+      label: t('kids.rename'),
+      title: t('kids.rename'),
+      body: (
         <KidNameForm
           {...progress}
           name={name}
           saveLabel={t('common.save')}
-          onSave={newName => send({ type: step, kidId, name: newName }, onClose)}
+          onSave={newName => send({ type: 'rename', kidId, name: newName }, onClose)}
         />
-      )}
-      {(step === 'unpair' || step === 'remove') && (
-        <ConfirmBody
-          {...progress}
-          body={t(`kids.${step}.body`, { name })}
-          confirmLabel={t(`kids.${step}.action`)}
-          onConfirm={() =>
-            send({ type: step, kidId }, step === 'remove' ? () => goToArea('Kids') : onClose)
-          }
-          onClose={onClose}
-        />
-      )}
-    </Sheet>
-  );
+      ),
+    },
+    pairedAt !== null && {
+      id: 'replace',
+      icon: Smartphone,
+      label: t('kids.device.replace'),
+      detail: t('kids.device.paired', { ago: words.ago(pairedAt) }),
+      title: t('kids.code.title', { name }),
+      body: <PairingCode kid={kid} first={null} onClose={onClose} />,
+    },
+    pairedAt !== null && { ...ending('unpair', onClose), icon: Unlink },
+    { ...ending('remove', () => goToArea('Kids')), icon: Trash, danger: true },
+  ];
+  return <StepsSheet title={name} steps={steps} onClose={onClose} />;
 }

@@ -2,6 +2,7 @@ import { changeKid, type Pairing } from '@overto/domain/kids/changeKid';
 import type { Kid } from '@overto/domain/kids/kid';
 import { PAIRING_CODE_LIFETIME } from '@overto/domain/kids/pairKid';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,8 @@ import { SPACE } from '../../../theme/tokens';
 
 interface Props {
   kid: Kid;
-  first: Pairing;
+  /** With none, it offers to make one. */
+  first: Pairing | null;
   onClose(): void;
 }
 
@@ -34,7 +36,7 @@ export function PairingCode({ kid, first, onClose }: Props): ReactElement {
     code,
     expiresAt: ports.now() + PAIRING_CODE_LIFETIME,
   });
-  const [pairing, setPairing] = useState(() => timed(first));
+  const [pairing, setPairing] = useState(() => first && timed(first));
   const [earlierDevice] = useState(kid.deviceId);
   const { id: kidId, name } = kid;
 
@@ -49,12 +51,16 @@ export function PairingCode({ kid, first, onClose }: Props): ReactElement {
       </EmptyState>
     );
   }
-  if (pairing.expiresAt <= now) {
+  if (!pairing || pairing.expiresAt <= now) {
     return (
-      <EmptyState icon={TimerOff} title={t('kids.code.expired')} body={t('kids.code.expiredBody')}>
+      <EmptyState
+        icon={pairing ? TimerOff : Smartphone}
+        title={t(pairing ? 'kids.code.expired' : 'kids.code.ready')}
+        body={t(kid.deviceId ? 'kids.code.replaces' : 'kids.code.lasts')}
+      >
         <ErrorMessage text={error} />
         <Button
-          label={t('kids.code.renew')}
+          label={t(pairing ? 'kids.code.renew' : 'kids.code.get')}
           busy={busy}
           onPress={() =>
             send(
