@@ -57,6 +57,11 @@ test('acceptance 8: a kid pairs with a code and earns a stamp, and the code work
   await expect(kid.getByText('This device is no longer paired')).toBeVisible();
   await expect(kid.getByText('Feed the cat')).toHaveCount(0);
 
+  await button(parent, /^No device yet/).click();
+  await button(parent, 'Get a code').click();
+  await sibling.getByLabel('Your code').fill(await parent.getByTestId('pairing-code').innerText());
+  await button(parent, 'See chores').click();
+
   await button(parent, 'Actions for Leo').click();
   await button(parent, 'Remove kid').click();
   await expect(parent.getByText('This can’t be undone')).toBeVisible();

@@ -26,7 +26,7 @@ export const settings = {
   },
   language: {
     title: 'Idioma',
-    label: 'Leo en',
+    label: 'Prefiero leer en',
     hint: 'Los correos sobre tus tareas y las traducciones llegan en este idioma. La aplicación habla inglés y español.',
   },
   appearance: {
