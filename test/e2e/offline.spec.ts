@@ -71,6 +71,20 @@ test('a change to a task deleted meanwhile rolls back, says why, and keeps the t
   await expect(page.getByText('Nothing is held up')).toBeVisible();
 });
 
+test('a check-in opened offline can be written by hand, and is drafted on reconnecting', async ({
+  world,
+}) => {
+  const { ana, task } = await aTaskForMaya(world);
+  const page = await world.open(ana, `/tasks/${task.id}`, { serviceWorkers: 'allow' });
+  await expect(history(page)).toBeVisible();
+  await untilSavedForOffline(page);
+  await page.context().setOffline(true);
+  await button(page, 'Draft check-in').click();
+  await expect(page.getByText('You can write your own now.')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByRole('textbox', { name: 'Your message' })).toHaveValue(/^Hi Maya/);
+});
+
 test('a tab sends what another tab queued and left behind', async ({ world }) => {
   const { maya, task } = await aTaskForMaya(world);
   const first = await world.open(maya, `/tasks/${task.id}`);

@@ -1,6 +1,8 @@
 import { localDay, type Day } from '@overto/domain/time/days';
+import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAppState } from '../store/store';
+import { PaneContext } from './useOpenTask';
 
 const CRAMPED_WIDTH = 280;
 const NARROW_WIDTH = 360;
@@ -20,10 +22,10 @@ export function useToday(): Day {
   return useAppState(state => localDay(state.surroundings.now));
 }
 
-/** How little a line holds: a small phone is narrow, and one with large text is cramped too. */
+/** How little a line holds: a small phone or pane is narrow, and in large text cramped too. */
 export function useRoom(): { isNarrow: boolean; isCramped: boolean } {
   const { width, fontScale } = useWindowDimensions();
-  const room = width / fontScale;
+  const room = width / (use(PaneContext) ? 2 : 1) / fontScale;
   return { isNarrow: room < NARROW_WIDTH, isCramped: room < CRAMPED_WIDTH };
 }
 

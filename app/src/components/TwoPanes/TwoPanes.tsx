@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { InSight } from '../../hooks/inSight';
 import { PaneContext, SelectedTask } from '../../hooks/useOpenTask';
 import { useLayout } from '../../hooks/useSurroundings';
+import { useView } from '../../hooks/useView';
 import type { ScreenProps } from '../../routes';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { Arrival } from '../Layout/Arrival';
@@ -13,9 +14,22 @@ import { Centre } from '../Layout/Layout';
 import { TaskDetail } from '../TaskDetail/TaskDetail';
 import { useStyles } from './TwoPanes.styles';
 
+function PickATask(): ReactElement | null {
+  const { t } = useTranslation();
+  if (useView(view => view.tasks.size === 0)) return null;
+  return (
+    <Centre>
+      <EmptyState
+        icon={MousePointerClick}
+        title={t('lists.pick.title')}
+        body={t('lists.pick.body')}
+      />
+    </Centre>
+  );
+}
+
 /** Puts the task that the route names beside a list, on an unfolded phone or in a wide browser. */
 export function TwoPanes({ children }: PropsWithChildren): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const taskId = useRoute<ScreenProps<'Mine'>['route']>().params?.task;
@@ -43,17 +57,7 @@ export function TwoPanes({ children }: PropsWithChildren): ReactElement {
       {hasTwoPanes && (
         <Arrival subject={taskId ?? null} style={styles.detail}>
           <PaneContext value="detail">
-            {taskId ? (
-              <TaskDetail key={taskId} taskId={taskId} onClose={close} />
-            ) : (
-              <Centre>
-                <EmptyState
-                  icon={MousePointerClick}
-                  title={t('lists.pick.title')}
-                  body={t('lists.pick.body')}
-                />
-              </Centre>
-            )}
+            {taskId ? <TaskDetail key={taskId} taskId={taskId} onClose={close} /> : <PickATask />}
           </PaneContext>
         </Arrival>
       )}
