@@ -95,3 +95,7 @@ test('every city in the weather table finds its own figures', async () => {
     expect(weather.highCelsius).toBeGreaterThan(weather.lowCelsius);
   }
 });
+
+test.each(['Home', 'en casa', 'the office', 'Garden'])('“%s” is no town', async typed => {
+  expect(await look(typed)).toBeNull();
+});
