@@ -1,14 +1,27 @@
+#listTitle {
+  font-size: 1.25rem;
+}
+
 a.card {
+  position: relative;
   align-items: start;
   gap: 8px;
   padding-block: 16px;
-  color: var(--accent);
-  font-size: 1.125rem;
+  padding-inline-end: 44px;
+  color: inherit;
+  font-size: 1.0625rem;
   text-decoration: none;
 }
 
-a.card b::after {
-  content: '\a0›' / '';
+/* This character turns round by itself in a right-to-left page. */
+a.card::after {
+  content: '›' / '';
+  position: absolute;
+  inset-inline-end: 20px;
+  top: 50%;
+  translate: 0 -55%;
+  color: var(--accent);
+  font-size: 2rem;
 }
 
 a.card:active {
