@@ -1,6 +1,8 @@
 import { prepareText } from '@overto/domain/delivery/prepareText';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { linkRef } from '../../functions/src/links/tokens';
+import { read } from '../../functions/src/platform/collection';
 import { creation } from '../support/creation';
 import { postOffice, tokensIn } from '../support/postOffice';
 import { createWorld } from '../support/world';
@@ -62,6 +64,19 @@ describe('through a gateway', () => {
       'Ana Weber cancelled this task: Sand',
       'Ana Weber took this off your list: Prime',
     ]);
+  });
+
+  test('a list is kept for as long as the links that it lists', async () => {
+    const luis = await phoneContact();
+    const jobs = ['Sand', 'Paint'].map(title => creation(luis, title));
+    await submit(ana, ...jobs);
+    const list = linkRef(server.db, await latestToken(gatewayOf(luis)));
+    const moveTo = (day, { taskId }) =>
+      submit(ana, { type: 'edit', taskId, fields: { due: { day, time: '09:00' } } });
+    await moveTo('2027-06-01', jobs[0]);
+    await moveTo('2027-01-12', jobs[1]);
+
+    expect((await read(list)).expiresAt).toBe(Date.parse('2027-06-15T09:00Z'));
   });
 
   test('a refused text can be sent by hand instead', async () => {

@@ -1,6 +1,6 @@
 import { expiryOf, isSuperseded } from '@overto/domain/links/linkToken';
 import type { TaskEffect } from '../tasks/change';
-import { linkTokens, unrevokedLinksTo } from './store';
+import { linksListing, linkTokens, unrevokedLinksTo } from './store';
 
 /** Revokes links when their task moves on, and moves their expiry with its due date. */
 export const maintainLinks: TaskEffect = async ({ work }, { before, after }) => {
@@ -14,5 +14,10 @@ export const maintainLinks: TaskEffect = async ({ work }, { before, after }) => 
       ? { revoked: true }
       : { expiresAt: expiryOf(after.dueAt, link.sentAt) };
     work.set(linkTokens(db).doc(link.tokenHash), { ...link, ...patch });
+  }
+  if (isSuperseded(before, after)) return;
+  for (const list of await work.find(linksListing(db, after.id))) {
+    const expiresAt = Math.max(list.expiresAt, expiryOf(after.dueAt, list.sentAt));
+    work.set(linkTokens(db).doc(list.tokenHash), { ...list, expiresAt });
   }
 };

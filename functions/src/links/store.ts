@@ -15,6 +15,10 @@ export function unrevokedLinksTo(db: Firestore, taskId: string): Query<LinkToken
   return linkTokens(db).where('taskId', '==', taskId).where('revoked', '==', false);
 }
 
+export function linksListing(db: Firestore, taskId: string): Query<LinkToken> {
+  return linkTokens(db).where('listedIds', 'array-contains', taskId);
+}
+
 export function latestEventsAfter(db: Firestore, taskId: string, rev: number): Query<TaskEvent> {
   return events(db, taskId).where('rev', '>', rev).orderBy('rev', 'desc').limit(LONGEST_THREAD);
 }
