@@ -1,5 +1,5 @@
-import { FORMER_MEMBER_ID } from '@overto/domain/accounts/formerMember';
-import { assigneeIdOf, type Task } from '@overto/domain/tasks/task';
+import { FORMER_MEMBER_ID, orphaned } from '@overto/domain/accounts/formerMember';
+import { assigneeIdOf } from '@overto/domain/tasks/task';
 import { without } from 'es-toolkit';
 import pMap from 'p-map';
 import { digests } from '../digest/store';
@@ -24,20 +24,6 @@ import {
   translationsOf,
   users,
 } from './store';
-
-/** It no longer names the creator's contact, so a new account at that address doesn't get it. */
-function orphaned({ rev }: Task): Partial<Task> {
-  return {
-    assigneeKind: 'account',
-    assigneePersonId: FORMER_MEMBER_ID,
-    assigneeUserId: null,
-    assigneeName: null,
-    assigneeZone: null,
-    assignedRev: rev + 1,
-    request: null,
-    delivery: null,
-  };
-}
 
 async function deleteRecords({ db }: Server, userId: string, ids: string[]): Promise<void> {
   const owned = [contactsOf, aiRunsOf, translationsOf, stopsAgainst, linksFrom];

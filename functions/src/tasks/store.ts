@@ -60,12 +60,6 @@ export function activeTasksOfPerson(db: Firestore, personId: string): Query<Task
   return tasksOfPerson(db, personId).where('status', 'in', ACTIVE_STATUSES);
 }
 
-export function tasksDoneByLink(db: Firestore, personId: string): Query<Task> {
-  return tasksOfPerson(db, personId)
-    .where('assigneeUserId', '==', null)
-    .where('status', '==', 'Done');
-}
-
 export function tasksBetween(db: Firestore, creatorId: string, assigneeId: string): Query<Task> {
   return tasksMadeBy(db, creatorId).where('assigneeUserId', '==', assigneeId);
 }
