@@ -76,6 +76,21 @@ test('the sweep sends what was put off, and what no trigger ever took up', async
   expect((await task(job.id)).rev).toBe(1);
 });
 
+test('word of losing a task is dropped if it was put off until the task had come back', async () => {
+  const sam = await contact(ana);
+  const job = await handOff(ana, sam, { title: 'Paint' });
+  await deliver();
+  mail.refuse(sam.email, 451);
+  await act(ana, job, { type: 'reassign', assignee: await contact(ana, 'Ben') });
+  await deliver();
+  mail.accept(sam.email);
+  await act(ana, job, { type: 'reassign', assignee: sam });
+  await deliver();
+  await sweepLater();
+
+  expect(mail.to(sam.email).at(-1).subject).toBe('Ana Weber asks you: Paint');
+});
+
 test('with the mail server down, the third try is the last', async ({ onTestFinished }) => {
   const { mailer, settings } = world.server;
   const gone = await startMailServer();

@@ -64,3 +64,11 @@ test('an account that stopped a sender gets nothing, until it allows them and th
   expect((await act(ana, second, { type: 'resend' })).participantIds).toContain(maya.id);
   expect(await inbox(maya.email)).toHaveLength(2);
 });
+
+test('a hand-off to someone who stopped the sender is not delivered, even with their emails off', async () => {
+  const maya = await account('Maya Chen', { notices: { ...ana.notices, emailTasks: false } });
+  const first = await handOff(ana, await contact(ana, 'Maya', { email: maya.email }));
+  await call(manageStops, maya, { action: 'stop', taskId: first.id });
+
+  expect((await handOff(ana, maya)).delivery).toMatchObject({ kind: 'handOff', state: 'failed' });
+});

@@ -1,5 +1,5 @@
 import { compact, minBy, sortBy } from 'es-toolkit';
-import type { Task } from '../tasks/task';
+import { isByAssignee, type Task } from '../tasks/task';
 import type { Passage } from '../translation/passage';
 import { isAnswer, isFinal, type MessageKind } from './messageKind';
 import type { Message } from './messagesFor';
@@ -27,14 +27,25 @@ function stillHolds({ kind, rev }: Message, task: Task | null): boolean {
   return isAnswer(kind) || (task.status !== 'Cancelled' && task.assignedRev <= rev);
 }
 
+/** Whether a message is the first that its reader hears of a task. */
+export function isFirstWord({ kind, isRepeat }: Message): boolean {
+  return kind === 'handOff' && !isRepeat;
+}
+
+function isGivenBack({ kind }: Message, task: Task | null, readerId: string): boolean {
+  if (kind !== 'takenOff' || !task || task.status === 'Cancelled') return false;
+  return isByAssignee(task, { actorId: readerId });
+}
+
 /**
  * Boils down one person's waiting messages about a task, given the task as it is now. Null when
  * nothing is left to say, as when a task was handed over and cancelled before either went out.
  */
-export function condense(messages: Message[], task: Task | null): Gist | null {
+export function condense(messages: Message[], task: Task | null, readerId: string): Gist | null {
   const inOrder = sortBy(messages, ['rev']);
-  const last = inOrder.at(-1);
-  if (last && isFinal(last.kind)) return inOrder[0]?.kind === 'handOff' ? null : gistOf(last, []);
+  const [first, last] = [inOrder[0], inOrder.at(-1)];
+  if (first && last && isFinal(last.kind))
+    return isFirstWord(first) || isGivenBack(last, task, readerId) ? null : gistOf(last, []);
 
   const holding = inOrder.filter(message => !isFinal(message.kind) && stillHolds(message, task));
   const lead = minBy(holding.toReversed(), ({ kind }) => WEIGHTIEST_FIRST.indexOf(kind));

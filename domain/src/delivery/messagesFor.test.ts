@@ -55,6 +55,7 @@ function handedTo(assignee) {
       condense(
         history.filter(({ party }) => party.id === id).map(({ message }) => message),
         task,
+        id,
       ),
   };
 }
@@ -122,7 +123,27 @@ test.each([
   expect(step('ana', 'cancel')).toEqual(told);
 });
 
+test('a check-in on a task that never arrived hands it over, with its words', () => {
+  const { step, amend, sendAll, gistFor } = handedTo('sam');
+  sendAll();
+  amend({ delivery: { kind: 'handOff', state: 'unsent' } });
+  step('ana', 'checkIn', { text: 'Any news?' });
+  expect(gistFor('sam')).toMatchObject({ kind: 'handOff', notes: [{ text: 'Any news?' }] });
+});
+
 describe('messages that wait together', () => {
+  test.each([
+    ['dispatched', 'cancelled'],
+    ['failed', undefined],
+  ])('a resend and a cancel, after a hand-off that was %s, say %s', (state, said) => {
+    const { step, amend, sendAll, gistFor } = handedTo('sam');
+    sendAll();
+    amend({ delivery: { kind: 'handOff', state } });
+    step('ana', 'resend', { to: 'sam' });
+    step('ana', 'cancel');
+    expect(gistFor('sam')?.kind).toBe(said);
+  });
+
   test('a new task with a note and a new date is still one hand-off', () => {
     const { step, gistFor } = handedTo('sam');
     step('ana', 'note', { text: 'White' });

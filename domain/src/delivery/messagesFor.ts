@@ -23,6 +23,8 @@ export interface Message {
   sourceLang: Language;
   note: Required<Passage> | null;
   requestedDue: DueDate | null;
+  /** Marks a hand-off that its reader has had before. */
+  isRepeat?: boolean;
 }
 
 interface Change {
@@ -57,8 +59,8 @@ function farewell({ before, after, event }: Change): Addressed[] {
 }
 
 function newsFromCreator(task: Task, event: TaskEvent): MessageKind | null {
-  if (['created', 'reassigned', 'resent'].includes(event.type)) return 'handOff';
-  if (event.type === 'checkin_sent') return 'checkIn';
+  if (event.rev === task.assignedRev || event.type === 'resent') return 'handOff';
+  if (event.type === 'checkin_sent') return hasArrived(task) ? 'checkIn' : 'handOff';
   // News of a hand-off that never arrived would only puzzle. A resend tells it all anyway.
   if (!hasArrived(task) || task.status === 'Cancelled') return null;
   switch (event.type) {
@@ -92,7 +94,8 @@ function news({ before, after, event }: Change): Addressed[] {
   if (!after || !event) return [];
   if (event.actorId === after.creatorId) {
     const kind = newsFromCreator(after, event);
-    return kind ? toAssignee(after, messageAbout(after, kind, event)) : [];
+    const isRepeat = event.type === 'resent' && before !== null && hasArrived(before);
+    return kind ? toAssignee(after, { ...messageAbout(after, kind, event), isRepeat }) : [];
   }
   const kind = ANSWERS[event.type];
   if (!kind) return [];

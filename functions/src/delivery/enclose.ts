@@ -1,3 +1,4 @@
+import { isFirstWord } from '@overto/domain/delivery/condense';
 import type { DeliveryError } from '@overto/domain/delivery/delivery';
 import { isAnswer } from '@overto/domain/delivery/messageKind';
 import { LIMITS } from '@overto/domain/limits';
@@ -33,7 +34,7 @@ function topicOf({ work }: Batch, delivery: StoredDelivery): string {
     .known(deliveries(work.server.db))
     .filter(({ state }) => state === 'queued')
     .find(other => other.taskId === taskId && other.recipientId === recipientId);
-  return (earlier ?? delivery).kind === 'handOff' ? 'new' : `about_${taskId}`;
+  return isFirstWord(earlier ?? delivery) ? 'new' : `about_${taskId}`;
 }
 
 function envelopeId(batch: Batch, delivery: StoredDelivery): string {

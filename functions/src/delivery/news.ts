@@ -13,7 +13,11 @@ export interface News extends Gist {
 }
 
 /** What is still worth saying to one person, task by task, in the order that it was queued. */
-export async function gatherNews({ db }: Server, messages: Message[]): Promise<News[]> {
+export async function gatherNews(
+  { db }: Server,
+  readerId: string,
+  messages: Message[],
+): Promise<News[]> {
   const ids = uniq(messages.map(({ taskId }) => taskId));
   const surviving = await readByIds(tasks(db), ids);
   return compact(
@@ -22,6 +26,7 @@ export async function gatherNews({ db }: Server, messages: Message[]): Promise<N
       const gist = condense(
         messages.filter(({ taskId }) => taskId === id),
         task,
+        readerId,
       );
       return gist && { ...gist, task: isFinal(gist.kind) ? null : task };
     }),

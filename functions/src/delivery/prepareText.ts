@@ -61,7 +61,7 @@ export async function handlePrepareText(
     read(persons(server.db).doc(personId)),
     ...uniq(taskIds).map(taskId => toTell(server, user, personId, taskId)),
   ]);
-  const news = await gatherNews(server, messages.flat());
+  const news = await gatherNews(server, personId, messages.flat());
   if (!person || addressOf(person).channel !== 'sms' || news.length === 0)
     throw new Failure('notFound');
   const { to } = addressOf(person);

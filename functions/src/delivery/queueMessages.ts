@@ -1,5 +1,5 @@
 import type { Delivery } from '@overto/domain/delivery/delivery';
-import { markFor } from '@overto/domain/delivery/markFor';
+import { markFor, type Attempt } from '@overto/domain/delivery/markFor';
 import { isAnswer, isFinal, mustBeSent } from '@overto/domain/delivery/messageKind';
 import { messagesFor, type Message, type Party } from '@overto/domain/delivery/messagesFor';
 import type { Task } from '@overto/domain/tasks/task';
@@ -32,13 +32,15 @@ async function queue(
   task: Task,
   party: Party,
   message: Message,
-): Promise<Delivery | null> {
+): Promise<Attempt | null> {
   const { work, actor } = batch;
   const recipient = await findRecipient(work, party, task);
-  const setting = isAnswer(message.kind) ? 'emailAnswers' : 'emailTasks';
-  if (!recipient || recipient.notices?.[setting] === false) return null;
-
   const ref = deliveries(work.server.db).doc();
+  // A contact goes with its owner's account, and may still hold other members' tasks.
+  if (!recipient) return { id: ref.id, kind: message.kind, channel: 'email', state: 'failed' };
+  const setting = isAnswer(message.kind) ? 'emailAnswers' : 'emailTasks';
+  if (party.standing === 'account' && recipient.notices?.[setting] === false) return null;
+
   const now = work.server.now();
   const draft: StoredDelivery = {
     ...message,

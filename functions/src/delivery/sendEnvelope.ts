@@ -15,8 +15,8 @@ export async function sendEnvelope(server: Server, id: string): Promise<void> {
   const envelope = await claim(server, id);
   if (!envelope) return;
   const contents = await readByIds(deliveries(server.db), envelope.deliveryIds);
-  const news = await gatherNews(server, contents);
   const [first] = contents;
+  const news = first ? await gatherNews(server, first.recipientId, contents) : [];
   if (!first || news.length === 0) return settle(server, envelope, [], null);
   if (envelope.attempts > MOST_ATTEMPTS) return settle(server, envelope, news, 'unavailable');
 

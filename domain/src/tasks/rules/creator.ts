@@ -46,7 +46,8 @@ export function reopen(move: Move): Decision {
   const { task, command, assignment } = move;
   if (task.status !== 'Done') return UNCHANGED;
   // Since it was finished, the contact's address may have been corrected, or gained an account.
-  if (assignment && assignment.assigneeUserId !== task.assigneeUserId) {
+  const wasCorrected = task.assignedRev > task.assigneeRev;
+  if (assignment && (wasCorrected || assignment.assigneeUserId !== task.assigneeUserId)) {
     return record(move, { type: 'reopened' }, handOver(task, assignment, command.at, move));
   }
   return record(
