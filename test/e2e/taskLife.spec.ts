@@ -68,7 +68,7 @@ test('a task is given more time, finished by mistake, reopened, edited and hande
 });
 
 test('a task is reassigned, taken back, cancelled and deleted', async ({ world, inbox }) => {
-  const { ana, task, creator, assignee } = await twoPeopleOnATask(world);
+  const { ana, maya, task, creator, assignee } = await twoPeopleOnATask(world);
   const ben = await world.contact(ana, 'Ben Ortiz');
 
   await button(creator, 'More actions').click();
@@ -78,9 +78,11 @@ test('a task is reassigned, taken back, cancelled and deleted', async ({ world, 
   await expect(sheet(creator)).toContainText('will see its history');
   await checkScreen(creator, 'reassign');
   await sheet(creator).getByRole('button', { name: 'Ben Ortiz' }).click();
+  await inbox.waitFor(ben.email, task.title);
+  // After refusing a listener, the emulator can leave the others' changes unconfirmed until the next.
+  await world.contact(maya);
   await expect(assignee.getByText('Task not found')).toBeVisible();
   await checkScreen(assignee, 'task-missing');
-  await inbox.waitFor(ben.email, task.title);
 
   await choose(creator, 'Take back');
   await choose(creator, 'Cancel task');
