@@ -1,10 +1,11 @@
 import { manageStops } from '@overto/domain/delivery/manageStops';
 import { expect, test } from 'vitest';
+import { CLAIM_LENGTH } from '../../functions/src/delivery/claim';
 import { postOffice } from '../support/postOffice';
 import { createWorld } from '../support/world';
 
 const world = await createWorld();
-const { account, contact, handOff, act, submit, call, fire, clock } = world;
+const { account, contact, handOff, act, submit, task, call, fire, clock, mail } = world;
 const { inbox, deliveriesOf, latestToken, view, setStopped } = postOffice(world);
 const [ana, ben] = [await account('Ana Weber'), await account('Ben Ortiz')];
 
@@ -71,4 +72,20 @@ test('a hand-off to someone who stopped the sender is not delivered, even with t
   await call(manageStops, maya, { action: 'stop', taskId: first.id });
 
   expect((await handOff(ana, maya)).delivery).toMatchObject({ kind: 'handOff', state: 'failed' });
+});
+
+test('a message that waits for another try doesn’t go out after a stop', async () => {
+  const sam = await contact(ana, 'Sam');
+  await handOff(ana, sam);
+  const token = await latestToken(sam.email);
+  mail.refuse(sam.email, 451);
+  const putOff = await handOff(ana, sam);
+  await inbox(sam.email);
+  mail.accept(sam.email);
+
+  await setStopped(token, true);
+  clock.advance(CLAIM_LENGTH);
+  expect(await inbox(sam.email)).toHaveLength(1);
+  expect(await deliveriesOf(putOff)).toMatchObject([{ state: 'failed', error: 'stopped' }]);
+  expect((await task(putOff.id)).delivery.state).toBe('failed');
 });
