@@ -8,7 +8,7 @@ import { groupMakers } from './groupMakers';
 const world = await createWorld();
 const { account, contact, handOff, act, submit, task, fire, db } = world;
 const { subjects, latestToken, view, tap } = postOffice(world);
-const { found, change } = groupMakers(world);
+const { found, change, groupOf } = groupMakers(world);
 
 const correction = (person, details) => ({
   type: 'savePerson',
@@ -75,4 +75,39 @@ test('a message to a contact that went with its owner’s account reads as not d
   const chased = await act(ben, job, { type: 'checkIn', text: 'Any news?' });
   expect(chased.delivery).toMatchObject({ kind: 'checkIn', state: 'failed' });
   expect((await tap(token, { type: 'done' })).isSaved).toBe(true);
+});
+
+test('someone who left a group renames their contact for themselves alone', async () => {
+  const { ana, sam, group, job } = await borrowedContact();
+  const own = await handOff(ana, sam);
+  await change(ana, group, { type: 'leave' });
+  await submit(ana, correction(sam, { name: 'Sam (never pays)' }));
+
+  expect((await task(job.id)).assigneeName).toBe('Sam');
+  expect((await task(own.id)).assigneeName).toBe('Sam (never pays)');
+});
+
+test('a person whom two devices added is corrected as one', async () => {
+  const [ana, eve, stranger] = await Promise.all([account('Ana'), account('Eve'), account('X')]);
+  const added = owner => contact(owner, 'Sam', { email: stranger.email });
+  const [sam, twin, evesOwn] = [await added(ana), await added(ana), await added(eve)];
+  const jobs = [await handOff(ana, sam), await handOff(ana, twin)];
+  const unrelated = await handOff(eve, evesOwn);
+  const group = await found(ana, twin);
+
+  const email = newAddress();
+  await submit(ana, correction(sam, { email: eve.email }), correction(sam, { email }));
+  for (const { id } of jobs) expect((await task(id)).participantIds).toEqual([ana.id]);
+  expect((await groupOf(group.id)).participantIds).toEqual([ana.id]);
+  expect(await task(unrelated.id)).toEqual(unrelated);
+});
+
+test('an address that was mistyped and mended offline takes nothing from whoever has it', async () => {
+  const ana = await account('Ana');
+  const ben = await contact(ana, 'Ben');
+  const job = await handOff(ana, ben);
+
+  const sam = { ...ben, id: `${ben.id}2`, name: 'Sam' };
+  await submit(ana, correction(sam, {}), correction(sam, { email: newAddress() }));
+  expect(await task(job.id)).toEqual(job);
 });

@@ -17,3 +17,7 @@ export function contactsMatchedTo(db: Firestore, userId: string): Query<Person> 
 export function contactsWithEmail(db: Firestore, email: string): Query<Person> {
   return persons(db).where('email', '==', email);
 }
+
+export function contactsAt(db: Firestore, ownerId: string, address: string): Query<Person> {
+  return contactsOf(db, ownerId).where(address.includes('@') ? 'email' : 'phone', '==', address);
+}
