@@ -1,13 +1,15 @@
 import { changeGroup } from '@overto/domain/groups/changeGroup';
 import { writeReport } from '@overto/domain/writers/writeReport';
 import { beforeEach, expect, test } from 'vitest';
+import { claimGroupPlaces } from '../../functions/src/groups/followAccount';
 import { fakeModel } from '../fakes/fakeModel';
 import { newId } from '../support/makers';
+import { postOffice } from '../support/postOffice';
 import { createWorld } from '../support/world';
+import { groupMakers } from './groupMakers';
 
-const { server, clock, account, contact, handOff, act, call } = await createWorld({
-  now: '2027-01-04T10:00Z',
-});
+const world = await createWorld({ now: '2027-01-04T10:00Z' });
+const { server, clock, account, contact, handOff, act, call } = world;
 
 const ana = await account('Ana Weber', { timeZone: 'America/Los_Angeles' });
 const ben = await account('Ben Ortiz');
@@ -86,4 +88,18 @@ test('a sentence in which the model invents a number is not used', async () => {
   const report = await call(writeReport, ana, review);
   expect(report.overview).toContain('I finished one task.');
   expect(pointsOf(report)[0].text).toBe('I filed the expenses.');
+});
+
+test('a 1:1 counts what a member finished through links before signing up', async () => {
+  const lead = await account('Lea');
+  const asContact = await contact(lead, 'Sam');
+  const { id } = await groupMakers(world).found(lead, asContact);
+  await handOff(lead, asContact, { title: 'Paint', groupId: id });
+  const { latestToken, tap } = postOffice(world);
+  await tap(await latestToken(asContact.email), { type: 'done' });
+  const sam = await account('Sam Okafor', { email: asContact.email });
+  await claimGroupPlaces(server, sam);
+
+  const report = await call(writeReport, lead, { ...oneOnOne, groupId: id, personId: sam.id });
+  expect(titlesIn(report)).toEqual(new Set(['Paint']));
 });

@@ -99,7 +99,9 @@ export async function gatherReport(
       if (!member) throw new Failure('notFound');
       const from = now - ONE_ON_ONE_DAYS * DAY;
       const seen = await seenSince(from, { assigneeIds: [personId] }, FIELDS_FOR_A_TALK);
-      const theirs = seen.filter(task => assigneeIdOf(task) === personId);
+      // What they finished before signing up stays under the contact that they were added as.
+      const ids = [personId, member.contact?.id];
+      const theirs = seen.filter(task => ids.includes(assigneeIdOf(task)));
       return writeOneOnOne(
         theirs,
         { leaderId: user.id, memberName: member.name, companyValues },
