@@ -1,4 +1,6 @@
+import { exportData } from '@overto/domain/accounts/exportData';
 import { accountMember, withMembers } from '@overto/domain/groups/membership';
+import { translateTask } from '@overto/domain/translation/translateTask';
 import { chunk } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { groups, jobsOfGroup, tasksOfGroup } from '../../functions/src/groups/store';
@@ -9,7 +11,7 @@ import { createWorld } from '../support/world';
 import { groupMakers, refOf } from './groupMakers';
 
 const world = await createWorld();
-const { account, act, contact, db, fire, handOff, task } = world;
+const { account, act, call, contact, db, fire, handOff, task } = world;
 const { change, team } = groupMakers(world);
 
 const count = async query => (await query.count().get()).data().count;
@@ -90,6 +92,22 @@ test('jobs that run late, twice or out of order leave what the group now says', 
   await expect(change(ben, group, takeOver)).rejects.toThrow('notFound');
   for (const jobId of await jobsOf(group)) await finish(jobId);
   expect([await seenBy(ana), await seenBy(ben)]).toEqual([202, 0]);
+});
+
+test('while a job waits, a removed member can neither translate nor export the chat', async () => {
+  const { ana, cy, group } = await team();
+  const shared = await handOff(ana, ana, { groupId: group.id });
+  await copy(shared, 200);
+  await act(cy, shared, { type: 'chat', text: 'My own words' });
+  await change(ana, group, { type: 'remove', personId: cy.id });
+  await act(ana, shared, { type: 'chat', text: 'Now that Cy is gone' });
+
+  await expect.soft(call(translateTask, cy, { taskId: shared.id })).rejects.toThrow('notFound');
+  const wanted = ['tasks', 'messagesElsewhere'].map(section => ({ section, after: null }));
+  const [seen, elsewhere] = (await call(exportData, cy, { wanted })).pages;
+  expect(seen.records).toHaveLength(0);
+  expect(elsewhere.records).toEqual([expect.stringContaining('My own words')]);
+  await fire('resumeGroupJobs');
 });
 
 test('a removal from 100 people and 500 tasks finishes after an interruption', async () => {

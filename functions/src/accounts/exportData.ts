@@ -2,9 +2,10 @@ import type { exportData, ExportPage, ExportSection } from '@overto/domain/accou
 import type { User } from '@overto/domain/accounts/user';
 import type { RequestOf, ResponseOf } from '@overto/domain/api/endpoint';
 import type { Task } from '@overto/domain/tasks/task';
-import { chunk, groupBy, range, sortBy, uniq } from 'es-toolkit';
+import { chunk, difference, groupBy, range, sortBy, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { stoppedSenders } from '../delivery/manageStops';
+import { stillSeenBy } from '../groups/hasLeftGroup';
 import { groupsOf } from '../groups/store';
 import { kidsOf, stampsOfParent } from '../kids/store';
 import { contactsOf } from '../people/store';
@@ -22,8 +23,9 @@ function byTask<T extends { taskId: string }>(records: T[]): Map<string, T[]> {
   return new Map(Object.entries(groupBy(records, ({ taskId }) => taskId)));
 }
 
-async function pageOfTasks(db: Firestore, slice: Slice<Task>): Promise<ExportPage> {
-  const found = slice.documents.map(({ record }) => record);
+async function pageOfTasks(db: Firestore, userId: string, slice: Slice<Task>): Promise<ExportPage> {
+  const listed = slice.documents.map(({ record }) => record);
+  const found = await stillSeenBy(db, userId, listed);
   // Events are keyed by revision, so one round trip fetches the histories of a whole page.
   const eventRefs = found.flatMap(({ id, lastEvent }) =>
     range(1, lastEvent.rev + 1).map(rev => events(db, id).doc(String(rev))),
@@ -34,11 +36,12 @@ async function pageOfTasks(db: Firestore, slice: Slice<Task>): Promise<ExportPag
   ]);
   const eventsOf = byTask(histories);
   const messagesOf = byTask(sortBy(chats.flat(), ['at']));
-  return pageOf(slice, task => ({
+  const withHistory = (task: Task): object => ({
     ...exported.task(task),
     events: (eventsOf.get(task.id) ?? []).map(exported.event),
     messages: (messagesOf.get(task.id) ?? []).map(exported.message),
-  }));
+  });
+  return pageOf(slice, task => (found.includes(task) ? withHistory(task) : null));
 }
 
 /** The user's own words, on tasks that they can no longer see. */
@@ -50,7 +53,7 @@ async function pageOfWordsElsewhere<T extends { taskId: string; text?: string }>
 ): Promise<ExportPage> {
   const taskIds = uniq(slice.documents.flatMap(({ record }) => (record.text ? record.taskId : [])));
   const written = await readByIds(tasks(db), taskIds);
-  const left = written.filter(task => !task.participantIds.includes(userId)).map(({ id }) => id);
+  const left = difference(written, await stillSeenBy(db, userId, written)).map(({ id }) => id);
   return pageOf(slice, record =>
     record.text && left.includes(record.taskId) ? shape(record) : null,
   );
@@ -67,7 +70,7 @@ export async function handleExportData(
     users: async () => wholePage([exported.user(user)]),
     persons: async after => pageOf(await readSlice(contactsOf(db, id), after), exported.person),
     tasks: async after =>
-      pageOfTasks(db, await readSlice(tasksSeenBy(db, id), after, task => task.lastEvent.rev)),
+      pageOfTasks(db, id, await readSlice(tasksSeenBy(db, id), after, task => task.lastEvent.rev)),
     notesElsewhere: async after =>
       pageOfWordsElsewhere(db, id, await readSlice(eventsBy(db, id), after), exported.event),
     messagesElsewhere: async after =>
