@@ -120,6 +120,22 @@ describe('a stamp', () => {
     expect(await onCard(kid)).toBe(1);
   });
 
+  test('follows a date that is corrected after the chore was done', async () => {
+    const parent = await account();
+    const kid = await pairedKid(parent);
+    const dueOn = day => ({ due: { day, time: null } });
+    const chore = await giveChore(parent, kid, dueOn('2027-01-01'));
+    const { closedAt } = await act(kid, chore, { type: 'done' });
+    clock.advance(72 * HOUR);
+
+    await act(parent, chore, { type: 'edit', fields: dueOn('2027-01-11') });
+    expect(await stampsFor(kid)).toMatchObject([{ onTime: true, at: closedAt }]);
+    await act(parent, chore, { type: 'edit', fields: { due: null } });
+    expect(await onCard(kid)).toBe(1);
+    await act(parent, chore, { type: 'edit', fields: dueOn('2027-01-10') });
+    expect(await onCard(kid)).toBe(0);
+  });
+
   test('goes with a finished chore that is handed to a sibling', async () => {
     const parent = await account();
     const [leo, mia] = [await pairedKid(parent), await pairedKid(parent, {}, 'Mia')];

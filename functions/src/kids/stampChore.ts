@@ -10,10 +10,13 @@ function stampFor(kid: Kid, chore: Task, at: number): Stamp {
   return { id: chore.id, taskId: chore.id, kidId: kid.id, parentId: kid.parentId, onTime, at };
 }
 
-/** Done earns a stamp, and making the chore active again withdraws it. Tidying it away doesn't. */
+/**
+ * Done earns a stamp, and a new date judges it again. Making the chore active withdraws it, but
+ * tidying it away doesn't.
+ */
 export const stampChore: TaskEffect = async ({ work }, { before, after, event }) => {
   if (!before?.isChore || !after || !event) return;
-  const isEarned = event.type === 'done';
+  const isEarned = after.status === 'Done' && ['done', 'due_changed'].includes(event.type);
   const isWithdrawn = before.status === 'Done' && isActive(after);
   if (!isEarned && !isWithdrawn) return;
 
@@ -23,7 +26,7 @@ export const stampChore: TaskEffect = async ({ work }, { before, after, event })
   const kid = await work.get(kidRef);
   if (!kid) return;
   const earlier = await work.get(stampRef);
-  const stamp = isEarned ? stampFor(kid, after, event.at) : null;
+  const stamp = isEarned ? stampFor(kid, after, after.closedAt ?? event.at) : null;
   work.set(stampRef, stamp);
 
   const gain = (stamp?.onTime ? 1 : 0) - (earlier?.onTime ? 1 : 0);
