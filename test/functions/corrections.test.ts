@@ -78,12 +78,13 @@ test('a message to a contact that went with its owner’s account reads as not d
 });
 
 test('someone who left a group renames their contact for themselves alone', async () => {
-  const { ana, sam, group, job } = await borrowedContact();
+  const { ana, ben, sam, group, job } = await borrowedContact();
   const own = await handOff(ana, sam);
   await change(ana, group, { type: 'leave' });
   await submit(ana, correction(sam, { name: 'Sam (never pays)' }));
 
   expect((await task(job.id)).assigneeName).toBe('Sam');
+  expect((await act(ben, job, { type: 'resend' })).assigneeName).toBe('Sam');
   expect((await task(own.id)).assigneeName).toBe('Sam (never pays)');
 });
 

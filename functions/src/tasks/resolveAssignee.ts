@@ -74,7 +74,9 @@ export async function resolveAssignee(
       const person = await work.get(persons(db).doc(ref.id));
       if (!person) return null;
       const stopped = await isStopped(work, senderId, addressOf(person).to);
-      return assignmentOf(ref, person.name, stopped ? null : await matchAccount(work, person));
+      // Another member's contact keeps the name that the group knew, whatever its owner calls it now.
+      const name = person.ownerId === senderId ? person.name : ref.name;
+      return assignmentOf(ref, name, stopped ? null : await matchAccount(work, person));
     }
   }
 }
