@@ -24,6 +24,11 @@ test('a leader makes a group, its members share a board and a chat, and one is r
   await button(leader, 'Add someone').click();
   await leader.getByRole('button', { name: /^Someone new/ }).click();
   await leader.getByLabel('Name', { exact: true }).fill('Benny');
+  // Closing the sheet keeps what was typed in it.
+  await leader.keyboard.press('Escape');
+  await button(leader, 'Add someone').click();
+  await leader.getByRole('button', { name: /^Someone new/ }).click();
+  await expect(leader.getByLabel('Name', { exact: true })).toHaveValue('Benny');
   await leader.getByLabel(/^Email/).fill(ben.email);
   await leader.getByLabel(/^Email/).press('Enter');
   await expect(button(leader, 'Leave out Benny')).toBeVisible();

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { LIMITS } from '@overto/domain/limits';
 import { contactFormSchema, type TypedPerson } from '@overto/domain/people/contactForm';
 import type { PersonDetails } from '@overto/domain/people/person';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePorts } from '../../hooks/usePorts';
@@ -14,17 +14,29 @@ interface Props {
   initial: TypedPerson;
   saveLabel: string;
   addressHint?: string;
+  onEdit?(typed: TypedPerson): void;
   /** May give back what is wrong with the address. */
   onSave(details: PersonDetails): string | undefined;
 }
 
-export function PersonForm({ initial, saveLabel, addressHint, onSave }: Props): ReactElement {
+export function PersonForm({
+  initial,
+  saveLabel,
+  addressHint,
+  onEdit,
+  onSave,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { region } = usePorts().locale();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, subscribe } = useForm({
     defaultValues: initial,
     resolver: zodResolver(contactFormSchema(region)),
   });
+  useEffect(
+    () =>
+      subscribe({ formState: { values: true }, callback: ({ values }) => onEdit?.({ ...values }) }),
+    [subscribe, onEdit],
+  );
   const [objection, setObjection] = useState<string>();
   const save = handleSubmit(details => setObjection(onSave(details)));
   return (

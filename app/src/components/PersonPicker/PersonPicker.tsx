@@ -1,4 +1,6 @@
 import { refOfMember, type Group } from '@overto/domain/groups/group';
+import type { TypedPerson } from '@overto/domain/people/contactForm';
+import type { PersonDetails } from '@overto/domain/people/person';
 import { personMatcher } from '@overto/domain/people/personMatcher';
 import { writtenAddress } from '@overto/domain/people/writtenAddress';
 import type { AssigneeRef } from '@overto/domain/tasks/commands';
@@ -8,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAcquaintances, useMyself } from '../../hooks/useAcquaintances';
 import { useContacts } from '../../hooks/useContacts';
+import { useDraft } from '../../hooks/useDraft';
 import { useLayout } from '../../hooks/useSurroundings';
 import { useMe } from '../../hooks/useView';
 import { Button } from '../Button/Button';
@@ -37,15 +40,22 @@ export function PersonPicker({ group, newName = '', hide, onPick }: Props): Reac
   const contacts = useContacts();
   const [typed, setTyped] = useState('');
   const [newcomer, setNewcomer] = useState<{ name: string; address: string } | null>(null);
+  const [unsaved, keepUnsaved] = useDraft<TypedPerson | null>('newcomer', null);
+
+  function add(details: PersonDetails): undefined {
+    keepUnsaved(null);
+    onPick(contacts.add(details));
+  }
 
   if (newcomer) {
     return (
       <>
         <PersonForm
-          initial={{ ...newcomer, language }}
+          initial={{ language, ...newcomer }}
           saveLabel={t('people.add')}
           addressHint={t('people.addressHint')}
-          onSave={details => void onPick(contacts.add(details))}
+          onEdit={keepUnsaved}
+          onSave={add}
         />
         <Button kind="quiet" label={t('people.backToList')} onPress={() => setNewcomer(null)} />
       </>
@@ -75,10 +85,12 @@ export function PersonPicker({ group, newName = '', hide, onPick }: Props): Reac
     ),
   ];
   const isAddress = /[@\d]/.test(typed);
-  const addTyped = (): void =>
-    setNewcomer(
-      isAddress ? { name: newName, address: typed } : { name: typed || newName, address: '' },
-    );
+
+  function addTyped(): void {
+    if (isAddress) setNewcomer({ name: newName, address: typed });
+    else if (typed || newName || !unsaved) setNewcomer({ name: typed || newName, address: '' });
+    else setNewcomer(unsaved);
+  }
 
   // Enter picks nobody, as a pick can send at once and part of an address can match someone else's.
   function enter(): void {
