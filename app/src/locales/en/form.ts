@@ -23,7 +23,7 @@ export const form = {
   more: 'Details, language',
   moreWithGroup: 'Details, group, language',
   details: 'Details',
-  group: 'Group (its members will see the task)',
+  group: 'Group (its members will see the task, its history and chat)',
   noGroup: 'None',
   language: 'Written in',
   startOver: 'Start over',

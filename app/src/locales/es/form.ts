@@ -23,7 +23,7 @@ export const form = {
   more: 'Detalles, idioma',
   moreWithGroup: 'Detalles, grupo, idioma',
   details: 'Detalles',
-  group: 'Grupo (sus miembros verán la tarea)',
+  group: 'Grupo (sus miembros verán la tarea, su historial y su chat)',
   noGroup: 'Ninguno',
   language: 'Escrita en',
   startOver: 'Empezar de nuevo',
