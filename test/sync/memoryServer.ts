@@ -11,7 +11,7 @@ import { difference } from 'es-toolkit';
 import { rowOf, WHOLE, type Changes } from '../../app/src/repositories/copy';
 import { calendar } from '../../functions/src/platform/calendar';
 
-export function userNamed(id: string): User {
+function userNamed(id: string): User {
   return {
     id,
     displayName: id,

@@ -1,7 +1,7 @@
 import { isPlainObject, mapValues } from 'es-toolkit';
 
 /** Stamped on every Firestore document as `format`. Raise it together with a migration. */
-export const DOCUMENT_FORMAT = 1;
+const DOCUMENT_FORMAT = 1;
 
 // An instant is milliseconds in code and a Timestamp in Firestore. Its field's name marks it.
 const INSTANT_FIELD = /^at$|At$|Until$/;

@@ -22,7 +22,7 @@ export function lengthOf({ from, to }: Period): number {
 }
 
 /** Monday is 0. */
-export function weekdayOf(day: Day): number {
+function weekdayOf(day: Day): number {
   return daysBetween(startOfWeek(day), day);
 }
 
