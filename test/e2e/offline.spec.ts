@@ -34,6 +34,9 @@ test('acceptance 10: an offline Done is pending, outlasts a reload, and syncs on
   await expect(row(page, 'Fix the sink')).toContainText('Pending');
   await expectAccessible(page);
 
+  await page.goto('/tasks/finished-long-ago');
+  await expect(page.getByText('Not on this device')).toBeVisible();
+  await checkScreen(page, 'task-unreachable');
   await page.goto('/');
   await expect(page.getByRole('status')).toHaveText('You’re offline. 3 changes are waiting.');
   await button(page, 'Done 1').click();
@@ -126,4 +129,32 @@ test('when only the database is out of reach, the SDK’s empty results remove n
     await gaveUp;
     await expect(history(page), start).toContainText(/Ana handed it to you.*You started/);
   }
+});
+
+test('a first visit that loses its connection says so, and goes on when it is back', async ({
+  world,
+}) => {
+  const { maya, task } = await aTaskForMaya(world);
+  const context = await world.newContext(maya);
+  const page = await context.newPage();
+  world.allowErrors(/dynamically imported module/);
+  const drop = (url: RegExp) => page.route(url, route => route.abort('internetdisconnected'));
+  const database = /\/Listen\//;
+  await Promise.all([drop(database), drop(/assets\/NeedsYouScreen-/)]);
+  await Promise.all([page.waitForRequest(database), page.goto(`/tasks/${task.id}`)]);
+  await checkScreen(page, 'first-load');
+  await context.setOffline(true);
+  await expect(page.getByText('Overto needs a connection once')).toBeVisible();
+  await checkScreen(page, 'first-load-offline');
+  await page.unroute(database);
+  await context.setOffline(false);
+  await expect(history(page)).toContainText('Ana handed it to you');
+
+  await button(page, 'Back').click();
+  await page.getByRole('button', { name: /Needs you/ }).click();
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await checkScreen(page, 'not-loaded');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(button(row(page, task.title), 'Start')).toBeVisible();
 });
