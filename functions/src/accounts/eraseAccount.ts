@@ -1,12 +1,12 @@
 import { FORMER_MEMBER_ID, orphaned } from '@overto/domain/accounts/formerMember';
 import { assigneeIdOf } from '@overto/domain/tasks/task';
 import { without } from 'es-toolkit';
-import pMap from 'p-map';
 import { digests } from '../digest/store';
 import { leaveAllGroups } from '../groups/followAccount';
 import { removeKidsOf } from '../kids/removeKid';
 import { contactsMatchedTo, contactsOf } from '../people/store';
 import { deleteAll, inBatches, refsOf } from '../platform/inBatches';
+import { resumeEach } from '../platform/resumeEach';
 import type { Server } from '../platform/server';
 import { deleteTask } from '../tasks/saveTask';
 import { tasksMadeBy } from '../tasks/store';
@@ -68,8 +68,5 @@ export async function eraseAccount(server: Server, userId: string): Promise<void
 
 /** A trigger is retried for a day at most. This finishes whatever outlasted that. */
 export async function resumeErasures(server: Server): Promise<void> {
-  await pMap(await refsOf(deletions(server.db)), ({ id }) => eraseAccount(server, id), {
-    concurrency: 1,
-    stopOnError: false,
-  });
+  await resumeEach(await refsOf(deletions(server.db)), id => eraseAccount(server, id));
 }

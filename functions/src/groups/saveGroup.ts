@@ -4,6 +4,7 @@ import type { Task } from '@overto/domain/tasks/task';
 import { isEqual, xor } from 'es-toolkit';
 import { countOf, read } from '../platform/collection';
 import { inBatches, refsOf } from '../platform/inBatches';
+import { resumeEach } from '../platform/resumeEach';
 import type { Server } from '../platform/server';
 import type { Work } from '../platform/work';
 import { amendTask } from '../tasks/saveTask';
@@ -60,5 +61,5 @@ export async function finishGroupJob(server: Server, jobId: string): Promise<voi
 
 /** A trigger's retries run out, and a former member must not keep a task for good. */
 export async function resumeGroupJobs(server: Server): Promise<void> {
-  for (const { id } of await refsOf(groupJobs(server.db))) await finishGroupJob(server, id);
+  await resumeEach(await refsOf(groupJobs(server.db)), id => finishGroupJob(server, id));
 }
